@@ -29,7 +29,11 @@ export const boundaries = Object.entries({
   "packages/{rules,ui,env}": [onlyWorkspaces()],
   "packages/{contract,db}": [onlyWorkspaces("rules")],
   "packages/api": [api, drizzle],
-  "packages/api/src/{routers,sockets}": [api, drizzle, notFolders("repositories")],
+  "packages/api/src/{routers,sockets}": [
+    api,
+    drizzle,
+    notFolders("repositories"),
+  ],
   "packages/api/src/services": [api, drizzle, transport],
   "packages/api/src/repositories": [api, transport, notFolders("services")],
   "apps/server": [onlyWorkspaces("api", "contract", "db", "env"), drizzle],
@@ -38,5 +42,7 @@ export const boundaries = Object.entries({
   "apps/mobile/src/lib": [mobile, iconBarrel, notFolders("app", "components")],
 }).map(([folder, patterns]) => ({
   files: [`${folder}/**/*.{ts,tsx}`],
-  rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] },
+  rules: {
+    "@typescript-eslint/no-restricted-imports": ["error", { patterns }],
+  },
 }));

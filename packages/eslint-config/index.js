@@ -8,7 +8,15 @@ import ts from "typescript-eslint";
 import { boundaries } from "./boundaries.js";
 
 export default [
-  { ignores: ["**/dist/", "**/.expo/", "**/*-env.d.ts", "apps/mobile/{android,ios}/", "test/results/"] },
+  {
+    ignores: [
+      "**/dist/",
+      "**/.expo/",
+      "**/*-env.d.ts",
+      "apps/mobile/{android,ios}/",
+      "test/results/",
+    ],
+  },
   js.configs.recommended,
   ...ts.configs.strict,
   {
@@ -18,8 +26,14 @@ export default [
       eqeqeq: ["error", "smart"],
       "no-nested-ternary": "error",
       "@typescript-eslint/consistent-type-imports": "error",
-      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
-      "import-x/no-extraneous-dependencies": ["error", { includeInternal: true }],
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true },
+      ],
+      "import-x/no-extraneous-dependencies": [
+        "error",
+        { includeInternal: true },
+      ],
       "import-x/no-relative-packages": "error",
     },
   },
@@ -32,7 +46,10 @@ export default [
   {
     files: ["{apps/mobile,dev/browser}/**/*.{ts,tsx}"],
     plugins: { "react-hooks": reactHooks },
-    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+    rules: {
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+    },
   },
   {
     files: ["**/*.{js,cjs,mjs}"],

@@ -1,8 +1,24 @@
 import { z } from "zod";
 
-import { CHAT_KINDS, CONTACT_BARS, MAX_GROUP_MEMBERS, MAX_GROUP_NAME_LENGTH, MESSAGE_KINDS } from "@edgeball/rules/chat";
+import {
+  CHAT_KINDS,
+  CONTACT_BARS,
+  MAX_GROUP_MEMBERS,
+  MAX_GROUP_NAME_LENGTH,
+  MESSAGE_KINDS,
+} from "@edgeball/rules/chat";
 
-import { byId, byProfileId, done, id, line, ownId, ownInstant, pageOf, paging } from "./fields";
+import {
+  byId,
+  byProfileId,
+  done,
+  id,
+  line,
+  ownId,
+  ownInstant,
+  pageOf,
+  paging,
+} from "./fields";
 import { gameSchema } from "./games";
 import { playerSchema } from "./profiles";
 import { route } from "./route";
@@ -32,7 +48,10 @@ const chatHead = z.object({
   partner: playerSchema.nullable(),
 });
 
-const chatPreviewSchema = chatHead.extend({ unread: z.number(), lastMessage: messageSchema.nullable() });
+const chatPreviewSchema = chatHead.extend({
+  unread: z.number(),
+  lastMessage: messageSchema.nullable(),
+});
 export type ChatPreview = z.infer<typeof chatPreviewSchema>;
 
 const chatSchema = chatHead.extend({
@@ -46,27 +65,75 @@ const chatSchema = chatHead.extend({
 export type Chat = z.infer<typeof chatSchema>;
 
 export const groupForm = z.object({
-  name: line(1, MAX_GROUP_NAME_LENGTH, `A group's name has 1 to ${MAX_GROUP_NAME_LENGTH} characters.`),
-  memberIds: z.array(id).min(1, "Choose at least one friend.").max(MAX_GROUP_MEMBERS - 1, `A group holds up to ${MAX_GROUP_MEMBERS} players.`),
+  name: line(
+    1,
+    MAX_GROUP_NAME_LENGTH,
+    `A group's name has 1 to ${MAX_GROUP_NAME_LENGTH} characters.`,
+  ),
+  memberIds: z
+    .array(id)
+    .min(1, "Choose at least one friend.")
+    .max(
+      MAX_GROUP_MEMBERS - 1,
+      `A group holds up to ${MAX_GROUP_MEMBERS} players.`,
+    ),
 });
 export type GroupForm = z.infer<typeof groupForm>;
 
 const historyQuery = byId.extend({
   ...paging.shape,
-  after: seq.optional().describe("Read forwards from this number, oldest first"),
+  after: seq
+    .optional()
+    .describe("Read forwards from this number, oldest first"),
 });
 export type HistoryQuery = z.infer<typeof historyQuery>;
 
 export const chats = {
-  list: route("player", "GET", "/chats", "List your chats, latest first").input(paging).output(pageOf(chatPreviewSchema)),
-  open: route("player", "POST", "/chats", "Open the direct chat with a player").input(byProfileId).output(chatSchema),
-  get: route("player", "GET", "/chats/{id}", "Read a chat").input(byId).output(chatSchema),
-  messages: route("player", "GET", "/chats/{id}/messages", "List messages, newest first").input(historyQuery).output(pageOf(messageSchema)),
-  markRead: route("player", "POST", "/chats/{id}/read", "Mark messages read up to a number").input(byId.extend({ seq })).output(done),
-  createGroup: route("player", "POST", "/chats/groups", "Start a group with friends").input(groupForm).output(chatSchema),
-  rename: route("player", "PATCH", "/chats/{id}", "Rename a group").input(byId.extend({ name: groupForm.shape.name })).output(chatSchema),
-  addMembers: route("player", "POST", "/chats/{id}/members", "Add friends to a group")
+  list: route("player", "GET", "/chats", "List your chats, latest first")
+    .input(paging)
+    .output(pageOf(chatPreviewSchema)),
+  open: route("player", "POST", "/chats", "Open the direct chat with a player")
+    .input(byProfileId)
+    .output(chatSchema),
+  get: route("player", "GET", "/chats/{id}", "Read a chat")
+    .input(byId)
+    .output(chatSchema),
+  messages: route(
+    "player",
+    "GET",
+    "/chats/{id}/messages",
+    "List messages, newest first",
+  )
+    .input(historyQuery)
+    .output(pageOf(messageSchema)),
+  markRead: route(
+    "player",
+    "POST",
+    "/chats/{id}/read",
+    "Mark messages read up to a number",
+  )
+    .input(byId.extend({ seq }))
+    .output(done),
+  createGroup: route(
+    "player",
+    "POST",
+    "/chats/groups",
+    "Start a group with friends",
+  )
+    .input(groupForm)
+    .output(chatSchema),
+  rename: route("player", "PATCH", "/chats/{id}", "Rename a group")
+    .input(byId.extend({ name: groupForm.shape.name }))
+    .output(chatSchema),
+  addMembers: route(
+    "player",
+    "POST",
+    "/chats/{id}/members",
+    "Add friends to a group",
+  )
     .input(byId.extend({ memberIds: groupForm.shape.memberIds }))
     .output(chatSchema),
-  leave: route("player", "POST", "/chats/{id}/leave", "Leave a group").input(byId).output(done),
+  leave: route("player", "POST", "/chats/{id}/leave", "Leave a group")
+    .input(byId)
+    .output(done),
 };

@@ -44,7 +44,8 @@ export class Refusal extends Error {
 }
 
 /** The token is no good any more, so the app goes back to sign-in. */
-export const endsSession = (code: ErrorCode): boolean => code === "UNAUTHORIZED" || code === "SUSPENDED";
+export const endsSession = (code: ErrorCode): boolean =>
+  code === "UNAUTHORIZED" || code === "SUSPENDED";
 
 /** Makes a schema that has no message of its own name the field at fault. */
 export function nameFieldsInErrors(): void {

@@ -32,10 +32,17 @@ const agendaSchema = z.object({
 export type Agenda = z.infer<typeof agendaSchema>;
 
 const change = (verb: string, summary: string) =>
-  route("player", "POST", `/games/{id}/${verb}`, summary).input(byId).output(gameSchema);
+  route("player", "POST", `/games/{id}/${verb}`, summary)
+    .input(byId)
+    .output(gameSchema);
 
 export const games = {
-  agenda: route("player", "GET", "/me/agenda", "Read your coming games and open requests").output(agendaSchema),
+  agenda: route(
+    "player",
+    "GET",
+    "/me/agenda",
+    "Read your coming games and open requests",
+  ).output(agendaSchema),
   accept: change("accept", "Accept a proposal"),
   decline: change("decline", "Decline a proposal"),
   cancel: change("cancel", "Call off a game, or withdraw your proposal"),

@@ -4,4 +4,8 @@ export const APP_SCHEME = "edgeball";
 export const SHAREABLE = ["request", "invite"] as const;
 export type Shareable = (typeof SHAREABLE)[number];
 
-export const sharedLink = (serverUrl: string, screen: Shareable, key: string): string => `${serverUrl}/open/${screen}/${key}`;
+export const sharedLink = (
+  serverUrl: string,
+  screen: Shareable,
+  key: string,
+): string => `${serverUrl}/open/${screen}/${key}`;

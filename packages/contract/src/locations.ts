@@ -38,6 +38,10 @@ const tableQuery = origin.safeExtend({
 export type TableQuery = z.infer<typeof tableQuery>;
 
 export const locations = {
-  list: route("player", "GET", "/locations", "List tables, nearest first").input(tableQuery).output(pageOf(nearbyTableSchema)),
-  get: route("player", "GET", "/locations/{id}", "Read a table").input(byId).output(tableFactsSchema),
+  list: route("player", "GET", "/locations", "List tables, nearest first")
+    .input(tableQuery)
+    .output(pageOf(nearbyTableSchema)),
+  get: route("player", "GET", "/locations/{id}", "Read a table")
+    .input(byId)
+    .output(tableFactsSchema),
 };

@@ -1,9 +1,21 @@
 import { z } from "zod";
 
-import { NOTIFICATION_KINDS, QUESTION_TYPES, TARGET_TYPES } from "@edgeball/rules/notifications";
+import {
+  NOTIFICATION_KINDS,
+  QUESTION_TYPES,
+  TARGET_TYPES,
+} from "@edgeball/rules/notifications";
 import { PLATFORMS } from "@edgeball/rules/players";
 
-import { done, instant, line, ownId, ownInstant, pageOf, paging } from "./fields";
+import {
+  done,
+  instant,
+  line,
+  ownId,
+  ownInstant,
+  pageOf,
+  paging,
+} from "./fields";
 import { playerSchema } from "./profiles";
 import { route } from "./route";
 
@@ -20,13 +32,18 @@ const notificationSchema = z.object({
   text: z.string().describe("Follows the actor's name, if there is an actor"),
   eventAt: ownInstant.nullable().describe("When the game or event takes place"),
   target: targetSchema,
-  question: questionSchema.nullable().describe("Set while it waits for an answer"),
+  question: questionSchema
+    .nullable()
+    .describe("Set while it waits for an answer"),
   isRead: z.boolean(),
   createdAt: ownInstant,
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
-export const sentenceOf = ({ actor, text }: Pick<Notification, "actor" | "text">): string =>
+export const sentenceOf = ({
+  actor,
+  text,
+}: Pick<Notification, "actor" | "text">): string =>
   actor ? `${actor.displayName} ${text}` : text;
 
 export interface PushPayload {
@@ -45,8 +62,34 @@ const badgesSchema = z.object({ inbox: z.number(), chats: z.number() });
 export type Badges = z.infer<typeof badgesSchema>;
 
 export const notifications = {
-  list: route("player", "GET", "/notifications", "List your inbox: questions first, then newest first").input(paging).output(pageOf(notificationSchema)),
-  badges: route("player", "GET", "/me/badges", "Count what is new in the inbox, and the unread chats").output(badgesSchema),
-  markRead: route("player", "POST", "/notifications/read", "Mark the inbox read up to an instant").input(z.object({ until: instant })).output(done),
-  registerDevice: route("player", "PUT", "/me/device-token", "Receive push on this device until it signs out").input(deviceTokenSchema).output(done),
+  list: route(
+    "player",
+    "GET",
+    "/notifications",
+    "List your inbox: questions first, then newest first",
+  )
+    .input(paging)
+    .output(pageOf(notificationSchema)),
+  badges: route(
+    "player",
+    "GET",
+    "/me/badges",
+    "Count what is new in the inbox, and the unread chats",
+  ).output(badgesSchema),
+  markRead: route(
+    "player",
+    "POST",
+    "/notifications/read",
+    "Mark the inbox read up to an instant",
+  )
+    .input(z.object({ until: instant }))
+    .output(done),
+  registerDevice: route(
+    "player",
+    "PUT",
+    "/me/device-token",
+    "Receive push on this device until it signs out",
+  )
+    .input(deviceTokenSchema)
+    .output(done),
 };

@@ -20,5 +20,7 @@ const placeQuery = paging.extend({ q: searchText });
 export type PlaceQuery = z.infer<typeof placeQuery>;
 
 export const places = {
-  search: route("account", "GET", "/places", "Search places, best first").input(placeQuery).output(pageOf(placeSchema)),
+  search: route("account", "GET", "/places", "Search places, best first")
+    .input(placeQuery)
+    .output(pageOf(placeSchema)),
 };

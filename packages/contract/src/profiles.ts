@@ -32,8 +32,15 @@ export const publicProfileSchema = playerSchema.extend({
 export type PublicProfile = z.infer<typeof publicProfileSchema>;
 
 export const profiles = {
-  search: route("player", "GET", "/profiles", "Find players by name, your own city first")
+  search: route(
+    "player",
+    "GET",
+    "/profiles",
+    "Find players by name, your own city first",
+  )
     .input(paging.extend({ q: searchText }))
     .output(pageOf(playerSchema.extend({ city: z.string().nullable() }))),
-  get: route("player", "GET", "/profiles/{id}", "Read a public profile").input(byId).output(publicProfileSchema),
+  get: route("player", "GET", "/profiles/{id}", "Read a public profile")
+    .input(byId)
+    .output(publicProfileSchema),
 };

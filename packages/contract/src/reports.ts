@@ -9,8 +9,12 @@ export const reportForm = z.object({
   targetType: z.enum(REPORT_TARGETS),
   targetId: id,
   reason: prose(1, 600, "Give a reason of up to 600 characters."),
-  messageId: id.optional().describe("The player's message that the report is about"),
-  requestId: id.optional().describe("The player's request whose note the report is about"),
+  messageId: id
+    .optional()
+    .describe("The player's message that the report is about"),
+  requestId: id
+    .optional()
+    .describe("The player's request whose note the report is about"),
 });
 export type ReportForm = z.infer<typeof reportForm>;
 
@@ -24,5 +28,12 @@ const reportSchema = z.object({
 export type Report = z.infer<typeof reportSchema>;
 
 export const reports = {
-  create: route("player", "POST", "/reports", "Report a player or a table to the moderators").input(reportForm).output(reportSchema),
+  create: route(
+    "player",
+    "POST",
+    "/reports",
+    "Report a player or a table to the moderators",
+  )
+    .input(reportForm)
+    .output(reportSchema),
 };

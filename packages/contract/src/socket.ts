@@ -9,7 +9,11 @@ import { id, line, point, prose, type DONE } from "./fields";
 import type { Notification } from "./notifications";
 import { radiusChoice, slot } from "./requests";
 
-export const messageText = prose(1, MAX_MESSAGE_LENGTH, "A message has 1 to 2,000 characters.");
+export const messageText = prose(
+  1,
+  MAX_MESSAGE_LENGTH,
+  "A message has 1 to 2,000 characters.",
+);
 
 const inChat = z.object({
   chatId: id,
@@ -25,7 +29,9 @@ export const clientEvents = {
   "play:unwatch": z.object({}).default({}),
 };
 export type ClientEvent = keyof typeof clientEvents;
-export type ClientPayload<Event extends ClientEvent> = z.infer<(typeof clientEvents)[Event]>;
+export type ClientPayload<Event extends ClientEvent> = z.infer<
+  (typeof clientEvents)[Event]
+>;
 
 export interface ClientResults {
   "message:send": Message;
@@ -33,13 +39,14 @@ export interface ClientResults {
   "play:watch": typeof DONE;
   "play:unwatch": typeof DONE;
 }
-export type Acknowledgement<Event extends ClientEvent> = ClientResults[Event] | { error: ErrorBody };
+export type Acknowledgement<Event extends ClientEvent> =
+  ClientResults[Event] | { error: ErrorBody };
 
 export interface ServerPayloads {
   "message:new": Message;
   "chat:read": { chatId: string; seq: number };
   "chat:blocked": ErrorBody & { chatId: string };
-  "notification:new": Notification;
+  "notification:new": Omit<Notification, "id" | "isRead" | "createdAt">;
   /** Some request changed in the watched area. It names none, so it can reveal none. */
   "play:changed": Record<string, never>;
   /** What the app holds of these resources is out of date. */

@@ -7,8 +7,17 @@ export type Pool = pg.Pool;
 /** The database, or a transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
 
-export function openPool(url: string, size: number, onError: (error: Error) => void): Pool {
-  const pool = new pg.Pool({ connectionString: url, max: size, idleTimeoutMillis: 300_000, connectionTimeoutMillis: 30_000 });
+export function openPool(
+  url: string,
+  size: number,
+  onError: (error: Error) => void,
+): Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    idleTimeoutMillis: 300_000,
+    connectionTimeoutMillis: 30_000,
+  });
   // A client with no listener of its own takes the process down when PostgreSQL restarts.
   pool.on("connect", (client) => client.on("error", onError));
   pool.on("error", onError);

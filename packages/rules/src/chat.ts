@@ -5,13 +5,30 @@ export type ChatKind = (typeof CHAT_KINDS)[number];
 
 /** Things that happened, shown as a line in the conversation. */
 export const LINE_KINDS = [
-  "joined", "left", "released", "called_off", "accepted", "declined", "withdrawn", "moved",
-  "group_created", "member_added", "member_left", "renamed",
-  "walkover", "corrected",
+  "joined",
+  "left",
+  "released",
+  "called_off",
+  "accepted",
+  "declined",
+  "withdrawn",
+  "moved",
+  "group_created",
+  "member_added",
+  "member_joined",
+  "member_left",
+  "renamed",
+  "walkover",
+  "corrected",
 ] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
-export const MESSAGE_KINDS = ["text", "proposal", "result", ...LINE_KINDS] as const;
+export const MESSAGE_KINDS = [
+  "text",
+  "proposal",
+  "result",
+  ...LINE_KINDS,
+] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -33,7 +50,10 @@ export type ContactBar = (typeof CONTACT_BARS)[number];
 /** What stops a direct message to this player, or null if nothing does. */
 export function contactBar(addressee: Addressee): ContactBar | null {
   if (addressee.isBlocked || !addressee.isActive) return "unavailable";
-  const isWelcome = addressee.contactPref === "chat_only" || addressee.isFriend || addressee.hasSpoken;
+  const isWelcome =
+    addressee.contactPref === "chat_only" ||
+    addressee.isFriend ||
+    addressee.hasSpoken;
   return isWelcome ? null : "friends_only";
 }
 

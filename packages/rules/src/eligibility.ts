@@ -3,7 +3,15 @@ import { statusAt, type RequestStatus } from "./requests";
 import type { Instant } from "./time";
 
 export const ELIGIBILITIES = [
-  "eligible", "out_of_range", "own", "joined", "hidden", "released", "taken", "expired", "cancelled",
+  "eligible",
+  "out_of_range",
+  "own",
+  "joined",
+  "hidden",
+  "released",
+  "taken",
+  "expired",
+  "cancelled",
 ] as const;
 export type Eligibility = (typeof ELIGIBILITIES)[number];
 
@@ -20,7 +28,11 @@ export interface RequestFacts extends RatingRange {
 }
 
 /** The one verdict behind both the Play list and Join. */
-export function eligibility(request: RequestFacts, player: { id: string; rating: number }, now: Date): Eligibility {
+export function eligibility(
+  request: RequestFacts,
+  player: { id: string; rating: number },
+  now: Date,
+): Eligibility {
   if (request.creatorId === player.id) return "own";
   if (request.isBlocked) return "hidden";
 
@@ -33,9 +45,13 @@ export function eligibility(request: RequestFacts, player: { id: string; rating:
   return inRange(player.rating, request) ? "eligible" : "out_of_range";
 }
 
-export const isListed = (verdict: Eligibility): boolean => verdict === "eligible" || verdict === "out_of_range";
+export const isListed = (verdict: Eligibility): boolean =>
+  verdict === "eligible" || verdict === "out_of_range";
 
-export const WHY_NOT_JOINABLE: Record<Exclude<Eligibility, "eligible" | "joined">, string> = {
+export const WHY_NOT_JOINABLE: Record<
+  Exclude<Eligibility, "eligible" | "joined">,
+  string
+> = {
   out_of_range: "Your rating is outside the range this player wants.",
   own: "This is your own request.",
   hidden: "This request is not available.",

@@ -21,7 +21,9 @@ const wrapLongitude = (lng: number): number => ((lng + 540) % 360) - 180;
 export function distanceKm(a: Point, b: Point): number {
   const haversine =
     Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
-    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+    Math.cos(radians(a.lat)) *
+      Math.cos(radians(b.lat)) *
+      Math.sin(radians(b.lng - a.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
@@ -32,8 +34,16 @@ export function boxAround(centre: Point, radiusKm: number): Box {
   const latSpan = radiusKm / KM_PER_DEGREE;
   const south = Math.max(-90, centre.lat - latSpan);
   const north = Math.min(90, centre.lat + latSpan);
-  if (south === -90 || north === 90) return { south, north, west: -180, east: 180 };
+  if (south === -90 || north === 90)
+    return { south, north, west: -180, east: 180 };
 
-  const lngSpan = Math.asin(Math.sin(radians(latSpan)) / Math.cos(radians(centre.lat))) / radians(1);
-  return { south, north, west: wrapLongitude(centre.lng - lngSpan), east: wrapLongitude(centre.lng + lngSpan) };
+  const lngSpan =
+    Math.asin(Math.sin(radians(latSpan)) / Math.cos(radians(centre.lat))) /
+    radians(1);
+  return {
+    south,
+    north,
+    west: wrapLongitude(centre.lng - lngSpan),
+    east: wrapLongitude(centre.lng + lngSpan),
+  };
 }

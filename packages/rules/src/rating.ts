@@ -1,6 +1,10 @@
 import type { Level } from "./players";
 
-export const STARTING_RATING: Record<Level, number> = { beginner: 1000, intermediate: 1200, advanced: 1400 };
+export const STARTING_RATING: Record<Level, number> = {
+  beginner: 1000,
+  intermediate: 1200,
+  advanced: 1400,
+};
 export const LOWEST_RATING = 100;
 export const HIGHEST_RATING_BOUND = 10_000;
 export const MATCHES_TO_BE_RANKED = 3;
@@ -13,9 +17,12 @@ export interface RatingRange {
 }
 
 export const inRange = (rating: number, range: RatingRange): boolean =>
-  rating >= (range.minRating ?? -Infinity) && rating <= (range.maxRating ?? Infinity);
+  rating >= (range.minRating ?? -Infinity) &&
+  rating <= (range.maxRating ?? Infinity);
 
-export const rangeNear = (rating: number): { minRating: number; maxRating: number } => ({
+export const rangeNear = (
+  rating: number,
+): { minRating: number; maxRating: number } => ({
   minRating: Math.max(LOWEST_RATING, rating - NEAR),
   maxRating: rating + NEAR,
 });
@@ -24,7 +31,8 @@ export const rangeNear = (rating: number): { minRating: number; maxRating: numbe
 export const winChance = (rating: number, opponentRating: number): number =>
   1 / (1 + 10 ** ((opponentRating - rating) / 400));
 
-export type LevelFit = "much_weaker" | "weaker" | "even" | "stronger" | "much_stronger";
+export type LevelFit =
+  "much_weaker" | "weaker" | "even" | "stronger" | "much_stronger";
 
 export function levelFit(rating: number, opponentRating: number): LevelFit {
   const gap = opponentRating - rating;

@@ -13,12 +13,17 @@ export interface TimeWindow {
 
 export const millis = (instant: Instant): number => new Date(instant).getTime();
 
-export const after = (instant: Instant, duration: number): Date => new Date(millis(instant) + duration);
+export const after = (instant: Instant, duration: number): Date =>
+  new Date(millis(instant) + duration);
 
-export const hasEnded = (window: Pick<TimeWindow, "endsAt">, now: Date): boolean =>
-  millis(window.endsAt) <= now.getTime();
+export const hasEnded = (
+  window: Pick<TimeWindow, "endsAt">,
+  now: Date,
+): boolean => millis(window.endsAt) <= now.getTime();
 
-export const lengthOf = (window: TimeWindow): number => millis(window.endsAt) - millis(window.startsAt);
+export const lengthOf = (window: TimeWindow): number =>
+  millis(window.endsAt) - millis(window.startsAt);
 
 export const overlap = (a: TimeWindow, b: TimeWindow): boolean =>
-  millis(a.startsAt) < millis(b.endsAt) && millis(b.startsAt) < millis(a.endsAt);
+  millis(a.startsAt) < millis(b.endsAt) &&
+  millis(b.startsAt) < millis(a.endsAt);

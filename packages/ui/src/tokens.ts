@@ -22,7 +22,15 @@ export const palette = {
 
 export type ColorName = keyof typeof palette;
 
-export const avatarTints = ["#3b2f50", "#213a52", "#4d3320", "#4d2530", "#21423b", "#2b3350", "#3d4020"] as const;
+export const avatarTints = [
+  "#3b2f50",
+  "#213a52",
+  "#4d3320",
+  "#4d2530",
+  "#21423b",
+  "#2b3350",
+  "#3d4020",
+] as const;
 
 export const fonts = {
   plex: "IBMPlexSans_400Regular",

@@ -1,4 +1,10 @@
-import { boolean, index, pgTable, text, uniqueIndex } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+} from "drizzle-orm/pg-core";
 
 import { instant } from "../columns";
 
@@ -18,7 +24,10 @@ export const authUsers = pgTable("auth_users", {
   image: text(),
 });
 
-const userId = () => text().notNull().references(() => authUsers.id, { onDelete: "cascade" });
+const userId = () =>
+  text()
+    .notNull()
+    .references(() => authUsers.id, { onDelete: "cascade" });
 
 export const authSessions = pgTable(
   "auth_sessions",
@@ -50,7 +59,10 @@ export const authAccounts = pgTable(
   },
   (table) => [
     index("auth_accounts_by_user").on(table.userId),
-    uniqueIndex("auth_accounts_one_per_identity").on(table.providerId, table.accountId),
+    uniqueIndex("auth_accounts_one_per_identity").on(
+      table.providerId,
+      table.accountId,
+    ),
   ],
 );
 

@@ -1,5 +1,16 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, index, integer, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { CHAT_KINDS, type MessageKind } from "@edgeball/rules/chat";
 
@@ -22,11 +33,17 @@ export const chats = pgTable(
   },
   (table) => [
     uniqueIndex("chats_one_per_pair").on(table.firstId, table.secondId),
-    check("chats_direct_have_an_ordered_pair", sql`(${table.kind} = 'direct') = coalesce(${table.firstId} < ${table.secondId}, false)`),
+    check(
+      "chats_direct_have_an_ordered_pair",
+      sql`(${table.kind} = 'direct') = coalesce(${table.firstId} < ${table.secondId}, false)`,
+    ),
   ],
 );
 
-export const chatRef = () => uuid().notNull().references(() => chats.id, { onDelete: "cascade" });
+export const chatRef = () =>
+  uuid()
+    .notNull()
+    .references(() => chats.id, { onDelete: "cascade" });
 
 export const chatMembers = pgTable(
   "chat_members",
@@ -36,7 +53,10 @@ export const chatMembers = pgTable(
     readSeq: integer().notNull().default(0),
     hasSpoken: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.chatId, table.profileId] }), index("chat_members_by_profile").on(table.profileId)],
+  (table) => [
+    primaryKey({ columns: [table.chatId, table.profileId] }),
+    index("chat_members_by_profile").on(table.profileId),
+  ],
 );
 
 export const messages = pgTable(
@@ -55,6 +75,10 @@ export const messages = pgTable(
   },
   (table) => [
     uniqueIndex("messages_in_order").on(table.chatId, table.seq),
-    uniqueIndex("messages_sent_once").on(table.senderId, table.chatId, table.clientId),
+    uniqueIndex("messages_sent_once").on(
+      table.senderId,
+      table.chatId,
+      table.clientId,
+    ),
   ],
 );

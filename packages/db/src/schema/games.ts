@@ -1,5 +1,12 @@
 import { sql } from "drizzle-orm";
-import { boolean, index, pgEnum, pgTable, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { GAME_STATUSES } from "@edgeball/rules/requests";
 
@@ -19,7 +26,9 @@ export const games = pgTable(
     chatId: chatRef(),
     hostId: profileRef().notNull(),
     guestId: profileRef().notNull(),
-    locationId: uuid().notNull().references(() => locations.id),
+    locationId: uuid()
+      .notNull()
+      .references(() => locations.id),
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
     status: gameStatus().notNull(),
@@ -32,7 +41,11 @@ export const games = pgTable(
     index("games_by_chat").on(table.chatId, table.endsAt),
     index("games_by_host").on(table.hostId, table.endsAt),
     index("games_by_guest").on(table.guestId, table.endsAt),
-    index("games_to_remind").on(table.startsAt).where(sql`${table.status} = 'on' and not ${table.reminded}`),
-    uniqueIndex("games_one_per_request").on(table.requestId).where(sql`${table.status} = 'on'`),
+    index("games_to_remind")
+      .on(table.startsAt)
+      .where(sql`${table.status} = 'on' and not ${table.reminded}`),
+    uniqueIndex("games_one_per_request")
+      .on(table.requestId)
+      .where(sql`${table.status} = 'on'`),
   ],
 );

@@ -1,5 +1,13 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, index, integer, pgEnum, pgTable, text } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+} from "drizzle-orm/pg-core";
 
 import { TABLE_KINDS, TABLE_STATUSES } from "@edgeball/rules/tables";
 

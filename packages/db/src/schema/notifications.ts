@@ -1,7 +1,19 @@
 import { sql } from "drizzle-orm";
-import { boolean, index, pgEnum, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
-import type { NotificationKind, QuestionType, TargetType } from "@edgeball/rules/notifications";
+import type {
+  NotificationKind,
+  QuestionType,
+  TargetType,
+} from "@edgeball/rules/notifications";
 import { PLATFORMS } from "@edgeball/rules/players";
 
 import { instant, primaryId } from "../columns";
@@ -29,7 +41,9 @@ export const notifications = pgTable(
   (table) => [
     index("notifications_by_profile").on(table.profileId, table.createdAt),
     index("notifications_by_actor").on(table.actorId),
-    uniqueIndex("notifications_ask_once").on(table.questionId, table.questionType, table.profileId).where(sql`${table.questionId} is not null`),
+    uniqueIndex("notifications_ask_once")
+      .on(table.questionId, table.questionType, table.profileId)
+      .where(sql`${table.questionId} is not null`),
   ],
 );
 
@@ -42,7 +56,12 @@ export const deviceTokens = pgTable(
     platform: devicePlatform().notNull(),
     profileId: profileRef().notNull(),
     // Signing out stops the pushes to that device.
-    sessionId: text().notNull().references(() => authSessions.id, { onDelete: "cascade" }),
+    sessionId: text()
+      .notNull()
+      .references(() => authSessions.id, { onDelete: "cascade" }),
   },
-  (table) => [index("device_tokens_by_profile").on(table.profileId), index("device_tokens_by_session").on(table.sessionId)],
+  (table) => [
+    index("device_tokens_by_profile").on(table.profileId),
+    index("device_tokens_by_session").on(table.sessionId),
+  ],
 );

@@ -1,10 +1,21 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgEnum, pgTable, primaryKey, uniqueIndex } from "drizzle-orm/pg-core";
+import {
+  check,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  uniqueIndex,
+} from "drizzle-orm/pg-core";
 
 import { primaryId } from "../columns";
 import { profileRef } from "./profiles";
 
-export const friendshipStatus = pgEnum("friendship_status", ["pending", "accepted", "declined"]);
+export const friendshipStatus = pgEnum("friendship_status", [
+  "pending",
+  "accepted",
+  "declined",
+]);
 
 export const friendships = pgTable(
   "friendships",
@@ -15,7 +26,10 @@ export const friendships = pgTable(
     status: friendshipStatus().notNull(),
   },
   ({ requesterId, addresseeId }) => [
-    uniqueIndex("friendships_one_per_pair").on(sql`least(${requesterId}, ${addresseeId})`, sql`greatest(${requesterId}, ${addresseeId})`),
+    uniqueIndex("friendships_one_per_pair").on(
+      sql`least(${requesterId}, ${addresseeId})`,
+      sql`greatest(${requesterId}, ${addresseeId})`,
+    ),
     index("friendships_by_requester").on(requesterId, addresseeId),
     index("friendships_by_addressee").on(addresseeId, requesterId),
     check("friendships_take_two", sql`${requesterId} <> ${addresseeId}`),

@@ -28,5 +28,7 @@ export const placeNames = pgTable(
     placeId: text().notNull(),
     weight: real().notNull(),
   },
-  (table) => [index("place_names_by_key").on(table.key, table.weight, table.placeId)],
+  (table) => [
+    index("place_names_by_key").on(table.key, table.weight, table.placeId),
+  ],
 );

@@ -1,4 +1,14 @@
-import { bigint, bigserial, index, integer, json, pgTable, primaryKey, text, varchar } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  bigserial,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  varchar,
+} from "drizzle-orm/pg-core";
 
 import { bytes, instant } from "../columns";
 import { authUsers } from "./auth";
@@ -7,13 +17,18 @@ import { authUsers } from "./auth";
 export const rememberedAnswers = pgTable(
   "remembered_answers",
   {
-    authId: text().notNull().references(() => authUsers.id, { onDelete: "cascade" }),
+    authId: text()
+      .notNull()
+      .references(() => authUsers.id, { onDelete: "cascade" }),
     key: text().notNull(),
     fingerprint: text().notNull(),
     answer: json(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.authId, table.key] }), index("remembered_answers_by_age").on(table.createdAt)],
+  (table) => [
+    primaryKey({ columns: [table.authId, table.key] }),
+    index("remembered_answers_by_age").on(table.createdAt),
+  ],
 );
 
 /** In the shape, and column order, that rate-limiter-flexible expects. */

@@ -1,5 +1,15 @@
 import { sql, type SQL } from "drizzle-orm";
-import { check, doublePrecision, index, integer, pgEnum, pgTable, text, uuid, type AnyPgColumn } from "drizzle-orm/pg-core";
+import {
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from "drizzle-orm/pg-core";
 
 import type { NotificationKind } from "@edgeball/rules/notifications";
 import { CONTACT_PREFS, LEVELS, ROLES } from "@edgeball/rules/players";
@@ -12,13 +22,16 @@ export const playerLevel = pgEnum("player_level", LEVELS);
 export const contactPref = pgEnum("contact_pref", CONTACT_PREFS);
 export const playerRole = pgEnum("player_role", ROLES);
 
-export const afterFirstWord = (name: AnyPgColumn): SQL => sql`substr(${name}, strpos(${name}, ' ') + 1)`;
+export const afterFirstWord = (name: AnyPgColumn): SQL =>
+  sql`substr(${name}, strpos(${name}, ' ') + 1)`;
 
 export const profiles = pgTable(
   "profiles",
   {
     id: primaryId(),
-    authId: text().unique("profiles_one_per_account").references(() => authUsers.id, { onDelete: "set null" }),
+    authId: text()
+      .unique("profiles_one_per_account")
+      .references(() => authUsers.id, { onDelete: "set null" }),
     displayName: text().notNull(),
     searchName: searchKey().notNull(),
     photoId: uuid().references(() => photos.id, { onDelete: "set null" }),
@@ -35,7 +48,11 @@ export const profiles = pgTable(
     homeLng: doublePrecision(),
     contactPref: contactPref().notNull(),
     role: playerRole().notNull().default("player"),
-    mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),
+    mutedKinds: text()
+      .array()
+      .$type<NotificationKind[]>()
+      .notNull()
+      .default([]),
     suspendedAt: instant(),
     suspensionReason: text(),
     createdAt: instant().notNull(),
@@ -45,7 +62,9 @@ export const profiles = pgTable(
     index("profiles_by_name").on(table.searchName),
     index("profiles_by_surname").on(afterFirstWord(table.searchName)),
     index("profiles_by_city_and_name").on(table.cityId, table.searchName),
-    index("profiles_by_photo").on(table.photoId).where(sql`${table.photoId} is not null`),
+    index("profiles_by_photo")
+      .on(table.photoId)
+      .where(sql`${table.photoId} is not null`),
     check("profiles_rating_floor", sql`${table.rating} >= 100`),
     check(
       "profiles_have_a_home_until_deleted",

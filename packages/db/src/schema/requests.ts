@@ -1,5 +1,15 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { REQUEST_STATUSES, REQUEST_TYPES } from "@edgeball/rules/requests";
 
@@ -16,7 +26,9 @@ export const matchRequests = pgTable(
     id: primaryId(),
     creatorId: profileRef().notNull(),
     type: requestType().notNull(),
-    locationId: uuid().notNull().references(() => locations.id),
+    locationId: uuid()
+      .notNull()
+      .references(() => locations.id),
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
     minRating: integer(),
@@ -35,13 +47,29 @@ export const matchRequests = pgTable(
     const isOpen = sql`${table.status} = 'open'`;
     return [
       index("match_requests_for_play")
-        .on(table.lat, table.lng, table.endsAt, table.startsAt, table.type, table.creatorRating, table.friendsOnly, table.creatorId, table.id)
+        .on(
+          table.lat,
+          table.lng,
+          table.endsAt,
+          table.startsAt,
+          table.type,
+          table.creatorRating,
+          table.friendsOnly,
+          table.creatorId,
+          table.id,
+        )
         .where(isOpen),
       index("match_requests_to_expire").on(table.endsAt).where(isOpen),
       index("match_requests_by_creator").on(table.creatorId, table.createdAt),
       index("match_requests_by_location").on(table.locationId, table.endsAt),
-      check("match_requests_end_after_start", sql`${table.endsAt} > ${table.startsAt}`),
-      check("match_requests_matched_have_a_joiner", sql`(${table.status} = 'matched') = (${table.joinedBy} is not null)`),
+      check(
+        "match_requests_end_after_start",
+        sql`${table.endsAt} > ${table.startsAt}`,
+      ),
+      check(
+        "match_requests_matched_have_a_joiner",
+        sql`(${table.status} = 'matched') = (${table.joinedBy} is not null)`,
+      ),
     ];
   },
 );
@@ -50,7 +78,9 @@ export const requestReleases = pgTable(
   "request_releases",
   {
     profileId: profileRef().notNull(),
-    requestId: uuid().notNull().references(() => matchRequests.id, { onDelete: "cascade" }),
+    requestId: uuid()
+      .notNull()
+      .references(() => matchRequests.id, { onDelete: "cascade" }),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.requestId] })],
 );

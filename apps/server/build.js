@@ -1,0 +1,27 @@
+import { cp, rm } from "node:fs/promises";
+
+import { build } from "esbuild";
+
+await rm("dist", { recursive: true, force: true });
+await build({
+  entryPoints: ["src/main.ts", "src/cli/*.ts"],
+  entryNames: "[name]",
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  format: "esm",
+  target: "node20",
+  sourcemap: true,
+  external: ["sharp", "pg-native", "typescript"],
+  // CommonJS dependencies expect these three, which an ES module lacks.
+  banner: {
+    js: `import { createRequire as requireFrom } from "node:module";
+const require = requireFrom(import.meta.url);
+const __filename = import.meta.filename;
+const __dirname = import.meta.dirname;`,
+  },
+  logLevel: "info",
+});
+await cp("../../packages/db/src/migrations", "dist/migrations", {
+  recursive: true,
+});

@@ -1,0 +1,64 @@
+import type {
+  IncomingMessage,
+  RequestListener,
+  ServerResponse,
+} from "node:http";
+
+import type { Context } from "@edgeball/api";
+import { toErrorBody } from "@edgeball/api/lib/error-body";
+
+import { sharedLinkPage } from "../pages/shared-link";
+import { describeApi } from "./openapi";
+import { createRestHandler } from "./rest";
+
+function sendJson(
+  response: ServerResponse,
+  status: number,
+  body: unknown,
+): void {
+  response
+    .writeHead(status, { "content-type": "application/json" })
+    .end(JSON.stringify(body));
+}
+
+export function createListener(
+  context: Context,
+  trustedProxies: number,
+): RequestListener {
+  const handleRest = createRestHandler(context, trustedProxies);
+  let description: Promise<unknown> | undefined;
+
+  async function respond(
+    request: IncomingMessage,
+    response: ServerResponse,
+  ): Promise<void> {
+    const [path = ""] = (request.url ?? "").split("?", 1);
+    if (path.startsWith("/api/") && (await handleRest(request, response, path)))
+      return;
+    if (path === "/api/openapi.json")
+      return sendJson(
+        response,
+        200,
+        await (description ??= describeApi(context.publicUrl)),
+      );
+
+    const page = sharedLinkPage(path);
+    if (page)
+      response
+        .writeHead(200, { "content-type": "text/html; charset=utf-8" })
+        .end(page);
+    else
+      sendJson(response, 404, {
+        code: "NOT_FOUND",
+        message: "There is nothing at this address.",
+      });
+  }
+
+  return (request, response) => {
+    respond(request, response).catch((error: unknown) => {
+      const body = toErrorBody(error, context.log);
+      if (response.headersSent) response.destroy();
+      else sendJson(response, 500, body);
+    });
+  };
+}

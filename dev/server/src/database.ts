@@ -1,0 +1,56 @@
+import pg from "pg";
+
+import { readDatabaseUrl } from "@edgeball/env";
+import { unreachable } from "@edgeball/server/database";
+
+const README_DATABASE = "postgres://edgeball:edgeball@localhost:5432/edgeball";
+const NO_SUCH_DATABASE = "3D000";
+
+/** `DATABASE_URL` or the README's, pointed at another database if one is named. */
+export function devDatabaseUrl(name?: string): string {
+  const url = new URL(
+    readDatabaseUrl({
+      DATABASE_URL: process.env.DATABASE_URL || README_DATABASE,
+    }),
+  );
+  if (name) url.pathname = name;
+  return url.href;
+}
+
+const quotedName = (url: string): string =>
+  pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+
+async function runAt(url: string, statement: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+const administer = (statement: string): Promise<void> =>
+  runAt(devDatabaseUrl("postgres"), statement).catch((cause: unknown) =>
+    Promise.reject(unreachable(devDatabaseUrl(), cause)),
+  );
+
+export const createDatabase = (
+  url: string,
+  templateUrl?: string,
+): Promise<void> =>
+  administer(
+    `create database ${quotedName(url)} encoding 'UTF8' template ${templateUrl ? quotedName(templateUrl) : "template0"}`,
+  );
+
+export const dropDatabase = (url: string): Promise<void> =>
+  administer(`drop database if exists ${quotedName(url)}`);
+
+export async function ensureDatabase(url: string): Promise<void> {
+  try {
+    await runAt(url, "select 1");
+  } catch (cause) {
+    if (!(cause instanceof pg.DatabaseError && cause.code === NO_SUCH_DATABASE))
+      throw unreachable(url, cause);
+    await createDatabase(url);
+  }
+}

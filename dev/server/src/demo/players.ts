@@ -1,0 +1,82 @@
+import type { Context } from "@edgeball/api";
+import { toSearchKey } from "@edgeball/api/lib/search-key";
+import { findPlaces } from "@edgeball/api/services/places/search";
+import { setUpProfile } from "@edgeball/api/services/profiles/me";
+import { authUsers } from "@edgeball/db/schema/auth";
+import { profiles } from "@edgeball/db/schema/profiles";
+import type { Level } from "@edgeball/rules/players";
+import { after, DAY } from "@edgeball/rules/time";
+
+/** Made-up people, by neighbourhood. */
+const RESIDENTS = {
+  Kreuzberg: `Alex Kern, Mara Vogt, Tomek Lis, Aylin Kaya, Piet Adler, Lena Roth, Sam Okoro, Jonas Beck, Tara Engel, Dan Moss,
+    Elif Demir, Noor Haddad, Nam Tran, Greta Lund, Mateo Ruiz, Ida Brandt, Yusuf Aksoy, Hanna Wolff, Luca Ferri, Maja Novak,
+    Oskar Thiel, Priya Nair, Ben Krüger, Maximiliane von Hohenberg-Roth`,
+  Neukölln: `Sofia Marin, Kim Weber, Emre Polat, Clara Busch, Idris Bello, Nele Sommer, Rafa Costa, Leyla Aydin, Finn Albers,
+    Mina Park, Tobias Renz, Zoe Laurent, Karim Saleh, Paula Stein`,
+  Friedrichshain: `Wei Chen, Anna Kowal, Jule Hartung, Marek Dvořák, Sina Falk, Theo Lange, Yuki Mori, Robin Voss, Ines Prado,
+    Carl Ekberg, Dana Levi, Moritz Haas`,
+  "Prenzlauer Berg": `Frida Holm, Anton Reich, Chiara Neri, Henrik Dahl, Lotte Maas, Arjun Mehta, Svenja Kurz, Pavel Orlov,
+    Merle Jansen, Hugo Blanc`,
+  Mitte:
+    "Nora Seidel, Jin Seo, Felix Arndt, Amira Said, Liam Doyle, Katja Berg, Omar Faruk, Romy Pohl",
+  Schöneberg:
+    "Uwe Lindner, Birgit Kunze, Diego Vega, Thea Winter, Milan Petrović, Ruth Amsel",
+  Wedding:
+    "Can Yilmaz, Edda Fuchs, Kofi Mensah, Lina Horn, Bao Pham, Vera Scholz",
+};
+
+const LEVEL_PATTERN: Level[] = [
+  "intermediate",
+  "intermediate",
+  "advanced",
+  "beginner",
+  "intermediate",
+];
+
+const PLAYERS = Object.entries(RESIDENTS).flatMap(([neighbourhood, names]) =>
+  names.split(/,\s+/).map((name) => ({ name, neighbourhood })),
+);
+
+export const PLAYER_NAMES = PLAYERS.map(({ name }) => name);
+
+export const emailOf = (name: string): string =>
+  `${toSearchKey(name).split(" ")[0]}@example.com`;
+
+export const TEST_LOGINS = PLAYER_NAMES.slice(0, 4).map((name) => ({
+  name,
+  email: emailOf(name),
+}));
+
+export const hasPlayers = async (ctx: Context): Promise<boolean> =>
+  (await ctx.db.$count(profiles)) >= PLAYERS.length;
+
+export async function addPlayers(ctx: Context): Promise<void> {
+  const joinedAt = after(ctx.now(), -200 * DAY);
+  for (const [index, { name, neighbourhood }] of PLAYERS.entries()) {
+    const authId = `demo-${index}`;
+    await ctx.db
+      .insert(authUsers)
+      .values({
+        id: authId,
+        name: "",
+        email: emailOf(name),
+        emailVerified: true,
+        createdAt: joinedAt,
+        updatedAt: joinedAt,
+      });
+    const homes = await findPlaces(ctx, {
+      q: `${neighbourhood} Berlin`,
+      limit: 1,
+    });
+    await setUpProfile(
+      { ...ctx, now: () => joinedAt, account: { authId, sessionId: "" } },
+      {
+        displayName: name,
+        homePlaceId: homes.items[0]?.id ?? "",
+        level: LEVEL_PATTERN[index % LEVEL_PATTERN.length] ?? "intermediate",
+        contactPref: index % 20 === 19 ? "friends_only" : "chat_only",
+      },
+    );
+  }
+}

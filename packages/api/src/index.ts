@@ -1,0 +1,4 @@
+export { createContext, type Context } from "./context";
+export { jobs, sweeps } from "./jobs";
+export { router } from "./routers";
+export { serveSockets, socketRealtime } from "./sockets";

@@ -1,0 +1,17 @@
+import type { Context } from "../context";
+import { remindOfGames } from "../services/games/reminders";
+import { sendAlerts } from "../services/requests/alerts";
+import { expireRequests } from "../services/requests/post";
+
+/** Work that a service queues for one id. */
+export const jobs = {
+  sendAlerts,
+} satisfies Record<string, (ctx: Context, id: string) => Promise<void>>;
+
+export type JobName = keyof typeof jobs;
+
+/** Deadlines. Each runs every minute and is idempotent, so downtime or a crash only delays it. */
+export const sweeps = {
+  expireRequests,
+  remindOfGames,
+} satisfies Record<string, (ctx: Context) => Promise<void>>;

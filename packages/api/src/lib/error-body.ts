@@ -1,0 +1,13 @@
+import type { Logger } from "pino";
+
+import { Refusal, type ErrorBody } from "@edgeball/contract/errors";
+
+/** A refusal speaks for itself. Anything else is logged, and tells the caller nothing. */
+export function toErrorBody(err: unknown, log: Logger): ErrorBody {
+  if (err instanceof Refusal) return { code: err.code, message: err.message };
+  log.error({ err }, "unexpected failure");
+  return {
+    code: "INTERNAL_SERVER_ERROR",
+    message: "Something went wrong on our side. Please try again.",
+  };
+}

@@ -1,0 +1,98 @@
+import { eq, inArray, sql, type SQL } from "drizzle-orm";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
+
+import type { Me } from "@edgeball/contract/me";
+import type { Db } from "@edgeball/db";
+import { authUsers } from "@edgeball/db/schema/auth";
+import { profiles } from "@edgeball/db/schema/profiles";
+
+import { photoUrl } from "./photos";
+import { iso, only, param, prepared } from "./sql";
+
+export type ProfileRow = typeof profiles.$inferSelect;
+export type NewProfile = typeof profiles.$inferInsert;
+
+type ShownField = "id" | "displayName" | "rating" | "ratedMatches";
+
+/** Selects a `Player` from `profiles` or an alias of it. */
+export const playerColumns = <
+  Table extends Record<ShownField | "photoId", AnyPgColumn>,
+>(
+  table: Table,
+): Pick<Table, ShownField> & { photoUrl: SQL<string | null> } => ({
+  id: table.id,
+  displayName: table.displayName,
+  photoUrl: photoUrl(table.photoId),
+  rating: table.rating,
+  ratedMatches: table.ratedMatches,
+});
+
+// Only a deleted profile has no home, and it has no session either.
+export const homeColumns = {
+  homeLat: sql<number>`${profiles.homeLat}`,
+  homeLng: sql<number>`${profiles.homeLng}`,
+};
+
+export const isActive = sql<boolean>`(${profiles.deletedAt} is null and ${profiles.suspendedAt} is null)`;
+
+const ownProfile = prepared((db) =>
+  db
+    .select({
+      ...playerColumns(profiles),
+      ...homeColumns,
+      email: authUsers.email,
+      level: profiles.level,
+      contactPref: profiles.contactPref,
+      role: profiles.role,
+      homePlaceId: sql<string>`coalesce(${profiles.neighbourhoodId}, ${profiles.cityId})`,
+      neighbourhood: profiles.neighbourhood,
+      city: sql<string>`${profiles.city}`,
+      countryCode: sql<string>`${profiles.countryCode}`,
+      mutedKinds: profiles.mutedKinds,
+      createdAt: iso(profiles.createdAt),
+    })
+    .from(profiles)
+    .innerJoin(authUsers, eq(authUsers.id, profiles.authId))
+    .where(eq(profiles.id, param("id")))
+    .prepare("own_profile"),
+);
+
+export const selectMe = (db: Db, id: string): Promise<Me> =>
+  ownProfile(db).execute({ id }).then(only);
+
+/** Undefined if the account has a profile already. */
+export async function insertProfile(
+  db: Db,
+  profile: NewProfile,
+): Promise<string | undefined> {
+  const [created] = await db
+    .insert(profiles)
+    .values(profile)
+    .onConflictDoNothing()
+    .returning({ id: profiles.id });
+  return created?.id;
+}
+
+export async function updateProfileRow(
+  db: Db,
+  id: string,
+  changes: Partial<NewProfile>,
+): Promise<void> {
+  if (Object.values(changes).every((value) => value === undefined)) return;
+  await db.update(profiles).set(changes).where(eq(profiles.id, id));
+}
+
+/**
+ * Whatever concerns a player or a pair starts here, so such changes take turns.
+ * Id order prevents deadlocks, and NO KEY lets foreign keys through.
+ */
+export const lockProfiles = (db: Db, ids: string[]): Promise<ProfileRow[]> =>
+  db
+    .select()
+    .from(profiles)
+    .where(inArray(profiles.id, ids))
+    .orderBy(profiles.id)
+    .for("no key update");
+
+export const lockProfile = (db: Db, id: string): Promise<ProfileRow> =>
+  lockProfiles(db, [id]).then(only);

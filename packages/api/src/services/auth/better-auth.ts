@@ -1,0 +1,49 @@
+import { betterAuth } from "better-auth/minimal";
+import { bearer } from "better-auth/plugins/bearer";
+import { emailOTP } from "better-auth/plugins/email-otp";
+
+import type { Db } from "@edgeball/db";
+import { SIGN_IN_CODE } from "@edgeball/rules/players";
+import { DAY, SECOND } from "@edgeball/rules/time";
+
+import type { Dependencies } from "../../context";
+import { hmac } from "../../lib/hmac";
+import { authStorage } from "../../repositories/sessions";
+
+export const SESSION_LIFE = 90 * DAY;
+export const RENEW_AFTER = DAY;
+
+/** Called from our own routes; its HTTP handler is never mounted. */
+export const createAuth = (
+  db: Db,
+  { secret, publicUrl, codeSender }: Dependencies,
+) =>
+  betterAuth({
+    secret,
+    baseURL: publicUrl,
+    database: authStorage(db),
+    // Its log lines quote e-mail addresses. What it throws, we log.
+    logger: { disabled: true },
+    telemetry: { enabled: false },
+    session: {
+      expiresIn: SESSION_LIFE / SECOND,
+      updateAge: RENEW_AFTER / SECOND,
+    },
+    // With its clean-up on, an expired code reads as a wrong one on the second try.
+    verification: { disableCleanup: true },
+    advanced: { ipAddress: { disableIpTracking: true } },
+    plugins: [
+      bearer({ requireSignature: true }),
+      emailOTP({
+        otpLength: SIGN_IN_CODE.digits,
+        expiresIn: SIGN_IN_CODE.minutes * 60,
+        allowedAttempts: SIGN_IN_CODE.tries,
+        storeOTP: {
+          hash: async (code) => hmac(secret, code).toString("base64url"),
+        },
+        sendVerificationOTP: ({ email, otp }) => codeSender.send(email, otp),
+      }),
+    ],
+  });
+
+export type Auth = ReturnType<typeof createAuth>;

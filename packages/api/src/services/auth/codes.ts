@@ -1,0 +1,70 @@
+import { isAPIError } from "better-auth/api";
+
+import type { SignedIn } from "@edgeball/contract/auth";
+import { Refusal, type ErrorBody } from "@edgeball/contract/errors";
+
+import type { Context } from "../../context";
+import { finishSignIn } from "./sessions";
+
+const CODE_FAILURES: Record<string, ErrorBody> = {
+  INVALID_OTP: {
+    code: "CODE_WRONG",
+    message: "That code is wrong. Check the latest e-mail.",
+  },
+  OTP_EXPIRED: {
+    code: "CODE_EXPIRED",
+    message: "That code has expired. Ask for a new one.",
+  },
+  TOO_MANY_ATTEMPTS: {
+    code: "TOO_MANY_TRIES",
+    message: "Too many tries. Ask for a new code.",
+  },
+};
+
+export async function sendCode(
+  ctx: Context,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
+  await ctx.limiter.spend("codesPerAddress", clientAddress);
+  await ctx.limiter.spend("codesPerEmail", email);
+
+  // Better Auth's own sending reports success when the mail fails.
+  const code = await ctx.auth.api.createVerificationOTP({
+    body: { email, type: "sign-in" },
+  });
+  try {
+    await ctx.codeSender.send(email, code);
+  } catch (err) {
+    ctx.log.error({ err }, "sign-in mail failed");
+    await ctx.limiter.refund("codesPerEmail", email);
+    // A refunded code must not be left to guess at.
+    const { internalAdapter } = await ctx.auth.$context;
+    await internalAdapter.deleteVerificationByIdentifier(
+      `sign-in-otp-${email}`,
+    );
+    throw new Refusal(
+      "MAIL_FAILED",
+      "We couldn't send the e-mail. Check the address and try again.",
+    );
+  }
+}
+
+export async function verifyCode(
+  ctx: Context,
+  email: string,
+  code: string,
+): Promise<SignedIn> {
+  try {
+    return finishSignIn(
+      ctx,
+      await ctx.auth.api.signInEmailOTP({
+        body: { email, otp: code },
+        returnHeaders: true,
+      }),
+    );
+  } catch (error) {
+    const failure = isAPIError(error) && CODE_FAILURES[error.body?.code ?? ""];
+    throw failure ? new Refusal(failure.code, failure.message) : error;
+  }
+}

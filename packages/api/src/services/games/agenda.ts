@@ -1,0 +1,39 @@
+import type { Agenda, Game } from "@edgeball/contract/games";
+
+import type { PlayerContext } from "../../context";
+import { found } from "../../lib/found";
+import { selectGame, selectUnfinishedGames } from "../../repositories/games";
+import {
+  selectOwnLastRequest,
+  selectOwnOpenRequests,
+} from "../../repositories/requests";
+import { withPlayer } from "../profiles/others";
+import { presentRequest } from "../requests/view";
+
+export async function readAgenda(ctx: PlayerContext): Promise<Agenda> {
+  const { db, viewer } = ctx;
+  const games = await selectUnfinishedGames(db, viewer.id, ctx.now());
+  const open = await selectOwnOpenRequests(db, viewer.id, ctx.now());
+  const last = await selectOwnLastRequest(db, viewer.id);
+  return {
+    games: games.filter((game) => game.status === "on"),
+    openRequests: open.map((request) => presentRequest(ctx, request)),
+    lastRequest: last ? presentRequest(ctx, last) : null,
+  };
+}
+
+export const readGame = async (ctx: PlayerContext, id: string): Promise<Game> =>
+  found(await selectGame(ctx.db, ctx.viewer.id, id), "game");
+
+/** Changes one of the viewer's games while both its players are locked, and returns it. */
+export async function changeGame(
+  outer: PlayerContext,
+  id: string,
+  change: (ctx: PlayerContext, game: Game) => Promise<void>,
+): Promise<Game> {
+  const { partner } = await readGame(outer, id);
+  return withPlayer(outer, partner.id, async (ctx) => {
+    await change(ctx, await readGame(ctx, id));
+    return readGame(ctx, id);
+  });
+}

@@ -1,0 +1,63 @@
+import { z } from "zod";
+
+import { id, type Page } from "@edgeball/contract/fields";
+import type {
+  NearbyTable,
+  TableFacts,
+  TableQuery,
+} from "@edgeball/contract/locations";
+import { shownDistanceKm } from "@edgeball/rules/geo";
+
+import type { PlayerContext } from "../../context";
+import { found } from "../../lib/found";
+import { mapPage, pageByKey } from "../../lib/paging";
+import { toSearchKey } from "../../lib/search-key";
+import {
+  selectLocation,
+  selectNearestTables,
+  type LocationRow,
+} from "../../repositories/locations";
+import { originOf } from "../profiles/me";
+
+const distanceKey = z.tuple([z.number(), id]);
+
+export async function listTables(
+  ctx: PlayerContext,
+  query: TableQuery,
+): Promise<Page<NearbyTable>> {
+  const search = {
+    viewerId: ctx.viewer.id,
+    circle: { ...originOf(ctx, query), radiusKm: query.radiusKm },
+    name: toSearchKey(query.q ?? ""),
+  };
+  const page = await pageByKey(
+    query,
+    distanceKey,
+    (after, limit) => selectNearestTables(ctx.db, { ...search, after, limit }),
+    (table) => [table.km, table.id],
+  );
+  return mapPage(page, ({ km, ...table }) => ({
+    ...table,
+    distanceKm: shownDistanceKm(km),
+  }));
+}
+
+export async function readTable(
+  ctx: PlayerContext,
+  locationId: string,
+): Promise<TableFacts> {
+  const table = await selectLocation(ctx.db, locationId);
+  return found(table?.status === "hidden" ? null : table, "table");
+}
+
+/** A table at which the viewer may arrange play: an approved one, or their own pending one. */
+export async function playableTable(
+  ctx: PlayerContext,
+  locationId: string,
+): Promise<LocationRow> {
+  const table = await selectLocation(ctx.db, locationId);
+  const isPlayable =
+    table?.status === "approved" ||
+    (table?.status === "pending" && table.createdBy === ctx.viewer.id);
+  return found(isPlayable ? table : null, "table");
+}

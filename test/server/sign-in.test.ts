@@ -1,0 +1,188 @@
+import { expect } from "vitest";
+
+import { STANDARD_RATES } from "@edgeball/api/services/rates";
+import { createLog } from "@edgeball/server/log";
+
+import { expectRefusal, test, testWith } from "../support/server-test";
+
+const email = "ana@example.com";
+
+async function askForCode(world) {
+  await world.client().auth.sendCode({ email });
+  const code = world.mailbox.latestCode(email);
+  return { code, wrong: code === "000000" ? "111111" : "000000" };
+}
+
+test("takes the address and the code as people type them, once", async ({
+  world,
+}) => {
+  const { auth } = world.client();
+  await auth.sendCode({ email: " Ana@Example.com " });
+  const code = world.mailbox.latestCode(email);
+
+  const { token } = await auth.verifyCode({
+    email: "ANA@example.com",
+    code: `${code.slice(0, 3)} ${code.slice(3)}`,
+  });
+
+  await expectRefusal(world.client(token).me.get(), "PROFILE_REQUIRED");
+  await expectRefusal(auth.verifyCode({ email, code }), "CODE_WRONG");
+});
+
+test("allows five tries", async ({ world }) => {
+  const { auth } = world.client();
+  const first = await askForCode(world);
+  for (let attempt = 0; attempt < 5; attempt++)
+    await expectRefusal(
+      auth.verifyCode({ email, code: first.wrong }),
+      "CODE_WRONG",
+    );
+  await expectRefusal(
+    auth.verifyCode({ email, code: first.code }),
+    "TOO_MANY_TRIES",
+  );
+
+  const second = await askForCode(world);
+  for (let attempt = 0; attempt < 4; attempt++)
+    await expectRefusal(
+      auth.verifyCode({ email, code: second.wrong }),
+      "CODE_WRONG",
+    );
+  await expect(
+    auth.verifyCode({ email, code: second.code }),
+  ).resolves.toHaveProperty("token");
+});
+
+test("a code expires after ten minutes, and keeps saying so", async ({
+  world,
+}) => {
+  const { code } = await askForCode(world);
+  await world.sql(
+    "update auth_verifications set expires_at = expires_at - interval '10 minutes'",
+  );
+
+  await expectRefusal(
+    world.client().auth.verifyCode({ email, code }),
+    "CODE_EXPIRED",
+  );
+  await expectRefusal(
+    world.client().auth.verifyCode({ email, code }),
+    "CODE_EXPIRED",
+  );
+});
+
+test("a copy of the database signs nobody in", async ({ world }) => {
+  await world.player();
+  const { code } = await askForCode(world);
+  const [{ token }] = await world.sql("select token from auth_sessions");
+
+  expect(
+    JSON.stringify(await world.sql("select value from auth_verifications")),
+  ).not.toContain(code);
+  await expectRefusal(world.client(token).me.get(), "UNAUTHORIZED");
+});
+
+test("sends five codes an hour to one address", async ({ world }) => {
+  for (let sent = 0; sent < 5; sent++) await askForCode(world);
+  await expectRefusal(
+    askForCode(world),
+    "TOO_MANY_REQUESTS",
+    /Try again in 60 minutes/,
+  );
+});
+
+const twoCodes = { rates: { ...STANDARD_RATES, codesPerAddress: 2 } };
+async function statusesFrom(world, addresses) {
+  const statuses = [];
+  for (const [index, address] of addresses.entries()) {
+    const headers = {
+      "content-type": "application/json",
+      "x-forwarded-for": address,
+    };
+    const body = JSON.stringify({ email: `p${index}@example.com` });
+    statuses.push(
+      (
+        await fetch(`${world.url}/api/auth/code`, {
+          method: "POST",
+          headers,
+          body,
+        })
+      ).status,
+    );
+  }
+  return statuses;
+}
+
+testWith(twoCodes)(
+  "ignores a forwarded address when no proxy is trusted",
+  async ({ world }) => {
+    expect(
+      await statusesFrom(world, ["192.0.2.1", "192.0.2.2", "192.0.2.3"]),
+    ).toEqual([200, 200, 429]);
+  },
+);
+
+testWith({ ...twoCodes, trustedProxies: 1 })(
+  "trusts only the hop that the proxy added",
+  async ({ world }) => {
+    const addresses = [
+      "a, 192.0.2.1",
+      "b, 192.0.2.1",
+      "c, 192.0.2.1",
+      "192.0.2.2",
+    ];
+    expect(await statusesFrom(world, addresses)).toEqual([200, 200, 429, 200]);
+  },
+);
+
+testWith({
+  codeSender: { send: () => Promise.reject(new Error("down")) },
+  log: createLog("silent"),
+})(
+  "a failed e-mail is an error, spends no code and leaves none",
+  async ({ world }) => {
+    for (let attempt = 0; attempt < 6; attempt++)
+      await expectRefusal(askForCode(world), "MAIL_FAILED");
+    expect(await world.sql("select from auth_verifications")).toEqual([]);
+  },
+);
+
+test("a session in use is renewed, and an expired one is refused", async ({
+  world,
+}) => {
+  const ana = await world.player();
+  await world.sql(
+    "update auth_sessions set expires_at = now() + interval '2 days'",
+  );
+  await ana.api.me.get();
+  expect(
+    await world.sql(
+      "select expires_at > now() + interval '80 days' as renewed from auth_sessions",
+    ),
+  ).toEqual([{ renewed: true }]);
+
+  await world.sql(
+    "update auth_sessions set expires_at = now() - interval '1 second'",
+  );
+  await expectRefusal(ana.api.me.get(), "UNAUTHORIZED");
+});
+
+test("signing out ends the token, its socket and its pushes", async ({
+  world,
+}) => {
+  const ana = await world.player();
+  const socket = await ana.socket();
+  await ana.api.notifications.registerDevice({
+    token: "phone",
+    platform: "ios",
+  });
+
+  await ana.api.auth.signOut();
+
+  await expectRefusal(ana.api.me.get(), "UNAUTHORIZED");
+  await expect.poll(() => socket.connected).toBe(false);
+  await expect(ana.socket()).rejects.toMatchObject({
+    data: { code: "UNAUTHORIZED" },
+  });
+  expect(await world.sql("select from device_tokens")).toEqual([]);
+});

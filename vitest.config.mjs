@@ -1,0 +1,13 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["{apps,packages}/*/src/**/*.test.ts", "test/server/**/*.test.ts"],
+    globalSetup: "test/support/template.ts",
+    setupFiles: "test/support/seeded-properties.ts",
+    env: { TZ: "Europe/Berlin" },
+    testTimeout: 60_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
