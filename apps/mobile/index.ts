@@ -1,0 +1,6 @@
+import { registerRootComponent } from "expo";
+
+import { createApp } from "./src/create-app";
+import { phone } from "./src/device/phone";
+
+registerRootComponent(createApp(phone(process.env.EXPO_PUBLIC_SERVER_URL)));

@@ -1,0 +1,4 @@
+import { RenameGroupScreen } from "../../../../components/groups/RenameGroupScreen";
+import { withParams } from "../../../../components/shell/with-params";
+
+export default withParams(RenameGroupScreen);

@@ -1,0 +1,4 @@
+import { ReportScreen } from "../../components/people/ReportScreen";
+import { withParams } from "../../components/shell/with-params";
+
+export default withParams(ReportScreen);

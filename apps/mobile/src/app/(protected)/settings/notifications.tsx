@@ -1,0 +1,1 @@
+export { SwitchesScreen as default } from "../../../components/notifications/SwitchesScreen";

@@ -1,0 +1,1 @@
+export { ChooseTableScreen as default } from "../../../components/tables/ChooseTableScreen";

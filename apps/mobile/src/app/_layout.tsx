@@ -1,0 +1,2 @@
+export { Root as default } from "../components/shell/Root";
+export { CrashScreen as ErrorBoundary } from "../components/shell/DeadEnds";

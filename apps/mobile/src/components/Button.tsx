@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { palette } from "@edgeball/ui";
+
+import type { Command } from "../lib/overlays";
+import { useIsOnline } from "../lib/runtime/connectivity";
+import { Text, type Tone } from "./Text";
+import { Touch } from "./Touch";
+
+const LOOKS = {
+  primary: ["border-accent bg-accent", "page"],
+  secondary: ["border-edge bg-raised", "ink"],
+  destructive: ["border-red bg-red-tint", "red"],
+  floating: ["border-ink bg-ink", "page"],
+  disabled: ["border-hairline bg-page", "muted"],
+} satisfies Record<string, [string, Tone]>;
+
+const SIZES = {
+  regular: "min-h-12 px-4",
+  footer: "min-h-13.5 px-4",
+  card: "min-h-11 px-2",
+};
+
+export interface ButtonProps extends Command {
+  variant?: Exclude<keyof typeof LOOKS, "disabled">;
+  size?: keyof typeof SIZES;
+  /** For a screen reader, where the label alone is not enough. */
+  spoken?: string;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Looks disabled while offline. A press still tries, and explains if it fails. */
+  needsServer?: boolean;
+  className?: string;
+}
+
+export function Button({
+  label,
+  icon: Icon,
+  onPress,
+  variant = "primary",
+  size = "regular",
+  spoken,
+  busy,
+  disabled,
+  needsServer,
+  className = "",
+}: ButtonProps): ReactNode {
+  const isOnline = useIsOnline();
+  const [box, tone] =
+    LOOKS[disabled || (needsServer && !isOnline) ? "disabled" : variant];
+  return (
+    <Touch
+      label={spoken ?? label}
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      className={`flex-row items-center justify-center gap-2 border py-1 ${SIZES[size]} ${box} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden size="small" color={palette[tone]} />
+      ) : (
+        Icon && <Icon size={20} color={palette[tone]} />
+      )}
+      <Text size="sm" medium tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+export function LinkButton({ label, onPress }: Command): ReactNode {
+  return (
+    <Touch
+      label={label}
+      onPress={onPress}
+      className="min-h-11 min-w-11 items-center justify-center"
+    >
+      <Text size="sm" medium tone="accent">
+        {label}
+      </Text>
+    </Touch>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+
+import { Text } from "./Text";
+
+export function Card({ className = "", ...props }: ViewProps): ReactNode {
+  return (
+    <View
+      {...props}
+      className={`border border-hairline bg-card p-4 ${className}`}
+    />
+  );
+}
+
+/** Facts in two columns. One with no value is left out. */
+export function StatTiles({
+  stats,
+}: {
+  stats: [label: string, value: string | null | undefined][];
+}): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {stats.map(([label, value]) =>
+        value ? (
+          <View
+            key={label}
+            className="grow basis-2/5 border border-hairline bg-card px-3.5 py-2.5"
+          >
+            <Text size="xs" tone="muted">
+              {label}
+            </Text>
+            <Text medium>{value}</Text>
+          </View>
+        ) : null,
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,142 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Icon } from "phosphor-react-native";
+
+import { Refusal } from "@edgeball/contract/errors";
+import { palette, type ColorName } from "@edgeball/ui";
+
+import { causeOf } from "../lib/action";
+import { goBack } from "../lib/navigation";
+import { useIsOnline } from "../lib/runtime/connectivity";
+import { Button } from "./Button";
+import { WarningCircleIcon, WifiSlashIcon } from "./icons";
+import { Text } from "./Text";
+
+interface EmptyProps {
+  icon: Icon;
+  color?: ColorName;
+  title: string;
+  text: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export function Empty({
+  icon: Icon,
+  color = "accent",
+  title,
+  text,
+  children,
+}: EmptyProps): ReactNode {
+  return (
+    <View className="gap-5 py-12">
+      <View className="items-center gap-2 px-5">
+        <View className="pb-2">
+          <Icon size={56} color={palette[color]} />
+        </View>
+        <Text size="xl" medium className="text-center">
+          {title}
+        </Text>
+        <Text tone="muted" className="text-center">
+          {text}
+        </Text>
+      </View>
+      {children && <View className="gap-2.5">{children}</View>}
+    </View>
+  );
+}
+
+export interface SkeletonProps {
+  count?: number;
+  /** Of a card. Left out, the shapes are rows. */
+  height?: number;
+}
+
+export function Skeleton({ count = 5, height }: SkeletonProps): ReactNode {
+  return (
+    <View role="progressbar" aria-label="Loading" className="gap-2.5">
+      {Array.from({ length: count }, (_, index) => (
+        <View
+          key={index}
+          className="justify-between border border-hairline bg-card px-4 py-3"
+          style={{ height }}
+        >
+          <View className="flex-row items-center gap-3">
+            <View className="size-9 rounded-full bg-raised" />
+            <View className="flex-1 gap-2">
+              <View className="h-3.5 w-1/2 bg-raised" />
+              <View className="h-3 w-1/3 bg-raised" />
+            </View>
+          </View>
+          {height ? <View className="h-1/3 bg-raised" /> : null}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
+/** What stands in for content that is not there yet: offline, an error, or its shape. */
+export function Unloaded({
+  query,
+  skeleton,
+}: {
+  query: Loadable<unknown>;
+  skeleton?: SkeletonProps;
+}): ReactNode {
+  const { error } = query;
+  if (!useIsOnline()) {
+    return (
+      <Empty
+        icon={WifiSlashIcon}
+        color="amber"
+        title="You're offline"
+        text="This loads by itself once Edgeball can be reached."
+      />
+    );
+  }
+  if (!error) return <Skeleton {...skeleton} />;
+
+  const isMissing = error instanceof Refusal && error.code === "NOT_FOUND";
+  return (
+    <Empty
+      icon={WarningCircleIcon}
+      color={isMissing ? "muted" : "red"}
+      title={isMissing ? "Nothing here" : "That didn't load"}
+      text={causeOf(error)}
+    >
+      <Button
+        variant="secondary"
+        label={isMissing ? "Go back" : "Retry"}
+        onPress={isMissing ? goBack : query.refetch}
+      />
+    </Empty>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Loadable<Data>;
+  skeleton?: SkeletonProps;
+  children(data: Data): ReactNode;
+}
+
+/** The rest of a screen, once its query has data. */
+export function Loaded<Data>({
+  query,
+  skeleton = { count: 3, height: 132 },
+  children,
+}: LoadedProps<Data>): ReactNode {
+  const isWithdrawn =
+    query.error instanceof Refusal && query.error.code === "NOT_FOUND";
+  if (query.data !== undefined && !isWithdrawn) return children(query.data);
+  return (
+    <View className="flex-1 overflow-hidden px-5 pt-3">
+      <Unloaded query={query} skeleton={skeleton} />
+    </View>
+  );
+}

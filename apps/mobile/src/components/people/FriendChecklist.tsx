@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { router } from "expo-router";
+
+import { MAX_PAGE_SIZE } from "@edgeball/contract/fields";
+
+import { toggled } from "../../lib/forms";
+import { usePages } from "../../lib/pages";
+import { useApi } from "../../lib/runtime/hooks";
+import { Button } from "../Button";
+import { CheckRow } from "../CheckRow";
+import { UsersIcon } from "../icons";
+import { PagedList } from "../PagedList";
+import { Empty } from "../States";
+import { playerRowProps } from "./PlayerRow";
+
+interface Props {
+  value: string[];
+  /** Friends who are not on offer. */
+  exceptIds?: string[];
+  /** The rest of the form, which scrolls with the list. */
+  header?: ReactNode;
+  onChange(profileIds: string[]): void;
+}
+
+export function FriendChecklist({
+  value,
+  exceptIds = [],
+  header,
+  onChange,
+}: Props): ReactNode {
+  const pages = usePages(useApi().friends.list, {
+    only: "friends",
+    limit: MAX_PAGE_SIZE,
+  });
+  return (
+    <PagedList
+      pages={pages}
+      items={pages.data?.items.filter(({ id }) => !exceptIds.includes(id))}
+      header={header}
+      renderItem={(friend) => (
+        <CheckRow
+          {...playerRowProps(friend)}
+          role="checkbox"
+          checked={value.includes(friend.id)}
+          onPress={() => onChange(toggled(value, friend.id))}
+        />
+      )}
+      empty={
+        <Empty
+          icon={UsersIcon}
+          title="No friends to add"
+          text="Players show here once they accept your friend request."
+        >
+          <Button
+            label="Find players"
+            variant="secondary"
+            onPress={() => router.push("/friends")}
+          />
+        </Empty>
+      }
+    />
+  );
+}

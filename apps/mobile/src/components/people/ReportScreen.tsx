@@ -1,0 +1,109 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useForm, useStore } from "@tanstack/react-form";
+
+import { prose } from "@edgeball/contract/fields";
+
+import { useAction } from "../../lib/action";
+import { errorOf, required, textProps } from "../../lib/forms";
+import { useLeaveGuard } from "../../lib/leave-guard";
+import type { ReportSubject } from "../../lib/people/actions";
+import { useApi, useOverlays } from "../../lib/runtime/hooks";
+import { CheckRow } from "../CheckRow";
+import { ShieldCheckIcon } from "../icons";
+import { Note } from "../Note";
+import { Body, DetailScreen, Footer } from "../Screen";
+import { Section } from "../Section";
+import { TextField } from "../TextField";
+
+const PLAYER_REASONS = [
+  "Did not show up",
+  "Rude or threatening",
+  "Spam or scam",
+  "False results",
+  "Offensive name or photo",
+  "Something else",
+];
+const TABLE_REASONS = [
+  "The table is gone",
+  "Broken or unplayable",
+  "Not open to the public",
+  "Listed twice",
+  "Offensive text or photo",
+  "Something else",
+];
+
+const details = prose(0, 500, "Keep it to 500 characters.");
+
+function whatIsShared({ messageId, requestId }: ReportSubject): string {
+  if (messageId) return "Moderators see this one message, never your chat.";
+  return requestId
+    ? "Moderators see this request's note."
+    : "Only moderators see your report.";
+}
+
+export function ReportScreen(subject: ReportSubject): ReactNode {
+  const { toast } = useOverlays();
+  const isTable = subject.targetType === "location";
+  const form = useForm({
+    defaultValues: { reason: "", details: "" },
+    onSubmit: ({ value }): void =>
+      send.run({
+        ...subject,
+        reason: [value.reason, value.details.trim()].filter(Boolean).join(": "),
+      }),
+  });
+  const leave = useLeaveGuard(
+    useStore(form.store, ({ values }) => values.details !== ""),
+  );
+  const send = useAction(useApi().reports.create.call, {
+    retry: form.handleSubmit,
+    onDone() {
+      leave();
+      toast({ text: "Thank you. A moderator will look at it." });
+    },
+  });
+
+  return (
+    <DetailScreen title={isTable ? "Report table" : "Report player"}>
+      <Body>
+        <form.Field name="reason" validators={required("Choose a reason.")}>
+          {(field) => (
+            <Section label="What is wrong?" error={errorOf(field)}>
+              <View role="radiogroup" aria-label="Reason" className="gap-2">
+                {(isTable ? TABLE_REASONS : PLAYER_REASONS).map((reason) => (
+                  <CheckRow
+                    key={reason}
+                    role="radio"
+                    title={reason}
+                    checked={reason === field.state.value}
+                    onPress={() => field.handleChange(reason)}
+                  />
+                ))}
+              </View>
+            </Section>
+          )}
+        </form.Field>
+        <form.Field name="details" validators={{ onChange: details }}>
+          {(field) => (
+            <TextField
+              {...textProps(field)}
+              label="Details (optional)"
+              multiline
+            />
+          )}
+        </form.Field>
+        <Note
+          icon={ShieldCheckIcon}
+          text={`${whatIsShared(subject)} Nobody is told who reported.`}
+        />
+      </Body>
+      <Footer
+        label="Send report"
+        needsServer
+        busy={send.isBusy}
+        onPress={form.handleSubmit}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,167 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Game } from "@edgeball/contract/games";
+import type { MatchRequest } from "@edgeball/contract/requests";
+import { MAX_OPEN_REQUESTS } from "@edgeball/rules/requests";
+import { hasEnded } from "@edgeball/rules/time";
+
+import { useNow } from "../../lib/clock";
+import { useGameActions } from "../../lib/games/actions";
+import { openScreen } from "../../lib/navigation";
+import { useAgenda } from "../../lib/play/queries";
+import { useRequestActions } from "../../lib/requests/actions";
+import { useOverlays } from "../../lib/runtime/hooks";
+import { openDirections } from "../../lib/tables/directions";
+import { firstName } from "../../lib/words/players";
+import { capitalised, dotted } from "../../lib/words/text";
+import { dayAndTime } from "../../lib/words/time";
+import { Avatar, IconAvatar } from "../Avatar";
+import { MenuButton } from "../Header";
+import {
+  ClockIcon,
+  HourglassIcon,
+  NavigationArrowIcon,
+  PencilSimpleIcon,
+  RepeatIcon,
+  ShareNetworkIcon,
+  UserMinusIcon,
+  XIcon,
+} from "../icons";
+import { Row } from "../Row";
+import { Section } from "../Section";
+
+function GameRow({ game }: { game: Game }): ReactNode {
+  const { menu } = useOverlays();
+  const actions = useGameActions();
+  const name = firstName(game.partner);
+  const openMenu = (): void =>
+    menu(`Game with ${name}`, [
+      {
+        label: "Directions",
+        icon: NavigationArrowIcon,
+        onPress: () => openDirections(game.location),
+      },
+      {
+        label: "New time",
+        icon: ClockIcon,
+        onPress: () => actions.newTime(game),
+      },
+      {
+        label: "Share my plan",
+        icon: ShareNetworkIcon,
+        onPress: () => actions.sharePlan(game),
+      },
+      game.isMyRequest && {
+        label: `Release ${name}`,
+        icon: UserMinusIcon,
+        destructive: true,
+        onPress: () => actions.release(game),
+      },
+      {
+        label: "Can't go",
+        icon: XIcon,
+        destructive: true,
+        onPress: () => actions.callOff(game),
+      },
+    ]);
+
+  return (
+    <Row
+      leading={<Avatar player={game.partner} size={36} />}
+      title={dayAndTime(game.startsAt)}
+      subtitle={dotted(`With ${name}`, game.location.name)}
+      actions={
+        <MenuButton
+          label={`Options for the game with ${name}`}
+          onPress={openMenu}
+        />
+      }
+      onPress={() => openScreen("chat", game.chatId)}
+    />
+  );
+}
+
+function OpenRequestRow({ request }: { request: MatchRequest }): ReactNode {
+  const { menu } = useOverlays();
+  const actions = useRequestActions();
+  const openMenu = (): void =>
+    menu("Your request", [
+      {
+        label: "Edit",
+        icon: PencilSimpleIcon,
+        onPress: () => actions.edit(request),
+      },
+      {
+        label: "Share link",
+        icon: ShareNetworkIcon,
+        onPress: () => actions.share(request),
+      },
+      {
+        label: "Post again",
+        icon: RepeatIcon,
+        onPress: () => actions.postAgain(request),
+      },
+      {
+        label: "Cancel request",
+        icon: XIcon,
+        destructive: true,
+        onPress: () => actions.cancel(request),
+      },
+    ]);
+
+  return (
+    <Row
+      leading={<IconAvatar icon={HourglassIcon} color="amber" size={36} />}
+      title={dayAndTime(request.startsAt)}
+      subtitle={dotted("Open", request.location.name)}
+      actions={
+        <MenuButton label="Options for your request" onPress={openMenu} />
+      }
+      onPress={() => openScreen("request", request.id)}
+    />
+  );
+}
+
+export function MyGames(): ReactNode {
+  const now = useNow();
+  const { postAgain } = useRequestActions();
+  const agenda = useAgenda().data;
+  if (!agenda) return null;
+
+  const games = agenda.games.filter((game) => !hasEnded(game, now));
+  const open = agenda.openRequests.filter((request) => !hasEnded(request, now));
+  const repeatable =
+    games.length + open.length === 0 ? agenda.lastRequest : null;
+  if (games.length + open.length === 0 && !repeatable) return null;
+
+  return (
+    <View className="pb-4">
+      <Section
+        label="My games"
+        aside={
+          open.length > 0 &&
+          `${open.length} of ${MAX_OPEN_REQUESTS} requests open`
+        }
+      >
+        {games.map((game) => (
+          <GameRow key={game.id} game={game} />
+        ))}
+        {open.map((request) => (
+          <OpenRequestRow key={request.id} request={request} />
+        ))}
+        {repeatable && (
+          <Row
+            leading={<IconAvatar icon={RepeatIcon} color="accent" size={36} />}
+            title="Post again"
+            subtitle={dotted(
+              capitalised(repeatable.type),
+              repeatable.location.name,
+            )}
+            onPress={() => postAgain(repeatable)}
+          />
+        )}
+      </Section>
+    </View>
+  );
+}

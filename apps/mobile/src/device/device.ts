@@ -1,0 +1,43 @@
+import type { ComponentType } from "react";
+
+import type { Api } from "@edgeball/contract/client";
+
+import type { ConnectChat } from "./chat-transport";
+import type { PushService } from "./push";
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null> | string | null;
+  setItem(key: string, value: string): Promise<void> | void;
+  removeItem(key: string): Promise<void> | void;
+}
+
+/** Open while mounted. A time keeps the value's day, and a date its time. */
+export interface DatePickerProps {
+  mode: "date" | "time";
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onPick(date: Date): void;
+  onClose(): void;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface Device {
+  serverUrl: string;
+  createApi(currentToken: () => string | null): Api;
+  connectChat: ConnectChat;
+  tokenStore: TokenStore;
+  storage: KeyValueStorage;
+  DatePicker: ComponentType<DatePickerProps>;
+  share(text: string): Promise<void>;
+  openSettings(): Promise<void>;
+  push?: PushService;
+  /** Shown under the ways to sign in. */
+  SignInExtras?: ComponentType;
+}

@@ -1,0 +1,63 @@
+import { useEffect, useState, useSyncExternalStore } from "react";
+import {
+  focusManager,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useStore } from "zustand";
+
+import type { Chat } from "@edgeball/contract/chats";
+
+import { useAction, type Action } from "../action";
+import { openScreen } from "../navigation";
+import { useIsOnline } from "../runtime/connectivity";
+import { useApi, usePreference, useRuntime } from "../runtime/hooks";
+import type { Conversation, ConversationState } from "./conversation";
+import { refreshUnread } from "./unread";
+
+export const useChat = (id: string): UseQueryResult<Chat> =>
+  useQuery(useApi().chats.get.queryOptions({ input: { id } }));
+
+/** Keeps a conversation current, and marks it read while the player is looking at it. */
+export function useConversation(
+  chatId: string,
+): [ConversationState, Conversation] {
+  const { api, conversations, queryClient } = useRuntime();
+  const [conversation] = useState(() => conversations.of(chatId));
+  const state = useStore(conversation.store);
+  const isOnline = useIsOnline();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  const isLooking = useIsFocused() && isInForeground && isOnline;
+  const seq = state.messages?.at(-1)?.seq;
+
+  useEffect(() => {
+    if (isLooking) void conversation.sync();
+  }, [conversation, isLooking]);
+
+  useEffect(() => {
+    if (!isLooking || !seq) return;
+    // If it fails, the next message or visit marks it.
+    api.chats.markRead.call({ id: chatId, seq }).then(
+      () => refreshUnread({ api, queryClient }),
+      () => undefined,
+    );
+  }, [api, queryClient, chatId, seq, isLooking]);
+
+  return [state, conversation];
+}
+
+export function useDraft(chatId: string): [string, (text: string) => void] {
+  const [draft, setDraft] = usePreference({
+    key: `draft.${chatId}`,
+    fallback: "",
+  });
+  return [draft, (text) => setDraft(text || undefined)];
+}
+
+export const useOpenChat = (): Action<{ profileId: string }> =>
+  useAction(useApi().chats.open.call, {
+    onDone: ({ id }) => openScreen("chat", id),
+  });

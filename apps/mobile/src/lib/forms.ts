@@ -1,0 +1,36 @@
+import type { AnyFieldApi, AnyFormApi } from "@tanstack/react-form";
+
+/** A field's first error, whether a schema or a function raised it. */
+export function errorOf(field: AnyFieldApi): string | undefined {
+  const [error] = field.state.meta.errors as (string | { message: string })[];
+  return typeof error === "object" ? error.message : error;
+}
+
+/** Connects a text field of a form to a `TextField`. */
+export const textProps = (
+  field: AnyFieldApi,
+): { value: string; error?: string; onChangeText(text: string): void } => ({
+  value: field.state.value,
+  error: errorOf(field),
+  onChangeText: field.handleChange,
+});
+
+export const toggled = <Value>(chosen: Value[], value: Value): Value[] =>
+  chosen.includes(value)
+    ? chosen.filter((other) => other !== value)
+    : [...chosen, value];
+
+/** Validators for a field that must not be left empty. */
+export const required = (
+  message: string,
+): { onChange(field: { value: unknown }): string | undefined } => ({
+  onChange: ({ value }) => (value ? undefined : message),
+});
+
+/** An action's `onRefused` that puts the server's reason beside a field. */
+export const showBeside =
+  (form: AnyFormApi, field: string) =>
+  ({ message }: Error): boolean => {
+    form.setErrorMap({ onSubmit: { fields: { [field]: message } } });
+    return true;
+  };

@@ -1,0 +1,28 @@
+import type { QuestionType } from "@edgeball/rules/notifications";
+
+import type { Runtime } from "../runtime/create";
+
+export interface Answer {
+  label: string;
+  /** Asked first, for an answer that cannot be undone. */
+  warning?: string;
+  send(api: Runtime["api"], id: string): Promise<unknown>;
+}
+
+/** The buttons of each thing that can wait in the inbox: yes, then no. */
+export const ANSWERS: Partial<Record<QuestionType, [Answer, Answer]>> = {
+  friend_request: [
+    {
+      label: "Accept",
+      send: (api, profileId) => api.friends.add.call({ profileId }),
+    },
+    {
+      label: "Decline",
+      send: (api, profileId) => api.friends.remove.call({ profileId }),
+    },
+  ],
+  proposal: [
+    { label: "Accept", send: (api, id) => api.games.accept.call({ id }) },
+    { label: "Decline", send: (api, id) => api.games.decline.call({ id }) },
+  ],
+};

@@ -1,0 +1,37 @@
+import { createApiClient } from "@edgeball/contract/client";
+import type { Device } from "@edgeball/mobile/src/device/device";
+import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
+
+import { showBanner } from "./banner";
+import { HtmlDatePicker } from "./HtmlDatePicker";
+import { localPush } from "./local-push";
+import { TestLogins } from "./TestLogins";
+
+const TOKEN_KEY = "edgeball.session";
+
+/** A browser tab in the part of a phone. Its storage is its own, so each tab is another player. */
+export const browser = (serverUrl: string): Device => ({
+  serverUrl,
+  createApi: (currentToken) => createApiClient(serverUrl, currentToken),
+  connectChat: socketChat(serverUrl),
+  tokenStore: {
+    read: async () => sessionStorage.getItem(TOKEN_KEY),
+    write: async (token) => sessionStorage.setItem(TOKEN_KEY, token),
+    clear: async () => sessionStorage.removeItem(TOKEN_KEY),
+  },
+  storage: sessionStorage,
+  DatePicker: HtmlDatePicker,
+  share: async (text) =>
+    showBanner(
+      "share",
+      `${text}\n\nClick to copy.`,
+      () => void navigator.clipboard.writeText(text),
+    ),
+  openSettings: async () =>
+    showBanner(
+      "settings",
+      "Allow the location in this site's settings, beside the address bar.",
+    ),
+  push: localPush(serverUrl),
+  SignInExtras: TestLogins,
+});

@@ -1,0 +1,69 @@
+import { act, screen } from "expo-router/testing-library";
+
+import { Refusal } from "@edgeball/contract/errors";
+
+import { someData } from "../fakes/data";
+import { press, renderApp, see, type } from "../support/render-app";
+
+const refuse = (code, message) => () => {
+  throw new Refusal(code, message);
+};
+
+test("a refused code keeps the form, shows the reason, and can be corrected", async () => {
+  const verifyCode = ({ code }) =>
+    code === "123456"
+      ? { token: "token", hasProfile: true }
+      : refuse("CODE_EXPIRED", "That code has expired.")();
+  renderApp(someData(), { token: null, routes: { auth: { verifyCode } } });
+  await type("E-mail", "alex");
+  await press("Send code");
+  await see(/Enter an e-mail address/);
+  await type("E-mail", " Alex@Example.com ");
+  await press("Send code");
+  await see("We sent a code to alex@example.com.");
+
+  await type("Code", "000000");
+  await press("Sign in");
+  await see("That code has expired.");
+  expect(screen.getByLabelText("Code")).toHaveDisplayValue("000000");
+
+  await type("Code", "123 456");
+  await press("Sign in");
+  await see("1216 ELO");
+});
+
+test("a secure store that cannot be read leads to sign-in, and is cleared", async () => {
+  const tokenStore = {
+    read: () => Promise.reject(new Error("Could not decrypt")),
+    clear: jest.fn(),
+  };
+  renderApp(someData(), { device: { tokenStore } });
+
+  await see("Send code");
+  expect(tokenStore.clear).toHaveBeenCalled();
+});
+
+test("a token that the API refuses leads to sign-in", async () => {
+  renderApp(someData(), {
+    routes: { me: { get: refuse("UNAUTHORIZED", "Please sign in again.") } },
+  });
+  await see("Send code");
+});
+
+test("a token that the socket refuses leads to sign-in with the reason, and nothing stays stored", async () => {
+  const { chat, stored } = renderApp(someData());
+  await see("1216 ELO");
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect([...stored.values()].join()).toContain("Alex Kern");
+
+  act(() =>
+    chat.endSession({
+      code: "SUSPENDED",
+      message: "Your account is suspended: Spam",
+    }),
+  );
+
+  await see("Your account is suspended: Spam");
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect([...stored.values()].join()).not.toContain("Alex Kern");
+});

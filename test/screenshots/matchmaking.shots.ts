@@ -1,0 +1,128 @@
+import { see, sheet, tap } from "../support/browser-test";
+import { POTSDAM } from "../support/places";
+import { capture, captureUnloaded, test } from "../support/screenshot-test";
+
+const position = { lat: 52.499, lng: 13.418 };
+
+test("sign-in and setup", async ({ world, open }) => {
+  const page = await open(null, { failingCalls: true });
+  await see(page, "Send code");
+  await capture(page, "sign-in", { gallery: true });
+  await page.getByLabel("E-mail").fill("ana@example.com");
+  await tap(page, "Send code");
+  await page.getByLabel("Code", { exact: true }).fill("000 001");
+  await tap(page, "Sign in");
+  await capture(page, "sign-in-code");
+  await page
+    .getByLabel("Code", { exact: true })
+    .fill(world.mailbox.latestCode("ana@example.com"));
+  await tap(page, "Sign in");
+
+  await page.getByLabel("Display name").fill("Ana Lima");
+  await capture(page, "setup-name");
+  await tap(page, "Continue");
+  await page.getByLabel("Neighbourhood or town").fill("fried");
+  await capture(page, "setup-home");
+  await tap(page, /^Friedrichshain/);
+  await tap(page, "Continue");
+  await capture(page, "setup-level");
+});
+
+test("play and requests", async ({ demo, open }) => {
+  const page = await open(await demo("Alex Kern"), { position });
+  await see(page, "open near you");
+  await capture(page, "play", { gallery: true });
+  await tap(page, "Filters");
+  await capture(page, "play-filters", { gallery: true });
+  await tap(page, /^Show \d+ requests/);
+
+  await tap(page, "New request");
+  await capture(page, "request-new", { gallery: true });
+  await tap(page, /^Böcklerpark/);
+  await capture(page, "table-choose");
+  await tap(page, /^Mariannenplatz/);
+  await tap(page, /^Start time/);
+  await capture(page, "request-time");
+  await tap(page, "Done");
+  await tap(page, "Post request");
+  await tap(page, "Options for your request");
+  await capture(page, "request-menu");
+  await tap(sheet(page), "Edit");
+  await page.getByRole("radio", { name: "Custom" }).click();
+  await capture(page, "request-edit");
+  await tap(page, "Back");
+
+  await page
+    .getByRole("button", { name: /\d – \d.* km/ })
+    .first()
+    .click();
+  await capture(page, "request");
+});
+
+test("chats and people", async ({ demo, open }) => {
+  const page = await open(await demo("Alex Kern"), {
+    position,
+    path: "/chats",
+  });
+  await capture(page, "chats");
+  await tap(page, /^Sam Okoro/);
+  await capture(page, "chat", { gallery: true });
+  await tap(page, "New time");
+  await page.getByRole("radio", { name: "Tomorrow" }).click();
+  await capture(page, "chat-propose");
+  await tap(page, "Send proposal");
+  await capture(page, "chat-proposal");
+  await tap(page, "Can't go");
+  await capture(page, "chat-cant-go");
+
+  await page.goto("/chats");
+  await tap(page, /^Görli regulars/);
+  await capture(page, "group");
+  const group = page.url();
+  for (const part of ["members", "add", "rename"]) {
+    await page.goto(`${group}/${part}`);
+    await capture(page, `group-${part}`);
+  }
+
+  const { id } = await demo("Maximiliane von Hohenberg-Roth");
+  for (const path of [
+    "chat/new-group",
+    "inbox",
+    "friends",
+    "settings/blocked",
+    "settings/notifications",
+    "nowhere",
+  ]) {
+    await page.goto(path);
+    await capture(page, path.replace("/", "-"));
+  }
+  await page.goto(`report?targetType=profile&targetId=${id}`);
+  await capture(page, "report");
+});
+
+test("empty and unloaded states", async ({ world, open }) => {
+  await world.post(
+    await world.player({ displayName: "Maximiliane von Hohenberg-Roth" }),
+    {
+      locationId: (
+        await world.table({
+          name: "Volkspark Potsdam, by the Biosphäre",
+          lat: 52.46,
+          lng: 13.05,
+        })
+      ).id,
+      minRating: 1300,
+    },
+  );
+  const page = await open(await world.player({ home: POTSDAM }), {
+    failingCalls: true,
+  });
+  await capture(page, "play-empty");
+  await tap(page, /^Show 1 request/);
+  await capture(page, "play-long-name");
+  await captureUnloaded(page, "play", /match-requests/);
+  for (const path of ["chats", "inbox", "friends"]) {
+    await page.goto(path);
+    await capture(page, `${path}-empty`);
+  }
+});
