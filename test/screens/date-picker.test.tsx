@@ -7,12 +7,6 @@ import { act, screen } from "expo-router/testing-library";
 import { someData } from "../fakes/data";
 import { press, renderApp, see } from "../support/render-app";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const isIos = Platform.OS === "ios";
 const picker = () =>
   isIos

@@ -1,12 +1,8 @@
 import { join } from "node:path";
 
-import { onlineManager } from "@tanstack/react-query";
-import {
-  configure,
-  fireEvent,
-  renderRouter,
-  screen,
-} from "expo-router/testing-library";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, fireEventAsync } from "@testing-library/react-native";
+import { configure, renderRouter, screen } from "expo-router/testing-library";
 
 import { phone } from "@edgeball/mobile/src/device/phone";
 import { createRuntime } from "@edgeball/mobile/src/lib/runtime/create";
@@ -17,6 +13,7 @@ import { createChatEmitter } from "../fakes/chat-emitter";
 import { matchmakingRoutes } from "../fakes/matchmaking";
 
 configure({ asyncUtilTimeout: 5000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** The whole app with its phone adapters, on the in-memory API. `routes` adds a feature's part of that API. */
 export function renderApp(
@@ -53,10 +50,10 @@ export function renderApp(
 }
 
 export const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEventAsync.press(await screen.findByRole(role, { name }));
 
 export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 export const see = async (text) =>
   expect(await screen.findAllByText(text)).not.toHaveLength(0);

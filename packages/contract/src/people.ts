@@ -1,4 +1,4 @@
-import { z } from "zod";
+import type { z } from "zod";
 
 import { byProfileId, pageOf, paging } from "./fields";
 import { friendshipState, playerSchema, publicProfileSchema } from "./profiles";

@@ -1,7 +1,6 @@
 import {
   and,
   desc,
-  eq,
   inArray,
   ne,
   not,
