@@ -20,7 +20,10 @@ const project = (platform) => ({
   rootDir: __dirname,
   testMatch: ["<rootDir>/screens/**/*.test.tsx"],
   resolver: "react-native-worklets/jest/resolver",
-  setupFilesAfterEnv: ["<rootDir>/support/native-modules.cjs"],
+  setupFilesAfterEnv: [
+    "<rootDir>/support/native-modules.cjs",
+    "<rootDir>/support/native-map.cjs",
+  ],
   transform: {
     "\\.[jt]sx?$": babel(platform),
     "\\.[cm]js$": babel(platform),

@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import sirv from "sirv";
 
+import { basemapRoutes } from "@edgeball/dev-server/basemap";
 import { withDevRoutes } from "@edgeball/dev-server/dev-routes";
 
 import { BROWSER_BUILD } from "./browser-build";
@@ -13,7 +14,7 @@ export function createBrowserWorld(overrides = {}, devRoutes = {}) {
   const serveApp = sirv(BROWSER_BUILD, { single: true });
   return createWorld({
     ...overrides,
-    extend: (listener) =>
+    extend: (listener, ctx) =>
       withDevRoutes(
         (request, response) =>
           (SERVER_PATH.test(request.url) ? listener : serveApp)(
@@ -23,6 +24,7 @@ export function createBrowserWorld(overrides = {}, devRoutes = {}) {
         {
           "/dev/logins": () => [],
           "/dev/push": () => [],
+          ...basemapRoutes(ctx, process.env.DATA_DIR),
           ...devRoutes,
         },
       ),

@@ -4,6 +4,7 @@ import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
 
 import { showBanner } from "./banner";
 import { HtmlDatePicker } from "./HtmlDatePicker";
+import { LeafletMap } from "./LeafletMap";
 import { localPush } from "./local-push";
 import { TestLogins } from "./TestLogins";
 
@@ -20,6 +21,7 @@ export const browser = (serverUrl: string): Device => ({
     clear: async () => sessionStorage.removeItem(TOKEN_KEY),
   },
   storage: sessionStorage,
+  MapView: LeafletMap,
   DatePicker: HtmlDatePicker,
   share: async (text) =>
     showBanner(

@@ -5,7 +5,9 @@ import { prepareDatabase } from "@edgeball/server/database";
 import { createLog } from "@edgeball/server/log";
 import { startWorker } from "@edgeball/server/worker";
 
+import { basemapRoutes } from "./basemap";
 import { startBrowserApp } from "./browser-app";
+import { importDataDir } from "./data-dir";
 import { devDatabaseUrl, ensureDatabase } from "./database";
 import { loadDemo } from "./demo";
 import { TEST_LOGINS } from "./demo/players";
@@ -19,6 +21,7 @@ await runCommand(async () => {
   const appPort = Number(process.env.APP_PORT || 8081);
   const serverUrl = `http://localhost:${port}`;
   const databaseUrl = devDatabaseUrl();
+  const dataDir = process.env.DATA_DIR;
   const log = createLog("warn");
   const mailbox = createMailbox(console.log);
   const push = createLocalPush(console.log);
@@ -48,9 +51,11 @@ await runCommand(async () => {
           ...mailbox.routes,
           ...push.routes,
           ...testLoginRoutes(ctx),
+          ...basemapRoutes(ctx, dataDir),
         }),
     });
     await loadDemo(context);
+    if (dataDir) await importDataDir(context, dataDir);
     await startWorker(context, databaseUrl);
   }
   await Promise.all([startBrowserApp(appPort, serverUrl), startBackend()]);

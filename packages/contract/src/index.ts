@@ -2,15 +2,21 @@ import { alerts } from "./alerts";
 import { auth } from "./auth";
 import { chats } from "./chats";
 import { games } from "./games";
+import { invites } from "./invites";
+import { leagues } from "./leagues";
 import { locations } from "./locations";
+import { matches } from "./matches";
 import { me } from "./me";
+import { moderation } from "./moderation";
 import { notifications } from "./notifications";
 import { blocks, friends } from "./people";
 import { places } from "./places";
 import { profiles } from "./profiles";
+import { rankings } from "./rankings";
 import { reports } from "./reports";
 import { requests } from "./requests";
 import { system } from "./system";
+import { tournaments } from "./tournaments";
 
 export const contract = {
   alerts,
@@ -27,6 +33,12 @@ export const contract = {
   reports,
   requests,
   system,
+  moderation,
+  tournaments,
+  invites,
+  leagues,
+  rankings,
+  matches,
 };
 
 export type Contract = typeof contract;

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { Api } from "@edgeball/contract/client";
 
 import type { ConnectChat } from "./chat-transport";
+import type { MapViewProps } from "./map-view";
 import type { PushService } from "./push";
 
 export interface TokenStore {
@@ -34,6 +35,7 @@ export interface Device {
   connectChat: ConnectChat;
   tokenStore: TokenStore;
   storage: KeyValueStorage;
+  MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   share(text: string): Promise<void>;
   openSettings(): Promise<void>;

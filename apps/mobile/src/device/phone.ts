@@ -6,6 +6,7 @@ import { createApiClient } from "@edgeball/contract/client";
 
 import { AndroidDatePicker, IosDatePicker } from "./DatePickers";
 import type { Device } from "./device";
+import { GoogleMap } from "./GoogleMap";
 import { socketChat } from "./socket-chat";
 
 const TOKEN_KEY = "edgeball.session";
@@ -27,6 +28,7 @@ export function phone(serverAddress: string | undefined): Device {
       clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
     },
     storage: AsyncStorage,
+    MapView: GoogleMap,
     DatePicker: Platform.OS === "ios" ? IosDatePicker : AndroidDatePicker,
     share: async (message) => void (await Share.share({ message })),
     openSettings: () => Linking.openSettings(),

@@ -1,10 +1,16 @@
 import type { Context } from "@edgeball/api";
 import { inTransaction } from "@edgeball/api/services/transaction";
 
+import { addAddresses } from "./addresses";
 import { addFriendsAndChats } from "./chats";
+import { addContributions } from "./contributions";
+import { addLeagues } from "./leagues";
+import { addMatches } from "./matches";
+import { addModeration } from "./moderation";
 import { addPlayers, hasPlayers } from "./players";
 import { freshenRequests } from "./requests";
 import { addTables } from "./tables";
+import { freshenTournaments } from "./tournaments";
 
 const unlimited: Context["limiter"] = {
   spend: async () => {},
@@ -18,6 +24,12 @@ export const loadDemo = (context: Context): Promise<void> =>
       await addTables(ctx);
       await addPlayers(ctx);
       await addFriendsAndChats(ctx);
+      await addAddresses(ctx);
+      await addContributions(ctx);
+      await addMatches(ctx);
+      await addLeagues(ctx);
+      await addModeration(ctx);
     }
+    await freshenTournaments(ctx);
     await freshenRequests(ctx);
   });

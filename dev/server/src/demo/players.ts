@@ -55,16 +55,14 @@ export async function addPlayers(ctx: Context): Promise<void> {
   const joinedAt = after(ctx.now(), -200 * DAY);
   for (const [index, { name, neighbourhood }] of PLAYERS.entries()) {
     const authId = `demo-${index}`;
-    await ctx.db
-      .insert(authUsers)
-      .values({
-        id: authId,
-        name: "",
-        email: emailOf(name),
-        emailVerified: true,
-        createdAt: joinedAt,
-        updatedAt: joinedAt,
-      });
+    await ctx.db.insert(authUsers).values({
+      id: authId,
+      name: "",
+      email: emailOf(name),
+      emailVerified: true,
+      createdAt: joinedAt,
+      updatedAt: joinedAt,
+    });
     const homes = await findPlaces(ctx, {
       q: `${neighbourhood} Berlin`,
       limit: 1,

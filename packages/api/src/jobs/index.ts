@@ -2,10 +2,14 @@ import type { Context } from "../context";
 import { remindOfGames } from "../services/games/reminders";
 import { sendAlerts } from "../services/requests/alerts";
 import { expireRequests } from "../services/requests/post";
+import { matchSweeps } from "./matches";
+import { tournamentJobs } from "./tournaments";
+import { upkeepSweeps } from "./upkeep";
 
 /** Work that a service queues for one id. */
 export const jobs = {
   sendAlerts,
+  ...tournamentJobs,
 } satisfies Record<string, (ctx: Context, id: string) => Promise<void>>;
 
 export type JobName = keyof typeof jobs;
@@ -14,4 +18,6 @@ export type JobName = keyof typeof jobs;
 export const sweeps = {
   expireRequests,
   remindOfGames,
+  ...upkeepSweeps,
+  ...matchSweeps,
 } satisfies Record<string, (ctx: Context) => Promise<void>>;

@@ -3,8 +3,12 @@ import { authRoutes } from "./auth";
 import { chatRoutes } from "./chats";
 import { gameRoutes } from "./games";
 import { anyone } from "./gates";
+import { inviteRoutes } from "./invites";
+import { leagueRoutes } from "./leagues";
 import { locationRoutes } from "./locations";
+import { matchRoutes } from "./matches";
 import { meRoutes } from "./me";
+import { moderationRoutes } from "./moderation";
 import { notificationRoutes } from "./notifications";
 import {
   blockRoutes,
@@ -13,8 +17,10 @@ import {
   reportRoutes,
 } from "./people";
 import { placeRoutes } from "./places";
+import { rankingRoutes } from "./rankings";
 import { requestRoutes } from "./requests";
 import { systemRoutes } from "./system";
+import { tournamentRoutes } from "./tournaments";
 
 export const router = anyone.router({
   alerts: alertRoutes,
@@ -31,4 +37,10 @@ export const router = anyone.router({
   reports: reportRoutes,
   requests: requestRoutes,
   system: systemRoutes,
+  moderation: moderationRoutes,
+  tournaments: tournamentRoutes,
+  invites: inviteRoutes,
+  leagues: leagueRoutes,
+  rankings: rankingRoutes,
+  matches: matchRoutes,
 });

@@ -1,6 +1,9 @@
 import type { QuestionType } from "@edgeball/rules/notifications";
 
+import { LEAGUE_ANSWERS } from "../leagues/answers";
+import { RESULT_ANSWERS } from "../matches/answers";
 import type { Runtime } from "../runtime/create";
+import { TOURNAMENT_ANSWERS } from "../tournaments/answers";
 
 export interface Answer {
   label: string;
@@ -11,6 +14,9 @@ export interface Answer {
 
 /** The buttons of each thing that can wait in the inbox: yes, then no. */
 export const ANSWERS: Partial<Record<QuestionType, [Answer, Answer]>> = {
+  ...RESULT_ANSWERS,
+  ...LEAGUE_ANSWERS,
+  ...TOURNAMENT_ANSWERS,
   friend_request: [
     {
       label: "Accept",

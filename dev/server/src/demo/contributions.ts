@@ -1,0 +1,3 @@
+import type { Context } from "@edgeball/api";
+
+export const addContributions: (ctx: Context) => Promise<void> = async () => {};

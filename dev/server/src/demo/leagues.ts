@@ -1,0 +1,3 @@
+import type { Context } from "@edgeball/api";
+
+export const addLeagues: (ctx: Context) => Promise<void> = async () => {};

@@ -1,0 +1,3 @@
+import type { Context } from "@edgeball/api";
+
+export const addModeration: (ctx: Context) => Promise<void> = async () => {};

@@ -1,0 +1,5 @@
+import type { Context } from "@edgeball/api";
+
+export const freshenTournaments: (
+  ctx: Context,
+) => Promise<void> = async () => {};
