@@ -1,9 +1,10 @@
-import { desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Db } from "@edgeball/db";
 import { places, type placeNames } from "@edgeball/db/schema/places";
+import type { Point } from "@edgeball/rules/geo";
 
-import type { Slice } from "../lib/paging";
+import { kmFromCentre } from "./geo";
 import { param, prepared, startsWith } from "./sql";
 
 export type PlaceRow = typeof places.$inferSelect;
@@ -17,8 +18,50 @@ export interface Reading {
   isPrefix: boolean;
 }
 
-const WHOLE_NAME_BONUS = 3;
-const CANDIDATES = 300;
+/** How many results are wanted, and near where. */
+export interface Ranking extends Partial<Point> {
+  limit: number;
+}
+
+export type Area = Pick<PlaceRow, keyof typeof areaColumns>;
+
+export interface AreaHit {
+  area: Area;
+  score: number;
+}
+
+export const areaColumns = {
+  id: places.id,
+  name: places.name,
+  cityId: places.cityId,
+  city: places.city,
+  region: places.region,
+  countryCode: places.countryCode,
+  lat: places.lat,
+  lng: places.lng,
+};
+
+// Scores are on the scale of a weight, which is the logarithm of a population.
+const WHOLE_NAME_BONUS = sql.raw("3");
+const DISTANCE_PENALTY = sql.raw("0.6");
+const CANDIDATES = sql.raw("300");
+
+export const matchesReading = sql`key >= reading.name and key <= reading.name || case when reading.is_prefix then '{' else '' end`;
+
+export const nameScore = (typed: SQL): SQL =>
+  sql`weight + (key = ${typed})::int * ${WHOLE_NAME_BONUS}`;
+
+/** With no origin it is the same for every row. */
+export const remoteness = (row: Record<keyof Point, SQLWrapper>): SQL =>
+  sql`ln(1 + ${kmFromCentre(row)}) * ${DISTANCE_PENALTY}`;
+
+export const readingParams = (
+  readings: Reading[],
+): Record<string, unknown> => ({
+  names: readings.map(({ name }) => name),
+  arounds: readings.map(({ around }) => around),
+  prefixes: readings.map(({ isPrefix }) => isPrefix),
+});
 
 const bestPlaces = prepared((db) => {
   const hits = sql`(
@@ -26,9 +69,8 @@ const bestPlaces = prepared((db) => {
     from unnest(${param("names")}::text[], ${param("arounds")}::text[], ${param("prefixes")}::boolean[])
       as reading(name, around, is_prefix)
     cross join lateral (
-      select place_id, weight + (key = reading.name)::int * ${WHOLE_NAME_BONUS} as score
-      from place_names
-      where key >= reading.name and key <= reading.name || case when reading.is_prefix then '{' else '' end
+      select place_id, ${nameScore(sql`reading.name`)} as score
+      from place_names where ${matchesReading}
       order by score desc limit ${CANDIDATES}
     ) named
     where reading.around = '' or (
@@ -40,28 +82,24 @@ const bestPlaces = prepared((db) => {
         ))
       from places place where place.id = named.place_id
     )
-    group by named.place_id order by score desc, named.place_id
-    offset ${param("offset")} limit ${param("limit")}
+    group by named.place_id order by score desc, named.place_id limit ${CANDIDATES}
   ) hit`;
+  const score = sql<number>`hit.score - ${remoteness(places)}`.as("rank");
   return db
-    .select(getTableColumns(places))
+    .select({ area: areaColumns, score })
     .from(places)
     .innerJoin(hits, eq(places.id, sql`hit.place_id`))
-    .orderBy(desc(sql`hit.score`), places.id)
+    .orderBy(desc(score), places.id)
+    .limit(param("limit"))
     .prepare("best_places");
 });
 
 export const selectBestPlaces = (
   db: Db,
   readings: Reading[],
-  slice: Slice,
-): Promise<PlaceRow[]> =>
-  bestPlaces(db).execute({
-    ...slice,
-    names: readings.map(({ name }) => name),
-    arounds: readings.map(({ around }) => around),
-    prefixes: readings.map(({ isPrefix }) => isPrefix),
-  });
+  ranking: Ranking,
+): Promise<AreaHit[]> =>
+  bestPlaces(db).execute({ ...ranking, ...readingParams(readings) });
 
 export async function selectPlace(
   db: Db,

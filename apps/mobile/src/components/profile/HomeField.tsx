@@ -23,7 +23,7 @@ function Matches({
 }): ReactNode {
   const query = useQuery(
     useApi().places.search.queryOptions({
-      input: { q, limit: 8 },
+      input: { q, only: "areas", limit: 8 },
       placeholderData: keepPreviousData,
     }),
   );

@@ -19,13 +19,20 @@ export const tableLine = (table: Table, km: number): string =>
     distanceInWords(km),
   );
 
-/** What tells a place from its namesakes: "Bavaria, Germany". */
+/** What tells a place from its namesakes: "Bavaria, Germany", "Park near Kreuzberg, Berlin". */
 export function placeContext({
+  kind,
   neighbourhood,
   city,
   region,
   country,
 }: Place): string {
+  if (kind !== "area") {
+    const where = neighbourhood
+      ? `near ${neighbourhood}, ${city}`
+      : `in ${city}, ${country}`;
+    return `${capitalised(kind)} ${where}`;
+  }
   const parts = neighbourhood
     ? [city, !region?.includes(city) && region]
     : [region];

@@ -14,12 +14,10 @@ import {
 import { cityFinder } from "./cities";
 import { countryName } from "./countries";
 import { readGeoNames, type GeoName } from "./geonames";
+import { laterWords, spellOutUmlauts } from "./spelling";
 
 const BATCH = 20_000;
 const OWN_NAME_BONUS = 3;
-
-const spellOutUmlauts = (name: string): string =>
-  name.replace(/[äöü]/gi, "$&e");
 
 function spellings(place: GeoName, city: GeoName): PlaceName[] {
   // Many neighbourhoods have no population on record, so they borrow from their city.
@@ -27,11 +25,8 @@ function spellings(place: GeoName, city: GeoName): PlaceName[] {
     100 + Math.max(place.population, city.population / 100),
   );
   const own = toSearchKey(place.name);
-  const laterWords = own
-    .split(" ")
-    .map((_, index, words) => words.slice(index).join(" "));
   const others = [
-    ...laterWords.filter((key) => key.length > 3),
+    ...laterWords(own).filter((key) => key.length > 3),
     ...place.otherNames.map(toSearchKey),
   ];
 

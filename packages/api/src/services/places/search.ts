@@ -2,63 +2,63 @@ import type { Page } from "@edgeball/contract/fields";
 import type { Place, PlaceQuery } from "@edgeball/contract/places";
 
 import type { Context } from "../../context";
-import { EMPTY_PAGE, mapPage, pageByOffset } from "../../lib/paging";
+import { EMPTY_PAGE, pageByOffset } from "../../lib/paging";
 import { toSearchKey } from "../../lib/search-key";
 import {
-  selectBestPlaces,
-  type PlaceRow,
-  type Reading,
-} from "../../repositories/places";
+  selectBestLandmarks,
+  type LandmarkHit,
+} from "../../repositories/landmarks";
+import { selectBestPlaces, type Area } from "../../repositories/places";
+import type { Viewer } from "../../repositories/sessions";
 import { countryName } from "./countries";
+import { areaReadings, landmarkReadings } from "./readings";
 
-const MAX_WORDS = 8;
+/** An address's id is its street's, this mark and its number. */
+export const NUMBER_MARK = "_";
 
-/** "hackney london" may be one name, Hackney in London, or London in Hackney. */
-function readingsOf(key: string): Reading[] {
-  const words = key.split(" ").slice(0, MAX_WORDS);
-  const readings = [{ name: key, around: "", isPrefix: key.length > 1 }];
-  for (let cut = 1; cut < words.length; cut++) {
-    const head = words.slice(0, cut).join(" ");
-    const tail = words.slice(cut).join(" ");
-    readings.push(
-      { name: head, around: tail, isPrefix: head.length > 3 },
-      { name: tail, around: head, isPrefix: tail.length > 2 },
-    );
-  }
-  return readings;
-}
+const areaAsPlace = ({ cityId, ...area }: Area): Place => ({
+  ...area,
+  kind: "area",
+  neighbourhood: area.id === cityId ? null : area.name,
+  country: countryName(area.countryCode),
+});
 
-const toPlace = ({
-  id,
-  name,
-  cityId,
-  city,
-  region,
-  countryCode,
-  lat,
-  lng,
-}: PlaceRow): Place => ({
-  id,
-  name,
-  neighbourhood: id === cityId ? null : name,
-  city,
-  region,
-  country: countryName(countryCode),
-  countryCode,
-  lat,
-  lng,
+const landmarkAsPlace = ({ area, landmark, house }: LandmarkHit): Place => ({
+  ...areaAsPlace(area),
+  ...landmark,
+  ...(house && {
+    id: landmark.id + NUMBER_MARK + house.numberKey,
+    kind: "address",
+    name: `${landmark.name} ${house.number}`,
+    lat: house.lat,
+    lng: house.lng,
+  }),
 });
 
 export async function findPlaces(
   ctx: Context,
   query: PlaceQuery,
+  viewer?: Viewer | null,
 ): Promise<Page<Place>> {
   const key = toSearchKey(query.q);
   if (!key) return EMPTY_PAGE;
-  return mapPage(
-    await pageByOffset(query, (slice) =>
-      selectBestPlaces(ctx.db, readingsOf(key), slice),
-    ),
-    toPlace,
-  );
+
+  return pageByOffset(query, async ({ offset, limit }) => {
+    const ranking = {
+      lat: query.lat ?? viewer?.homeLat,
+      lng: query.lng ?? viewer?.homeLng,
+      limit: offset + limit,
+    };
+    const areas = await selectBestPlaces(ctx.db, areaReadings(key), ranking);
+    const landmarks = query.only
+      ? []
+      : await selectBestLandmarks(ctx.db, landmarkReadings(query.q), ranking);
+    return [
+      ...areas.map((hit) => ({ ...hit, place: areaAsPlace(hit.area) })),
+      ...landmarks.map((hit) => ({ ...hit, place: landmarkAsPlace(hit) })),
+    ]
+      .sort((a, b) => b.score - a.score)
+      .slice(offset, offset + limit)
+      .map(({ place }) => place);
+  });
 }
