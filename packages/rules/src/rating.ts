@@ -40,3 +40,35 @@ export function levelFit(rating: number, opponentRating: number): LevelFit {
   if (Math.abs(gap) <= 2 * NEAR) return gap > 0 ? "stronger" : "weaker";
   return gap > 0 ? "much_stronger" : "much_weaker";
 }
+
+export const RANKING_SCOPES = [
+  "friends",
+  "neighbourhood",
+  "city",
+  "country",
+] as const;
+export type RankingScope = (typeof RANKING_SCOPES)[number];
+
+export interface Strength {
+  rating: number;
+  ratedMatches: number;
+}
+
+/** A new player's rating moves twice as fast, to find its level. */
+export const kFactor = (ratedMatches: number): number =>
+  ratedMatches < 10 ? 32 : 16;
+
+/** What one match does to the player's rating, after rounding and the floor. */
+export function ratingChange(
+  player: Strength,
+  opponent: Pick<Strength, "rating">,
+  won: boolean,
+): number {
+  const surprise = Number(won) - winChance(player.rating, opponent.rating);
+  const exact = player.rating + kFactor(player.ratedMatches) * surprise;
+  return Math.max(LOWEST_RATING, Math.round(exact)) - player.rating;
+}
+
+/** "+16", "−8", "±0". */
+export const signed = (change: number): string =>
+  change === 0 ? "±0" : `${change > 0 ? "+" : "−"}${Math.abs(change)}`;

@@ -1,1 +1,11 @@
-export const matchSweeps = {};
+import {
+  remindOfResults,
+  settleOverdueResults,
+  voidAbandonedDisputes,
+} from "../services/matches/deadlines";
+
+export const matchSweeps = {
+  settleOverdueResults,
+  voidAbandonedDisputes,
+  remindOfResults,
+};

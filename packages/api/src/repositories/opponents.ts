@@ -1,0 +1,89 @@
+import { and, eq, not, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+
+import type { Player } from "@edgeball/contract/profiles";
+import type { Db } from "@edgeball/db";
+import { chats } from "@edgeball/db/schema/chats";
+import { profiles } from "@edgeball/db/schema/profiles";
+import { ANSWER_KINDS, type Acquaintance } from "@edgeball/rules/matches";
+
+import type { Slice } from "../lib/paging";
+import { isActive, playerColumns } from "./profiles";
+import { friendsOf, isBlockedWith, isFriendOf } from "./relations";
+import { only, param, prepared } from "./sql";
+
+const viewer = param("viewerId");
+
+const isChatWithViewer = sql`${chats.firstId} = least(${viewer}::uuid, ${profiles.id})
+  and ${chats.secondId} = greatest(${viewer}::uuid, ${profiles.id})`;
+
+const hasAnsweredIn = (chatId: SQLWrapper, player: SQLWrapper): SQL<boolean> =>
+  sql`exists(select from messages
+    where sender_id = ${player} and chat_id = ${chatId} and messages.kind in ${ANSWER_KINDS})`;
+
+const chatPartners = sql`array(select partner.id from chat_members
+  join chats direct on direct.id = chat_members.chat_id and direct.kind = 'direct',
+  lateral (select case when direct.first_id = ${viewer} then direct.second_id else direct.first_id end as id) partner
+  where chat_members.profile_id = ${viewer} and ${hasAnsweredIn(sql`direct.id`, sql`partner.id`)})`;
+
+const acquaintance = prepared((db) =>
+  db
+    .select({
+      isActive,
+      isBlocked: isBlockedWith(viewer, profiles.id),
+      isFriend: isFriendOf(viewer, profiles.id),
+      hasAnswered: hasAnsweredIn(chats.id, profiles.id),
+      chatId: chats.id,
+    })
+    .from(profiles)
+    .leftJoin(chats, isChatWithViewer)
+    .where(eq(profiles.id, param("otherId")))
+    .prepare("acquaintance"),
+);
+
+export type Opponent = Acquaintance & { chatId: string | null };
+
+export async function selectOpponent(
+  db: Db,
+  viewerId: string,
+  otherId: string,
+): Promise<Opponent | undefined> {
+  const [other] = await acquaintance(db).execute({ viewerId, otherId });
+  return other;
+}
+
+const opponents = prepared((db) =>
+  db
+    .select(playerColumns(profiles))
+    .from(profiles)
+    .leftJoin(chats, isChatWithViewer)
+    .where(
+      and(
+        sql`${profiles.id} = any(${friendsOf(viewer)} || ${chatPartners})`,
+        sql`strpos(${profiles.searchName}, ${param("name")}) > 0`,
+        isActive,
+        not(isBlockedWith(viewer, profiles.id)),
+      ),
+    )
+    .orderBy(
+      sql`${chats.activeAt} desc nulls last`,
+      profiles.searchName,
+      profiles.id,
+    )
+    .offset(param("offset"))
+    .limit(param("limit"))
+    .prepare("opponents"),
+);
+
+export const selectOpponents = (
+  db: Db,
+  viewerId: string,
+  name: string,
+  slice: Slice,
+): Promise<Player[]> => opponents(db).execute({ viewerId, name, ...slice });
+
+export const selectActor = (db: Db, id: string): Promise<Player> =>
+  db
+    .select(playerColumns(profiles))
+    .from(profiles)
+    .where(eq(profiles.id, id))
+    .then(only);

@@ -1,0 +1,140 @@
+import { and, eq, sql, type SQL } from "drizzle-orm";
+
+import type { Player } from "@edgeball/contract/profiles";
+import type { Db } from "@edgeball/db";
+import { profiles } from "@edgeball/db/schema/profiles";
+import {
+  MATCHES_TO_BE_RANKED,
+  type RankingScope,
+} from "@edgeball/rules/rating";
+
+import { isActive, playerColumns } from "./profiles";
+import { friendsOf } from "./relations";
+import { iso, only, param, prepared } from "./sql";
+
+/** One ranking. `area` is a place id or a country code, or for friends the viewer's id. */
+export interface Ladder {
+  scope: RankingScope;
+  area: string;
+}
+
+/** What a ranking sorts by, in this order. */
+export interface RankKey {
+  rating: number;
+  ratedMatches: number;
+  reachedAt: string;
+  id: string;
+}
+
+export type Contender = Player & RankKey;
+
+const area = param("area");
+const rating = sql`${param("rating")}::int`;
+
+const IS_IN: Record<RankingScope, SQL> = {
+  friends: sql`${profiles.id} = any(${friendsOf(area)} || ${area}::uuid)`,
+  neighbourhood: eq(profiles.neighbourhoodId, area),
+  city: eq(profiles.cityId, area),
+  country: eq(profiles.countryCode, area),
+};
+
+// These two are spelled as in the `profiles_ranked_in_…` indexes.
+const isRanked = sql`${profiles.ratedMatches} >= ${sql.raw(`${MATCHES_TO_BE_RANKED}`)} and ${isActive}`;
+const rankOrder = sql`-${profiles.rating}, -${profiles.ratedMatches}, ${profiles.ratingReachedAt}, ${profiles.id}`;
+
+const givenKey = sql`-${rating}, -${param("ratedMatches")}::int, ${param("reachedAt")}::timestamptz, ${param("id")}::uuid`;
+
+const contenderColumns = {
+  ...playerColumns(profiles),
+  reachedAt: iso(profiles.ratingReachedAt),
+};
+
+const forEachScope = <Statement>(
+  build: (db: Db, scope: RankingScope) => Statement,
+): Record<RankingScope, (db: Db) => Statement> => ({
+  friends: prepared((db) => build(db, "friends")),
+  neighbourhood: prepared((db) => build(db, "neighbourhood")),
+  city: prepared((db) => build(db, "city")),
+  country: prepared((db) => build(db, "country")),
+});
+
+const pages = (name: string, start?: SQL) =>
+  forEachScope((db, scope) =>
+    db
+      .select(contenderColumns)
+      .from(profiles)
+      .where(and(IS_IN[scope], isRanked, start))
+      .orderBy(rankOrder)
+      .limit(param("limit"))
+      .prepare(`${scope}_ranking_${name}`),
+  );
+const firstPage = pages("top");
+const laterPage = pages("page", sql`(${rankOrder}) > (${givenKey})`);
+
+export const selectContenders = (
+  db: Db,
+  { scope, area }: Ladder,
+  after: RankKey | undefined,
+  limit: number,
+): Promise<Contender[]> =>
+  (after ? laterPage : firstPage)[scope](db).execute({ area, limit, ...after });
+
+// An area's count walks only the players who share the rating. The rest comes from `ranking_counts`.
+const placing = forEachScope((db, scope) => {
+  const ahead = sql`count(*) filter (where (${rankOrder}) < (${givenKey}))`;
+  const counted = (condition: SQL): SQL =>
+    sql`(select coalesce(sum(players), 0) from ranking_counts counts
+      where counts.scope = ${scope} and counts.area = ${area} and ${condition})`;
+  const isArea = scope !== "friends";
+  return db
+    .select({
+      ahead: (isArea
+        ? sql`${ahead} + ${counted(sql`counts.rating > ${rating}`)}`
+        : ahead
+      ).mapWith(Number),
+      total: (isArea ? counted(sql`true`) : sql`count(*)`).mapWith(Number),
+    })
+    .from(profiles)
+    .where(
+      and(
+        IS_IN[scope],
+        isRanked,
+        isArea ? sql`-${profiles.rating} = -${rating}` : undefined,
+      ),
+    )
+    .prepare(`${scope}_placing`);
+});
+
+/** How many players stand ahead of the key, and how many are ranked in all. */
+export const selectPlacing = (
+  db: Db,
+  { scope, area }: Ladder,
+  key: RankKey,
+): Promise<{ ahead: number; total: number }> =>
+  placing[scope](db)
+    .execute({ ...key, area })
+    .then(only);
+
+const ownEntry = prepared((db) =>
+  db
+    .select({
+      contender: contenderColumns,
+      areas: {
+        friends: profiles.id,
+        neighbourhood: profiles.neighbourhoodId,
+        city: profiles.cityId,
+        country: profiles.countryCode,
+      },
+    })
+    .from(profiles)
+    .where(eq(profiles.id, param("id")))
+    .prepare("own_ranking_entry"),
+);
+
+export const selectRankingEntry = (
+  db: Db,
+  id: string,
+): Promise<{
+  contender: Contender;
+  areas: Record<RankingScope, string | null>;
+}> => ownEntry(db).execute({ id }).then(only);
