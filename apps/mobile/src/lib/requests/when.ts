@@ -44,11 +44,8 @@ export function soonestStart(now: Date): Date {
 }
 
 /** Today at the usual time, or as soon as possible once that has passed. Late at night, tomorrow. */
-export function suggestedStart(
-  now: Date,
-  usualTime: Instant = dayjs(now).hour(USUAL_HOUR).minute(0).toDate(),
-): Date {
-  const usual = onDay(now, usualTime);
+export function suggestedStart(now: Date): Date {
+  const usual = dayjs(now).hour(USUAL_HOUR).startOf("hour").toDate();
   const soonest = soonestStart(now);
   if (usual >= soonest) return usual;
   return dayjs(now).hour(LAST_HOUR).startOf("hour").isBefore(soonest)

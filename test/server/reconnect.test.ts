@@ -1,0 +1,125 @@
+import { once } from "node:events";
+import { connect, createServer } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { expect, onTestFinished, vi } from "vitest";
+
+import { STANDARD_RATES } from "@edgeball/api/services/rates";
+import { seededRandom } from "@edgeball/dev-server/random";
+import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
+import { createConversations } from "@edgeball/mobile/src/lib/chat/conversations";
+import { createLiveLink } from "@edgeball/mobile/src/lib/runtime/live-link";
+import { createPreferences } from "@edgeball/mobile/src/lib/runtime/preferences";
+import { createLog } from "@edgeball/server/log";
+
+import { testWith } from "../support/server-test";
+
+const test = testWith({
+  rates: { ...STANDARD_RATES, messages: 100_000 },
+  log: createLog("silent"),
+});
+
+/** A line to the world's server that a test can cut. */
+async function fragileLine(world) {
+  const ends = new Set();
+  const relay = createServer((client) => {
+    const server = connect(new URL(world.url).port, "127.0.0.1");
+    for (const end of [client, server]) ends.add(end.on("error", () => {}));
+    client.pipe(server).pipe(client);
+  });
+  await once(relay.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void relay.close());
+  return {
+    url: `http://127.0.0.1:${relay.address().port}`,
+    cut: () => ends.forEach((end) => end.destroy()),
+  };
+}
+
+/** The app's own chat client, without its screens. */
+function chatClient(url, player, onSessionEnded = () => {}) {
+  const live = createLiveLink(socketChat(url, 10), onSessionEnded);
+  const conversations = createConversations(
+    player.api,
+    live,
+    createPreferences({ setItem() {} }),
+  );
+  onTestFinished(live.open(player.token));
+  return { conversations, isConnected: live.isConnected.getState };
+}
+
+test("500 messages sent while both sockets drop again and again arrive once each, in order", async ({
+  world,
+}) => {
+  const random = seededRandom(500);
+  const players = await world.players(2);
+  const { id } = await players[0].api.chats.open({ profileId: players[1].id });
+  const texts = Array.from({ length: 250 }, (_, index) => `Message ${index}`);
+  let retried = 0;
+
+  async function chatAs(player) {
+    const line = await fragileLine(world);
+    const { conversations, isConnected } = chatClient(line.url, player);
+    const conversation = conversations.of(id);
+    const outbox = () => conversation.store.getState().outbox;
+    async function reconnectAndRetry() {
+      do await sleep(random.int(1, 12));
+      while (!isConnected());
+      retried += outbox().filter(({ state }) => state === "failed").length;
+      conversation.retryFailed();
+    }
+
+    for (const text of texts) {
+      do await reconnectAndRetry();
+      while (outbox().length > 5);
+      conversation.send(crypto.randomUUID(), text);
+      if (random.int(1, 8) === 1) setTimeout(line.cut, random.int(0, 10));
+    }
+    while (outbox().length > 0) await reconnectAndRetry();
+    return conversation.store;
+  }
+
+  for (const store of await Promise.all(players.map(chatAs))) {
+    await expect.poll(() => store.getState().messages.length).toBe(500);
+    const { messages } = store.getState();
+    expect(messages.map(({ seq }) => seq)).toEqual(
+      messages.map((_, index) => index + 1),
+    );
+    for (const player of players)
+      expect(
+        messages
+          .filter(({ senderId }) => senderId === player.id)
+          .map(({ text }) => text),
+      ).toEqual(texts);
+  }
+  expect(retried).toBeGreaterThan(20);
+  expect(await world.sql("select from messages")).toHaveLength(500);
+});
+
+test("a failed handshake does not end reconnection", async ({ world }) => {
+  const ana = await world.player();
+  const onSessionEnded = vi.fn();
+  await world.sql("alter table auth_sessions rename to out_of_order");
+  await expect(ana.socket()).rejects.toThrow();
+
+  const { isConnected } = chatClient(world.url, ana, onSessionEnded);
+  await sleep(300);
+  expect(isConnected()).toBe(false);
+  await world.sql("alter table out_of_order rename to auth_sessions");
+
+  await expect.poll(isConnected).toBe(true);
+  expect(onSessionEnded).not.toHaveBeenCalled();
+});
+
+test("a token that goes bad ends the session", async ({ world }) => {
+  const ana = await world.player();
+  const onSessionEnded = vi.fn();
+  await expect
+    .poll(chatClient(world.url, ana, onSessionEnded).isConnected)
+    .toBe(true);
+
+  await ana.api.auth.signOut();
+
+  await expect
+    .poll(() => onSessionEnded.mock.calls)
+    .toMatchObject([[{ code: "UNAUTHORIZED" }]]);
+});
