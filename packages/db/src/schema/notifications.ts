@@ -41,6 +41,11 @@ export const notifications = pgTable(
   (table) => [
     index("notifications_by_profile").on(table.profileId, table.createdAt),
     index("notifications_by_actor").on(table.actorId),
+    index("notifications_by_age")
+      .on(table.createdAt)
+      .where(
+        sql`${table.questionId} is null or ${table.expiresAt} is not null`,
+      ),
     uniqueIndex("notifications_ask_once")
       .on(table.questionId, table.questionType, table.profileId)
       .where(sql`${table.questionId} is not null`),
