@@ -1,0 +1,1 @@
+CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("created_at") WHERE "notifications"."question_id" is null or "notifications"."expires_at" is not null;
