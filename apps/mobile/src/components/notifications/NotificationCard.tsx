@@ -19,12 +19,21 @@ import { Tag } from "../Tag";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
 
-function AnswerButtons({ question }: { question: Question }): ReactNode {
+function AnswerButtons({
+  question,
+  askedAt,
+}: {
+  question: Question;
+  askedAt: string;
+}): ReactNode {
   const api = useApi();
   const { confirm } = useOverlays();
-  const reply = useAction((answer: Answer) => answer.send(api, question.id), {
-    refresh: ["notifications"],
-  });
+  const reply = useAction(
+    (answer: Answer) => answer.send(api, question.id, askedAt),
+    {
+      refresh: ["notifications"],
+    },
+  );
 
   function choose(answer: Answer): void {
     const { label, warning } = answer;
@@ -102,7 +111,7 @@ export function NotificationCard({
           </View>
         </Touch>
       </View>
-      {question && <AnswerButtons question={question} />}
+      {question && <AnswerButtons question={question} askedAt={createdAt} />}
     </View>
   );
 }

@@ -9,7 +9,7 @@ export interface Answer {
   label: string;
   /** Asked first, for an answer that cannot be undone. */
   warning?: string;
-  send(api: Runtime["api"], id: string): Promise<unknown>;
+  send(api: Runtime["api"], id: string, askedAt: string): Promise<unknown>;
 }
 
 /** The buttons of each thing that can wait in the inbox: yes, then no. */
