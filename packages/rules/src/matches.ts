@@ -1,6 +1,6 @@
 import type { MessageKind } from "./chat";
 import { sameGames, seenFrom, type GameScore, type Side } from "./scores";
-import { after, DAY, HOUR, millis, type Instant } from "./time";
+import { after, DAY, HOUR, type Instant } from "./time";
 
 export const MATCH_CONTEXTS = ["friendly", "league", "tournament"] as const;
 export type MatchContext = (typeof MATCH_CONTEXTS)[number];
@@ -20,6 +20,14 @@ export const VOID_REASONS = [
   "overruled",
 ] as const;
 export type VoidReason = (typeof VOID_REASONS)[number];
+
+/** Each follows "since". */
+export const WHY_VOID: Record<VoidReason, string> = {
+  withdrawn: "it was withdrawn",
+  disputed_twice: "it was disputed twice",
+  unanswered: "it was not confirmed in time",
+  overruled: "the tournament set it aside",
+};
 
 export const TIME_TO_ANSWER = 72 * HOUR;
 export const RESULT_REMINDER_AFTER = 48 * HOUR;
@@ -100,22 +108,16 @@ interface Recorded extends Pairing {
   status: MatchStatus;
   recordedBy: string;
   games: GameScore[];
-  submittedAt: Instant;
 }
 
-/** Among a pair's matches, the one in which the opponent has just recorded these same games. */
-export const findTwin = <Match extends Recorded>(
-  matches: Match[],
+/** Whether the opponent recorded this match with the games that the player is now sending. */
+export const isTwin = (
+  match: Recorded,
   draft: { opponentId: string; games: GameScore[] },
-  now: Date,
-): Match | undefined =>
-  matches.find(
-    (match) =>
-      match.status !== "void" &&
-      match.recordedBy === draft.opponentId &&
-      now.getTime() - millis(match.submittedAt) <= TWIN_WINDOW &&
-      sameGames(
-        seenFrom(sideOf(match, draft.opponentId), match.games),
-        seenFrom("b", draft.games),
-      ),
+): boolean =>
+  match.status !== "void" &&
+  match.recordedBy === draft.opponentId &&
+  sameGames(
+    seenFrom(sideOf(match, draft.opponentId), match.games),
+    seenFrom("b", draft.games),
   );

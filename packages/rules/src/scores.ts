@@ -16,9 +16,9 @@ export function gameFault({ a, b }: GameScore): string | null {
   const high = Math.max(a, b);
   const lead = Math.abs(a - b);
   if (high < POINTS_TO_WIN) return "A game goes to 11 points.";
-  if (lead < 2) return "A game is won by 2 points, such as 12–10.";
+  if (lead < 2) return "A game needs a two-point lead.";
   if (high > POINTS_TO_WIN && lead > 2)
-    return "Past 11, a game ends at a lead of exactly 2.";
+    return "Past 11, a game ends at a lead of exactly two.";
   return null;
 }
 
@@ -35,6 +35,8 @@ export function winningSide(bestOf: BestOf, games: GameScore[]): Side | null {
   return won.b >= gamesToWin(bestOf) ? "b" : null;
 }
 
+export const SURPLUS_GAME = "The match was decided before this game.";
+
 export interface ScoreFault {
   /** The index of the game at fault, or of the one that is missing. */
   game: number;
@@ -48,7 +50,7 @@ export function scoreFault(
 ): ScoreFault | null {
   for (const [game, score] of games.entries()) {
     const message = winningSide(bestOf, games.slice(0, game))
-      ? "The match was decided before this game."
+      ? SURPLUS_GAME
       : gameFault(score);
     if (message) return { game, message };
   }

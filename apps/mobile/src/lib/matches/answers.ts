@@ -1,1 +1,16 @@
-export const RESULT_ANSWERS = {};
+import type { Answer } from "../notifications/answers";
+
+export const RESULT_ANSWERS: { result: [Answer, Answer] } = {
+  result: [
+    {
+      label: "Confirm",
+      send: (api, id, asOf?: string) => api.matches.confirm.call({ id, asOf }),
+    },
+    {
+      label: "Dispute",
+      warning:
+        "The result goes back to be corrected or withdrawn. A second dispute makes the match void.",
+      send: (api, id, asOf?: string) => api.matches.dispute.call({ id, asOf }),
+    },
+  ],
+};

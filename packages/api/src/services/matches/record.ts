@@ -1,7 +1,7 @@
 import { Refusal } from "@edgeball/contract/errors";
 import type { Match, NewResult } from "@edgeball/contract/matches";
 import {
-  findTwin,
+  isTwin,
   isUnconfirmed,
   MAX_UNCONFIRMED_PER_PAIR,
   opponentBar,
@@ -29,13 +29,17 @@ async function assertRoomFor(
   ctx: PlayerContext,
   result: NewResult,
 ): Promise<void> {
+  const since = after(ctx.now(), -TWIN_WINDOW);
   const fresh = await selectFreshResults(
     ctx.db,
     ctx.viewer.id,
     result.opponentId,
-    after(ctx.now(), -TWIN_WINDOW),
+    since,
   );
-  if (!result.isAnotherMatch && findTwin(fresh, result, ctx.now()))
+  const hasTwin = fresh.some(
+    (match) => match.submittedAt >= since && isTwin(match, result),
+  );
+  if (hasTwin && !result.isAnotherMatch)
     throw new Refusal(
       "POSSIBLE_DUPLICATE",
       "Your opponent has just recorded the same scores. Was this another match?",

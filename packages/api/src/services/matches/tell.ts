@@ -2,6 +2,7 @@ import {
   opponentOf,
   playersOf,
   sideOf,
+  WHY_VOID,
   type VoidReason,
 } from "@edgeball/rules/matches";
 import { signed } from "@edgeball/rules/rating";
@@ -100,13 +101,6 @@ export const tellConfirmed = (
       : `and you: after 72 hours, your ${outcomeFor(match, to)} is confirmed.`;
     return `${news} Rating ${signed(delta ?? 0)}.`;
   });
-
-const WHY_VOID: Record<VoidReason, string> = {
-  withdrawn: "it was withdrawn",
-  disputed_twice: "it was disputed twice",
-  unanswered: "it was not confirmed in time",
-  overruled: "the tournament set it aside",
-};
 
 export const tellVoided = (
   ctx: Context,

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { MatchSummary } from "@edgeball/contract/matches";
+import { signed } from "@edgeball/rules/rating";
+import { gamesText, gamesWon, scoreText } from "@edgeball/rules/scores";
+
+import { useMe } from "../../lib/auth/me";
+import { actorName, outcomeFor } from "../../lib/matches/words";
+import { openScreen } from "../../lib/navigation";
+import { firstName } from "../../lib/words/players";
+import { Avatar } from "../Avatar";
+import { Text } from "../Text";
+import { Touch } from "../Touch";
+import { RatingDelta } from "./RatingDelta";
+import { StatusTag } from "./StatusTag";
+
+interface Props {
+  match: MatchSummary;
+  /** Whose win or loss it is. Left out, the row says who beat whom. */
+  seenBy?: string;
+}
+
+export function MatchRow({ match, seenBy }: Props): ReactNode {
+  const me = useMe();
+  const { opponent, won, games, ratingDelta } = outcomeFor(
+    match,
+    seenBy ?? match.winnerId,
+  );
+  const winner = outcomeFor(match, opponent.id).opponent;
+  const score = scoreText(gamesWon(games));
+  const title = seenBy
+    ? opponent.displayName
+    : `${actorName(match, match.winnerId, me.id)} beat ${opponent.id === me.id ? "you" : firstName(opponent)}`;
+  const headline = seenBy ? `${won ? "Won" : "Lost"} against ${title}` : title;
+  const effect =
+    ratingDelta === null ? "not confirmed" : `rating ${signed(ratingDelta)}`;
+
+  function renderEnd(): ReactNode {
+    if (ratingDelta === null) return <StatusTag match={match} short />;
+    return seenBy ? (
+      <RatingDelta medium change={ratingDelta} />
+    ) : (
+      <Text medium>{score}</Text>
+    );
+  }
+
+  return (
+    <Touch
+      label={`${headline}, ${score}, ${effect}`}
+      onPress={() => openScreen("match", match.id)}
+      className="min-h-14 flex-row items-center gap-3 border border-hairline bg-card px-3.5 py-2"
+    >
+      {seenBy ? (
+        <Text medium tone={won ? "green" : "red"} className="min-w-4">
+          {won ? "W" : "L"}
+        </Text>
+      ) : null}
+      <Avatar player={seenBy ? opponent : winner} size={36} />
+      <View className="flex-1">
+        <Text numberOfLines={1}>{title}</Text>
+        <Text size="xs" tone="muted">
+          {gamesText(games)}
+        </Text>
+      </View>
+      {renderEnd()}
+    </Touch>
+  );
+}

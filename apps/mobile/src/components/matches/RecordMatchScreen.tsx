@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useQuery } from "@tanstack/react-query";
+
+import { WHY_NO_OPPONENT } from "@edgeball/rules/matches";
+
+import { useApi } from "../../lib/runtime/hooks";
+import { firstName } from "../../lib/words/players";
+import { LockIcon } from "../icons";
+import { ContactButtons } from "../people/PlayerActions";
+import { Body, DetailScreen } from "../Screen";
+import { Empty, Loaded } from "../States";
+import { RecordForm } from "./RecordForm";
+
+function AgainstPlayer({ id }: { id: string }): ReactNode {
+  const { profiles, matches } = useApi();
+  const profile = useQuery(profiles.get.queryOptions({ input: { id } }));
+  // Read afresh, since one message from them lifts the bar.
+  const bar = useQuery(
+    matches.career.queryOptions({ input: { id }, staleTime: 0 }),
+  ).data?.opponentBar;
+
+  return (
+    <Loaded query={profile}>
+      {(player) =>
+        bar && player.friendship !== "friends" ? (
+          <Body>
+            <Empty
+              icon={LockIcon}
+              color="muted"
+              title={`No results against ${firstName(player)} for now`}
+              text={WHY_NO_OPPONENT[bar]}
+            >
+              {bar === "stranger" && <ContactButtons player={player} />}
+            </Empty>
+          </Body>
+        ) : (
+          <RecordForm opponent={player} />
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function RecordMatchScreen({
+  opponent,
+}: {
+  opponent?: string;
+}): ReactNode {
+  return (
+    <DetailScreen title="Record match">
+      {opponent ? <AgainstPlayer id={opponent} /> : <RecordForm />}
+    </DetailScreen>
+  );
+}

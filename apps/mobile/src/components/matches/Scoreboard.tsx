@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Match } from "@edgeball/contract/matches";
+import type { Player } from "@edgeball/contract/profiles";
+import { gamesWon } from "@edgeball/rules/scores";
+
+import { useMe } from "../../lib/auth/me";
+import { actorName } from "../../lib/matches/words";
+import { openScreen } from "../../lib/navigation";
+import { Avatar } from "../Avatar";
+import { Card } from "../Card";
+import { Text } from "../Text";
+import { Touch } from "../Touch";
+import { GameTable } from "./GameTable";
+import { RatingDelta } from "./RatingDelta";
+import { StatusTag } from "./StatusTag";
+
+function Corner({
+  player,
+  ratingDelta,
+}: {
+  player: Player;
+  ratingDelta: number | null;
+}): ReactNode {
+  return (
+    <View className="flex-1 items-center">
+      <Touch
+        label={`${player.displayName}'s profile`}
+        onPress={() => openScreen("player", player.id)}
+        className="w-full items-center gap-2"
+      >
+        <Avatar player={player} size={64} />
+        <Text size="sm" medium numberOfLines={2} className="text-center">
+          {player.displayName}
+        </Text>
+      </Touch>
+      {ratingDelta === null ? (
+        <Text size="sm" tone="muted">
+          {player.rating}
+        </Text>
+      ) : (
+        <RatingDelta size="sm" medium change={ratingDelta} />
+      )}
+    </View>
+  );
+}
+
+export function Scoreboard({ match }: { match: Match }): ReactNode {
+  const me = useMe();
+  const won = gamesWon(match.games);
+  const isVoid = match.status === "void";
+  return (
+    <Card className="gap-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text medium>
+          {isVoid
+            ? "No result"
+            : `${actorName(match, match.winnerId, me.id)} won`}
+        </Text>
+        <StatusTag match={match} />
+      </View>
+      <View className="flex-row items-start gap-1">
+        <Corner player={match.playerA} ratingDelta={match.ratingDeltaA} />
+        <Text
+          size="display"
+          medium
+          tone={isVoid ? "muted" : "ink"}
+          maxFontSizeMultiplier={1.2}
+          className="pt-2.5"
+        >
+          {won.a}–{won.b}
+        </Text>
+        <Corner player={match.playerB} ratingDelta={match.ratingDeltaB} />
+      </View>
+      <View className="border-t border-hairline pt-3">
+        <GameTable match={match} />
+      </View>
+    </Card>
+  );
+}
