@@ -1,0 +1,13 @@
+import { Refusal } from "@edgeball/contract/errors";
+
+import type { InvitePolicy } from "../invites/policy";
+
+const unavailable = (): Promise<never> =>
+  Promise.reject(new Refusal("NOT_FOUND", "This tournament is not available."));
+
+export const tournamentInvites: InvitePolicy = {
+  lock: () => Promise.resolve(),
+  preview: unavailable,
+  admit: unavailable,
+  hosting: unavailable,
+};
