@@ -14,7 +14,7 @@ export interface Option<Value> {
 interface Props<Value, Chosen> {
   options: readonly Option<Value>[];
   value: Chosen;
-  onChange(value: Chosen): void;
+  onChange(value: NoInfer<Chosen>): void;
 }
 
 /** One of a few. */

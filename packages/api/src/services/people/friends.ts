@@ -48,6 +48,8 @@ export function relationChanged(
     "chats",
     "requests",
     "notifications",
+    "matches",
+    "rankings",
     ...also,
   );
   return readProfile(ctx, otherId);
