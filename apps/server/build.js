@@ -1,10 +1,15 @@
-import { cp, rm } from "node:fs/promises";
+import { cp, readdir, rm } from "node:fs/promises";
 
 import { build } from "esbuild";
 
+// The server, and each of the operator's commands.
+const entryPoints = (await readdir("src", { recursive: true }))
+  .filter((file) => /^(main|cli[/\\][\w-]+)\.ts$/.test(file))
+  .map((file) => `src/${file}`);
+
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["src/main.ts", "src/cli/*.ts"],
+  entryPoints,
   entryNames: "[name]",
   outdir: "dist",
   bundle: true,

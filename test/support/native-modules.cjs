@@ -21,7 +21,28 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@shopify/flash-list", () => ({
   FlashList: require("react-native").FlatList,
 }));
-jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-crypto", () => {
+  const { createHash, randomUUID } = require("node:crypto");
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    digestStringAsync: async (algorithm, text) =>
+      createHash(algorithm).update(text).digest("hex"),
+  };
+});
+jest.mock("expo-apple-authentication", () => ({
+  AppleAuthenticationScope: { FULL_NAME: 0, EMAIL: 1 },
+  signInAsync: jest.fn(),
+}));
+jest.mock("@react-native-google-signin/google-signin", () => ({
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(async () => true),
+    signIn: jest.fn(),
+    signOut: jest.fn(async () => null),
+    clearCachedAccessToken: jest.fn(async () => null),
+  },
+}));
 jest.mock("expo-network", () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));

@@ -1,16 +1,21 @@
+import { destination } from "pino";
+
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
 import { readServerSettings } from "@edgeball/env";
 
-import { runCommand } from "./command";
+import { readEnvironment, runCommand } from "./command";
 import { prepareDatabase } from "./database";
+import { identityProviders } from "./identity/providers";
 import { createLog } from "./log";
 import { startServer } from "./server";
+import { superviseProcess } from "./shutdown";
 import { smtpCodeSender } from "./smtp";
 import { startWorker } from "./worker";
 
 await runCommand(async () => {
-  const settings = readServerSettings(process.env);
-  const log = createLog();
+  const settings = readServerSettings(readEnvironment());
+  // No request waits for its log line. What is left is written at exit.
+  const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
 
   await prepareDatabase(settings.DATABASE_URL, log);
   const server = await startServer({
@@ -20,18 +25,17 @@ await runCommand(async () => {
     publicUrl: settings.PUBLIC_URL,
     secret: settings.AUTH_SECRET,
     codeSender: smtpCodeSender(settings.SMTP_URL, settings.MAIL_FROM),
+    identity: identityProviders(settings),
+    operator: { name: settings.OPERATOR, email: settings.SUPPORT_EMAIL },
     rates: STANDARD_RATES,
     now: () => new Date(),
     log,
   });
   const worker = await startWorker(server.context, settings.DATABASE_URL);
-  log.info({ port: server.port }, "listening");
 
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, async () => {
-      log.info({ signal }, "stopping");
-      await worker.stop();
-      await server.stop();
-    });
-  }
+  superviseProcess(log, async () => {
+    await worker.stop();
+    await server.stop();
+  });
+  log.info({ port: server.port }, "listening");
 });

@@ -13,6 +13,7 @@ import { nameFieldsInErrors } from "@edgeball/contract/errors";
 
 import { CommandError } from "./command";
 import { connect } from "./database";
+import { drain } from "./http/drain";
 import { createListener } from "./http/listener";
 import { joinSocketCluster } from "./socket-cluster";
 
@@ -54,6 +55,8 @@ export async function startServer({
 
   const listener = createListener(context, trustedProxies);
   const http = createServer(extend?.(listener, context) ?? listener);
+  // Longer than a proxy's usual minute, so that it never sends a request down a closing connection.
+  http.keepAliveTimeout = 65_000;
   io.attach(http);
   await once(http.listen(port, host), "listening").catch(
     ({ code }: NodeJS.ErrnoException) => {
@@ -67,8 +70,10 @@ export async function startServer({
     port: (http.address() as AddressInfo).port,
     context,
     async stop() {
-      await leave();
+      await drain(http, io.close());
       await Promise.all([pool.end(), ratePool.end()]);
+      // Last, so that the other processes hear of everything that was committed.
+      await leave();
     },
   };
 }

@@ -7,18 +7,16 @@ import type { Pool } from "@edgeball/db";
 
 import { connect } from "./database";
 
-/** The adapter says nothing when it starts to listen, and never gives a lost connection back. */
+/** The adapter says nothing when it starts to listen. */
 function watchListener(pool: Pool, onListening: () => void): void {
   pool.on("connect", (client) => {
     client.addListener("newListener", (event) => {
-      if (event !== "notification") return;
-      client.once("drain", onListening);
-      client.once("end", () => client.release(true));
+      if (event === "notification") client.once("drain", onListening);
     });
   });
 }
 
-/** A Socket.IO server that shares its events with every other process, through PostgreSQL. */
+/** A Socket.IO server that shares its events with every other process, through PostgreSQL. Close it before leaving. */
 export async function joinSocketCluster(
   databaseUrl: string,
   log: Logger,
@@ -46,7 +44,8 @@ export async function joinSocketCluster(
   return {
     io,
     async leave() {
-      await io.close();
+      // Queued behind the last events, which an ended pool would drop.
+      await pool.query("select").catch(() => undefined);
       await pool.end();
     },
   };

@@ -5,6 +5,7 @@ import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
 import { showBanner } from "./banner";
 import { HtmlDatePicker } from "./HtmlDatePicker";
 import { LeafletMap } from "./LeafletMap";
+import { localIdentitySheets } from "./local-identity";
 import { localPush } from "./local-push";
 import { TestLogins } from "./TestLogins";
 
@@ -34,6 +35,7 @@ export const browser = (serverUrl: string): Device => ({
       "settings",
       "Allow the location in this site's settings, beside the address bar.",
     ),
+  identitySheets: localIdentitySheets(serverUrl),
   push: localPush(serverUrl),
   SignInExtras: TestLogins,
 });

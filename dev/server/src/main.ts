@@ -12,6 +12,7 @@ import { devDatabaseUrl, ensureDatabase } from "./database";
 import { loadDemo } from "./demo";
 import { TEST_LOGINS } from "./demo/players";
 import { withDevRoutes } from "./dev-routes";
+import { createLocalIdentity } from "./local-identity";
 import { createLocalPush } from "./local-push";
 import { createMailbox } from "./mailbox";
 import { testLoginRoutes } from "./test-logins";
@@ -25,6 +26,7 @@ await runCommand(async () => {
   const log = createLog("warn");
   const mailbox = createMailbox(console.log);
   const push = createLocalPush(console.log);
+  const identity = await createLocalIdentity();
 
   await ensureDatabase(databaseUrl);
   console.log(
@@ -43,6 +45,8 @@ await runCommand(async () => {
       secret: "a secret that protects only a developer's demo data",
       codeSender: mailbox,
       pushVendor: push.vendor,
+      identity: identity.providers,
+      operator: { email: "support@example.com" },
       rates: STANDARD_RATES,
       now: () => new Date(),
       log,
@@ -50,6 +54,7 @@ await runCommand(async () => {
         withDevRoutes(listener, {
           ...mailbox.routes,
           ...push.routes,
+          ...identity.routes,
           ...testLoginRoutes(ctx),
           ...basemapRoutes(ctx, dataDir),
         }),

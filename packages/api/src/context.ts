@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 import { asDb, type Db, type Pool } from "@edgeball/db";
 
 import type { CodeSender } from "./ports/code-sender";
+import type { IdentityProviders } from "./ports/identity";
 import type { PushSender, PushVendor } from "./ports/push";
 import type { Realtime } from "./ports/realtime";
 import { selectDevices } from "./repositories/devices";
@@ -10,11 +11,19 @@ import type { Account, Viewer } from "./repositories/sessions";
 import { createAuth, type Auth } from "./services/auth/better-auth";
 import { createLimiter, type Limiter, type Rates } from "./services/rates";
 
+/** Who runs this server, as the public texts name them. */
+export interface Operator {
+  name?: string;
+  email: string;
+}
+
 /** What an entry point hands in. */
 export interface Dependencies {
   now: () => Date;
   codeSender: CodeSender;
   pushVendor?: PushVendor;
+  identity?: IdentityProviders;
+  operator?: Operator;
   secret: string;
   publicUrl: string;
   rates: Rates;

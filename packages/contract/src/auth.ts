@@ -31,7 +31,50 @@ export const signedInSchema = z.object({
 });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
+export const IDENTITY_PROVIDERS = ["apple", "google"] as const;
+export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];
+
+export const PROVIDER_NAMES: Record<IdentityProvider, string> = {
+  apple: "Apple",
+  google: "Google",
+};
+
+const idToken = z.string().min(1).max(8192);
+
+const googleProof = z.object({ idToken });
+export type GoogleProof = z.infer<typeof googleProof>;
+
+const appleProof = z.object({
+  idToken,
+  /** Apple was given its SHA-256, in hex. */
+  nonce: z.string().min(1).max(200),
+  authorizationCode: z.string().min(1).max(1000),
+});
+export type AppleProof = z.infer<typeof appleProof>;
+
 export const auth = {
+  providers: route(
+    "public",
+    "GET",
+    "/auth/providers",
+    "List the identity providers that are set up",
+  ).output(z.object({ providers: z.array(z.enum(IDENTITY_PROVIDERS)) })),
+  apple: route(
+    "public",
+    "POST",
+    "/auth/apple",
+    "Trade Apple's identity token for a session token",
+  )
+    .input(appleProof)
+    .output(signedInSchema),
+  google: route(
+    "public",
+    "POST",
+    "/auth/google",
+    "Trade Google's identity token for a session token",
+  )
+    .input(googleProof)
+    .output(signedInSchema),
   sendCode: route("public", "POST", "/auth/code", "E-mail a sign-in code")
     .input(emailForm)
     .output(done),

@@ -1,3 +1,5 @@
+import { createPrivateKey, type KeyObject } from "node:crypto";
+
 import { createEnv } from "@t3-oss/env-core";
 import { z } from "zod";
 
@@ -44,6 +46,62 @@ const server = {
     .int()
     .min(0)
     .default(0),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(
+      z.enum(
+        ["debug", "info", "warn", "error", "silent"],
+        needs("info, warn, error or silent"),
+      ),
+    )
+    .default("info"),
+  SUPPORT_EMAIL: z
+    .email(needs("the address that players can write to"))
+    .optional(),
+  OPERATOR: z.string().optional(),
+  GOOGLE_CLIENT_IDS: z
+    .string()
+    .transform((ids) => ids.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      (ids) =>
+        ids.length > 0 &&
+        ids.every((id) => id.endsWith(".apps.googleusercontent.com")),
+      needs(
+        "client ids that end in .apps.googleusercontent.com, with commas between them",
+      ),
+    )
+    .optional(),
+};
+
+function toSigningKey(pem: string): KeyObject | null {
+  try {
+    // Where a setting must fit on one line, its line breaks are written as \n.
+    const key = createPrivateKey(pem.replaceAll("\\n", "\n"));
+    return key.asymmetricKeyDetails?.namedCurve === "prime256v1" ? key : null;
+  } catch {
+    return null;
+  }
+}
+
+const needsAppleKey = needs(
+  "the text of the .p8 file of a Sign in with Apple key",
+);
+
+const apple = {
+  APPLE_BUNDLE_ID: z.string(needs("the iOS app's bundle identifier")).trim(),
+  APPLE_TEAM_ID: z
+    .string(needs("the 10 characters of your Apple team's id"))
+    .trim()
+    .length(10),
+  APPLE_KEY_ID: z
+    .string(needs("the 10 characters of the key's id"))
+    .trim()
+    .length(10),
+  APPLE_PRIVATE_KEY: z
+    .string(needsAppleKey)
+    .transform(toSigningKey)
+    .pipe(z.custom<KeyObject>((key) => key !== null, needsAppleKey)),
 };
 
 export class SettingsError extends Error {}
@@ -66,10 +124,24 @@ function read<Shape extends Record<string, z.ZodType>>(
   }) as z.output<z.ZodObject<Shape>>;
 }
 
-export type ServerSettings = z.output<z.ZodObject<typeof server>>;
+export interface ServerSettings extends z.output<z.ZodObject<typeof server>> {
+  SUPPORT_EMAIL: string;
+  apple?: z.output<z.ZodObject<typeof apple>>;
+}
 
-export const readServerSettings = (environment: Environment): ServerSettings =>
-  read(server, environment);
+const addressIn = (sender: string): string =>
+  /<(.+)>/.exec(sender)?.[1] ?? sender.trim();
+
+export function readServerSettings(environment: Environment): ServerSettings {
+  const settings = read(server, environment);
+  // One of Apple's settings calls for all of them.
+  const wantsApple = Object.keys(apple).some((name) => environment[name]);
+  return {
+    ...settings,
+    SUPPORT_EMAIL: settings.SUPPORT_EMAIL ?? addressIn(settings.MAIL_FROM),
+    apple: wantsApple ? read(apple, environment) : undefined,
+  };
+}
 
 export const readDatabaseUrl = (environment: Environment): string =>
   read(database, environment).DATABASE_URL;

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { AppleProof, GoogleProof } from "@edgeball/contract/auth";
 import type { Api } from "@edgeball/contract/client";
 
 import type { ConnectChat } from "./chat-transport";
@@ -28,6 +29,12 @@ export interface DatePickerProps {
   onClose(): void;
 }
 
+/** Each opens a provider's own sign-in, and gives null if the player backs out. */
+export interface IdentitySheets {
+  apple?(): Promise<AppleProof | null>;
+  google?(): Promise<GoogleProof | null>;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Device {
   serverUrl: string;
@@ -39,6 +46,7 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   share(text: string): Promise<void>;
   openSettings(): Promise<void>;
+  identitySheets: IdentitySheets;
   push?: PushService;
   /** Shown under the ways to sign in. */
   SignInExtras?: ComponentType;

@@ -7,11 +7,15 @@ import { createApiClient } from "@edgeball/contract/client";
 import { AndroidDatePicker, IosDatePicker } from "./DatePickers";
 import type { Device } from "./device";
 import { GoogleMap } from "./GoogleMap";
+import { identitySheets, type GoogleClients } from "./identity-sheets";
 import { socketChat } from "./socket-chat";
 
 const TOKEN_KEY = "edgeball.session";
 
-export function phone(serverAddress: string | undefined): Device {
+export function phone(
+  serverAddress: string | undefined,
+  googleClients: GoogleClients = {},
+): Device {
   if (!serverAddress)
     throw new Error(
       "Set EXPO_PUBLIC_SERVER_URL to the server's address when you build the app.",
@@ -32,5 +36,6 @@ export function phone(serverAddress: string | undefined): Device {
     DatePicker: Platform.OS === "ios" ? IosDatePicker : AndroidDatePicker,
     share: async (message) => void (await Share.share({ message })),
     openSettings: () => Linking.openSettings(),
+    identitySheets: identitySheets(googleClients),
   };
 }

@@ -6,10 +6,14 @@ import type {
 
 import type { Context } from "@edgeball/api";
 import { toErrorBody } from "@edgeball/api/lib/error-body";
+import { ERROR_STATUS } from "@edgeball/contract/errors";
 
+import { aboutPage } from "../pages/about";
 import { sharedLinkPage } from "../pages/shared-link";
 import { describeApi } from "./openapi";
+import { logRequest } from "./request-log";
 import { createRestHandler } from "./rest";
+import { secureData, securePage } from "./security-headers";
 
 function sendJson(
   response: ServerResponse,
@@ -26,6 +30,7 @@ export function createListener(
   trustedProxies: number,
 ): RequestListener {
   const handleRest = createRestHandler(context, trustedProxies);
+  const logsRequests = context.log.isLevelEnabled("info");
   let description: Promise<unknown> | undefined;
 
   async function respond(
@@ -33,6 +38,8 @@ export function createListener(
     response: ServerResponse,
   ): Promise<void> {
     const [path = ""] = (request.url ?? "").split("?", 1);
+    if (logsRequests) logRequest(context.log, request, response, path);
+    secureData(response);
     if (path.startsWith("/api/") && (await handleRest(request, response, path)))
       return;
     if (path === "/api/openapi.json")
@@ -42,23 +49,23 @@ export function createListener(
         await (description ??= describeApi(context.publicUrl)),
       );
 
-    const page = sharedLinkPage(path);
-    if (page)
-      response
-        .writeHead(200, { "content-type": "text/html; charset=utf-8" })
-        .end(page);
-    else
-      sendJson(response, 404, {
+    const page = sharedLinkPage(path) ?? aboutPage(context, path);
+    if (!page)
+      return sendJson(response, 404, {
         code: "NOT_FOUND",
         message: "There is nothing at this address.",
       });
+    await securePage(request, response);
+    response
+      .writeHead(200, { "content-type": "text/html; charset=utf-8" })
+      .end(page);
   }
 
   return (request, response) => {
     respond(request, response).catch((error: unknown) => {
       const body = toErrorBody(error, context.log);
       if (response.headersSent) response.destroy();
-      else sendJson(response, 500, body);
+      else sendJson(response, ERROR_STATUS[body.code], body);
     });
   };
 }

@@ -1,1 +1,3 @@
-export const upkeepSweeps = {};
+import { clearExpiredSignIns, clearOldRecords } from "../services/upkeep";
+
+export const upkeepSweeps = { clearExpiredSignIns, clearOldRecords };

@@ -2,9 +2,18 @@ import type { Logger } from "pino";
 
 import { Refusal, type ErrorBody } from "@edgeball/contract/errors";
 
+import { isOutage } from "./outage";
+
 /** A refusal speaks for itself. Anything else is logged, and tells the caller nothing. */
 export function toErrorBody(err: unknown, log: Logger): ErrorBody {
   if (err instanceof Refusal) return { code: err.code, message: err.message };
+  if (isOutage(err)) {
+    log.warn({ err }, "database unavailable");
+    return {
+      code: "SERVICE_UNAVAILABLE",
+      message: "Edgeball is unavailable for a moment. Please try again.",
+    };
+  }
   log.error({ err }, "unexpected failure");
   return {
     code: "INTERNAL_SERVER_ERROR",

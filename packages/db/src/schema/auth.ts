@@ -39,7 +39,10 @@ export const authSessions = pgTable(
     ipAddress: text(),
     userAgent: text(),
   },
-  (table) => [index("auth_sessions_by_user").on(table.userId)],
+  (table) => [
+    index("auth_sessions_by_user").on(table.userId),
+    index("auth_sessions_by_expiry").on(table.expiresAt),
+  ],
 );
 
 export const authAccounts = pgTable(
@@ -74,5 +77,15 @@ export const authVerifications = pgTable(
     value: text().notNull(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index("auth_verifications_by_identifier").on(table.identifier)],
+  (table) => [
+    index("auth_verifications_by_identifier").on(table.identifier),
+    index("auth_verifications_by_expiry").on(table.expiresAt),
+  ],
+);
+
+/** Our own: Apple's and Google's tokens that have been used, so that none signs in twice. */
+export const spentIdentityTokens = pgTable(
+  "spent_identity_tokens",
+  { digest: text().primaryKey(), expiresAt: instant().notNull() },
+  (table) => [index("spent_identity_tokens_by_expiry").on(table.expiresAt)],
 );

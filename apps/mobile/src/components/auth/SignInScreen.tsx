@@ -2,8 +2,10 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { openArticle } from "../../lib/about";
 import { useIsOnline } from "../../lib/runtime/connectivity";
 import { useRuntime } from "../../lib/runtime/hooks";
+import { LinkButton } from "../Button";
 import { InfoIcon, WifiSlashIcon } from "../icons";
 import { Logo } from "../Logo";
 import { Note } from "../Note";
@@ -11,6 +13,10 @@ import { Body, Frame } from "../Screen";
 import { Text } from "../Text";
 import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";
+import { ProviderButtons } from "./ProviderButtons";
+import { SmallPrint } from "./SmallPrint";
+
+const HELP = { label: "Get help", onPress: () => openArticle("support") };
 
 export function SignInScreen(): ReactNode {
   const { device, session } = useRuntime();
@@ -35,7 +41,9 @@ export function SignInScreen(): ReactNode {
               : "Find a table, find a partner,\nplay today."}
           </Text>
         </View>
-        {notice ? <Note icon={InfoIcon} color="amber" text={notice} /> : null}
+        {notice ? (
+          <Note icon={InfoIcon} color="amber" text={notice} action={HELP} />
+        ) : null}
         {!isOnline && (
           <Note
             icon={WifiSlashIcon}
@@ -44,17 +52,24 @@ export function SignInScreen(): ReactNode {
           />
         )}
         {isSent ? (
-          <CodeForm
-            email={email}
-            onChangeEmail={() => setStep({ email, isSent: false })}
-          />
+          <>
+            <CodeForm
+              email={email}
+              onChangeEmail={() => setStep({ email, isSent: false })}
+            />
+            <View className="grow justify-end">
+              <LinkButton {...HELP} />
+            </View>
+          </>
         ) : (
           <>
             <EmailForm
               email={email}
               onSent={(to) => setStep({ email: to, isSent: true })}
             />
+            <ProviderButtons />
             {device.SignInExtras && <device.SignInExtras />}
+            <SmallPrint />
           </>
         )}
       </Body>

@@ -1,20 +1,46 @@
 import type { ReactNode } from "react";
+import Constants from "expo-constants";
 import { router } from "expo-router";
+import type { Icon } from "phosphor-react-native";
 
-import { useMe, useSignOut } from "../../lib/auth/me";
-import { useOverlays } from "../../lib/runtime/hooks";
-import { BellIcon, ProhibitIcon, SignOutIcon, UsersIcon } from "../icons";
+import { ABOUT_TITLES, type AboutTopic } from "@edgeball/contract/about";
+
+import { openArticle } from "../../lib/about";
+import { useMe } from "../../lib/auth/me";
+import { Avatar } from "../Avatar";
+import {
+  BellIcon,
+  ChatCircleTextIcon,
+  FileTextIcon,
+  InfoIcon,
+  LockIcon,
+  ProhibitIcon,
+  UsersIcon,
+} from "../icons";
 import { Row } from "../Row";
 import { Body, DetailScreen } from "../Screen";
 import { Section } from "../Section";
+import { Text } from "../Text";
+import { AccountSection } from "./AccountSection";
+
+const ARTICLES: [AboutTopic, Icon][] = [
+  ["support", ChatCircleTextIcon],
+  ["rules", FileTextIcon],
+  ["privacy", LockIcon],
+  ["credits", InfoIcon],
+];
 
 export function SettingsScreen(): ReactNode {
-  const { email } = useMe();
-  const { confirm } = useOverlays();
-  const signOut = useSignOut();
+  const me = useMe();
   return (
     <DetailScreen title="Settings">
       <Body>
+        <Row
+          leading={<Avatar player={me} />}
+          title={me.displayName}
+          subtitle="Edit profile"
+          onPress={() => router.push("/settings/profile")}
+        />
         <Section label="Playing">
           <Row
             icon={UsersIcon}
@@ -32,21 +58,20 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push("/settings/notifications")}
           />
         </Section>
-        <Section label="Account" hint={`Signed in as ${email}`}>
-          <Row
-            icon={SignOutIcon}
-            title="Sign out"
-            trailing={null}
-            onPress={() =>
-              confirm({
-                title: "Sign out?",
-                text: "Drafts and saved lists are removed from this device.",
-                label: "Sign out",
-                onConfirm: signOut,
-              })
-            }
-          />
+        <Section label="About">
+          {ARTICLES.map(([topic, icon]) => (
+            <Row
+              key={topic}
+              icon={icon}
+              title={ABOUT_TITLES[topic]}
+              onPress={() => openArticle(topic)}
+            />
+          ))}
         </Section>
+        <AccountSection />
+        <Text size="xs" tone="muted" className="text-center">
+          Edgeball {Constants.expoConfig?.version}
+        </Text>
       </Body>
     </DetailScreen>
   );

@@ -37,6 +37,7 @@ export function GuardedStack({ stage }: { stage: Stage }): ReactNode {
         >
           <Stack.Screen name="(auth)/sign-in" />
         </Stack.Protected>
+        <Stack.Screen name="info/[topic]" options={{ animation: "default" }} />
       </Stack>
     </ThemeProvider>
   );

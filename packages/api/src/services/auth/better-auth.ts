@@ -4,19 +4,21 @@ import { emailOTP } from "better-auth/plugins/email-otp";
 
 import type { Db } from "@edgeball/db";
 import { SIGN_IN_CODE } from "@edgeball/rules/players";
+import { KEPT_FOR } from "@edgeball/rules/retention";
 import { DAY, SECOND } from "@edgeball/rules/time";
 
 import type { Dependencies } from "../../context";
 import { hmac } from "../../lib/hmac";
 import { authStorage } from "../../repositories/sessions";
+import { handedInKeys, providerOptions } from "./provider-setup";
 
-export const SESSION_LIFE = 90 * DAY;
+export const SESSION_LIFE = KEPT_FOR.unusedSession;
 export const RENEW_AFTER = DAY;
 
 /** Called from our own routes; its HTTP handler is never mounted. */
 export const createAuth = (
   db: Db,
-  { secret, publicUrl, codeSender }: Dependencies,
+  { secret, publicUrl, codeSender, identity = {}, log }: Dependencies,
 ) =>
   betterAuth({
     secret,
@@ -32,7 +34,18 @@ export const createAuth = (
     // With its clean-up on, an expired code reads as a wrong one on the second try.
     verification: { disableCleanup: true },
     advanced: { ipAddress: { disableIpTracking: true } },
+    socialProviders: providerOptions(db, identity),
+    // It would store each identity token, which holds the player's real name and picture.
+    account: { updateAccountOnSignIn: false },
+    databaseHooks: {
+      account: {
+        create: {
+          before: async (account) => ({ data: { ...account, idToken: null } }),
+        },
+      },
+    },
     plugins: [
+      handedInKeys(identity, log),
       bearer({ requireSignature: true }),
       emailOTP({
         otpLength: SIGN_IN_CODE.digits,
