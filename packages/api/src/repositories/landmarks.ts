@@ -14,6 +14,7 @@ import { circleParams, inCircle, kmFromCentre, type Circle } from "./geo";
 import {
   areaColumns,
   matchesReading,
+  namedAround,
   nameScore,
   readingParams,
   remoteness,
@@ -21,7 +22,7 @@ import {
   type Ranking,
   type Reading,
 } from "./places";
-import { only, param, prepared, startsWith } from "./sql";
+import { only, param, prepared } from "./sql";
 
 export type LandmarkRow = typeof landmarks.$inferSelect;
 type Landmark = Pick<LandmarkRow, keyof typeof landmarkColumns>;
@@ -41,7 +42,6 @@ export interface LandmarkHit extends AreaHit {
 }
 
 const CANDIDATES = sql.raw("100");
-const TOWNS = sql.raw("20");
 const HOUSE_BONUS = sql.raw("4");
 const TOWN_EDGE_PENALTY = sql.raw("4");
 const DEGREE_KM = sql.raw(`${KM_PER_DEGREE}`);
@@ -76,12 +76,8 @@ const bestLandmarks = prepared((db) => {
     select 0 as lat, 0 as lng, 'infinity'::float8 as reach where reading.around = ''
     union all
     select lat, lng, (2.5 + sqrt(population) / 80) / ${DEGREE_KM}
-    from (
-      select place_id from place_names
-      where reading.around <> '' and ${startsWith(sql`key`, sql`reading.around`)}
-        and (select min(key) from landmark_names where ${matchesReading}) is not null
-      order by ${nameScore(sql`reading.around`)} desc limit ${TOWNS}
-    ) named join places on places.id = named.place_id`;
+    from (${namedAround}) named join places on places.id = named.place_id
+    where reading.around <> '' and (select min(key) from landmark_names where ${matchesReading}) is not null`;
   const shareOfReach = sql`sqrt((spelling.lat - town.lat) ^ 2
     + ((spelling.lng - town.lng) * cosd(town.lat)) ^ 2) / town.reach`;
   const hits = sql`(

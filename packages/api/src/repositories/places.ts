@@ -1,11 +1,12 @@
 import { desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Db } from "@edgeball/db";
-import { places, type placeNames } from "@edgeball/db/schema/places";
+import { placeNames, places } from "@edgeball/db/schema/places";
 import type { Point } from "@edgeball/rules/geo";
 
+import { insertMany } from "./bulk";
 import { kmFromCentre } from "./geo";
-import { param, prepared, startsWith } from "./sql";
+import { only, param, prepared, startsWith } from "./sql";
 
 export type PlaceRow = typeof places.$inferSelect;
 export type PlaceName = typeof placeNames.$inferSelect;
@@ -43,13 +44,19 @@ export const areaColumns = {
 
 // Scores are on the scale of a weight, which is the logarithm of a population.
 const WHOLE_NAME_BONUS = sql.raw("3");
-const DISTANCE_PENALTY = sql.raw("0.6");
+const DISTANCE_PENALTY = sql.raw("0.85");
+const TOWNS = sql.raw("20");
 const CANDIDATES = sql.raw("300");
 
 export const matchesReading = sql`key >= reading.name and key <= reading.name || case when reading.is_prefix then '{' else '' end`;
 
 export const nameScore = (typed: SQL): SQL =>
   sql`weight + (key = ${typed})::int * ${WHOLE_NAME_BONUS}`;
+
+/** The places most likely meant by a reading's words about where it lies, in any language. */
+export const namedAround = sql`
+  select place_id from place_names where ${startsWith(sql`key`, sql`reading.around`)}
+  order by ${nameScore(sql`reading.around`)} desc limit ${TOWNS}`;
 
 /** With no origin it is the same for every row. */
 export const remoteness = (row: Record<keyof Point, SQLWrapper>): SQL =>
@@ -69,6 +76,9 @@ const bestPlaces = prepared((db) => {
     from unnest(${param("names")}::text[], ${param("arounds")}::text[], ${param("prefixes")}::boolean[])
       as reading(name, around, is_prefix)
     cross join lateral (
+      select array_agg(place_id) as ids from (${namedAround}) named where length(reading.around) > 2
+    ) cities
+    cross join lateral (
       select place_id, ${nameScore(sql`reading.name`)} as score
       from place_names where ${matchesReading}
       order by score desc limit ${CANDIDATES}
@@ -77,9 +87,7 @@ const bestPlaces = prepared((db) => {
       select not exists (
           select from unnest(string_to_array(reading.around, ' ')) word
           where strpos(' ' || place.surroundings, ' ' || word) = 0
-        ) or (place.city_id <> place.id and length(reading.around) > 2 and exists (
-          select from place_names where place_id = place.city_id and ${startsWith(sql`key`, sql`reading.around`)}
-        ))
+        ) or (place.city_id <> place.id and place.city_id = any(cities.ids))
       from places place where place.id = named.place_id
     )
     group by named.place_id order by score desc, named.place_id limit ${CANDIDATES}
@@ -119,15 +127,24 @@ export async function insertPlaces(
   rows: PlaceRow[],
   names: PlaceName[],
 ): Promise<void> {
-  await db.execute(sql`
-    insert into places (id, name, city_id, city, region, country_code, lat, lng, population, surroundings)
-    select * from json_to_recordset(${JSON.stringify(rows)}) as given(
-      id text, name text, "cityId" text, city text, region text, "countryCode" text,
-      lat float8, lng float8, population int, surroundings text)`);
-  await db.execute(sql`
-    insert into place_names (key, place_id, weight)
-    select * from json_to_recordset(${JSON.stringify(names)}) as given(key text, "placeId" text, weight real)`);
+  await db.execute(
+    sql`with stored as (${insertMany(places, rows)}) ${insertMany(placeNames, names)}`,
+  );
 }
+
+/** One transaction. Building the index afterwards is quicker than growing it name by name. */
+export const withoutNameIndex = (
+  db: Db,
+  load: (db: Db) => Promise<void>,
+): Promise<void> =>
+  db.transaction(async (tx) => {
+    const { rows } = await tx.execute<{ definition: string }>(
+      sql`select pg_get_indexdef('place_names_by_key'::regclass) as definition`,
+    );
+    await tx.execute(sql`drop index place_names_by_key`);
+    await load(tx);
+    await tx.execute(sql.raw(only(rows).definition));
+  });
 
 /** Search reads the index alone only once the tables have been vacuumed. */
 export async function vacuumPlaces(db: Db): Promise<void> {

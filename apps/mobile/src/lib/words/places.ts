@@ -19,7 +19,7 @@ export const tableLine = (table: Table, km: number): string =>
     distanceInWords(km),
   );
 
-/** What tells a place from its namesakes: "Bavaria, Germany", "Park near Kreuzberg, Berlin". */
+/** What tells a place from its namesakes: "Bavaria, Germany", "Park in Berlin, near Kreuzberg". */
 export function placeContext({
   kind,
   neighbourhood,
@@ -28,10 +28,10 @@ export function placeContext({
   country,
 }: Place): string {
   if (kind !== "area") {
-    const where = neighbourhood
-      ? `near ${neighbourhood}, ${city}`
-      : `in ${city}, ${country}`;
-    return `${capitalised(kind)} ${where}`;
+    const part = neighbourhood?.startsWith(`${city} `)
+      ? neighbourhood.slice(city.length + 1)
+      : neighbourhood;
+    return `${capitalised(kind)} in ${city}, ${part ? `near ${part}` : country}`;
   }
   const parts = neighbourhood
     ? [city, !region?.includes(city) && region]

@@ -7,7 +7,8 @@ import type { Point } from "@edgeball/rules/geo";
 export interface GeoName extends Point {
   id: string;
   name: string;
-  otherNames: string[];
+  /** Separated by commas. */
+  otherNames: string;
   featureCode: string;
   /** The country's code, then those of ever smaller regions. Unknown ones are empty. */
   admin: [
@@ -28,7 +29,7 @@ function parse(line: string): GeoName {
   return {
     id: at(0),
     name: at(1),
-    otherNames: [at(2), ...at(3).split(",")],
+    otherNames: `${at(2)},${at(3)}`,
     lat: Number(at(4)),
     lng: Number(at(5)),
     featureCode: at(7),

@@ -20,7 +20,7 @@ const STREET_DATA_KM = 5;
 
 const toMetres = (km: number): number => Math.round(km * 1000);
 
-export const lengthInWords = (metres: number): string =>
+const lengthInWords = (metres: number): string =>
   metres < 1000 ? `${metres} m` : `${Math.ceil(metres / 100) / 10} km`;
 
 const tooFar = (name: string, metres: number, reach: number): PinCheck => ({
