@@ -1,0 +1,89 @@
+import type { Fixture, Seed } from "./draws";
+import { otherSide } from "./scores";
+
+export interface GroupRow {
+  seed: Seed;
+  won: number;
+  lost: number;
+  gamesFor: number;
+  gamesAgainst: number;
+  ralliesFor: number;
+  ralliesAgainst: number;
+  /** 2 for a win, 1 for a played loss, 0 for any other. */
+  points: number;
+}
+
+const SIDES = ["a", "b"] as const;
+
+function tally(seeds: Seed[], fixtures: Fixture[]): GroupRow[] {
+  const rows = new Map<Seed | null, GroupRow>(
+    seeds.map((seed) => [
+      seed,
+      {
+        seed,
+        won: 0,
+        lost: 0,
+        gamesFor: 0,
+        gamesAgainst: 0,
+        ralliesFor: 0,
+        ralliesAgainst: 0,
+        points: 0,
+      },
+    ]),
+  );
+  for (const fixture of fixtures) {
+    for (const side of SIDES) {
+      const row = rows.get(fixture[side]);
+      if (!row || !fixture.outcome) continue;
+      const hasWon = fixture.winner === row.seed;
+      row[hasWon ? "won" : "lost"]++;
+      row.points += hasWon ? 2 : Number(fixture.outcome === "played");
+      for (const game of fixture.games) {
+        const [own, other] = [game[side], game[otherSide(side)]];
+        row[own > other ? "gamesFor" : "gamesAgainst"]++;
+        row.ralliesFor += own;
+        row.ralliesAgainst += other;
+      }
+    }
+  }
+  return [...rows.values()];
+}
+
+/** Sorts as the ratio does, and has a value when nothing was lost or played. */
+const share = (won: number, lost: number): number =>
+  won + lost === 0 ? 0.5 : won / (won + lost);
+
+const CRITERIA: ((row: GroupRow) => number)[] = [
+  (row) => row.points,
+  (row) => share(row.gamesFor, row.gamesAgainst),
+  (row) => share(row.ralliesFor, row.ralliesAgainst),
+];
+
+function placed(seeds: Seed[], fixtures: Fixture[]): Seed[] {
+  if (seeds.length === 1) return seeds;
+  const group = new Set<Seed | null>(seeds);
+  const between = fixtures.filter(({ a, b }) => group.has(a) && group.has(b));
+  const rows = tally(seeds, between);
+
+  for (const measure of CRITERIA) {
+    const levels = [...new Set(rows.map(measure))].sort((x, y) => y - x);
+    if (levels.length === 1) continue;
+    // Those still level start again, on the matches between them alone.
+    return levels.flatMap((level) =>
+      placed(
+        rows.filter((row) => measure(row) === level).map((row) => row.seed),
+        between,
+      ),
+    );
+  }
+  return seeds;
+}
+
+/** A round robin's table, best first, in the order of ITTF regulation 3.7.5. Seed decides last. */
+export function groupTable(fixtures: Fixture[]): GroupRow[] {
+  const seeds = [...new Set(fixtures.flatMap(({ a, b }) => [a, b]))]
+    .filter((seed) => seed !== null)
+    .sort((x, y) => x - y);
+  const order = placed(seeds, fixtures);
+  return tally(order, fixtures);
+}

@@ -1,0 +1,105 @@
+import {
+  fixtureAt,
+  playsIn,
+  spotAfter,
+  UNDECIDED,
+  type Fixture,
+  type Seed,
+  type Spot,
+} from "./draws";
+import { groupTable } from "./group-table";
+import type { Format } from "./tournaments";
+
+export interface Draw {
+  format: Format;
+  /** By round, then slot. */
+  fixtures: Fixture[];
+}
+
+const isDecided = (fixture: Fixture): boolean => fixture.outcome !== null;
+
+function withForfeit(fixture: Fixture, absent: Seed[]): Fixture {
+  const { a, b, round } = fixture;
+  const present = [a, b].filter((seed) => seed && !absent.includes(seed));
+  if (present.length === 2) return fixture;
+  return {
+    ...fixture,
+    outcome: round === 1 && !(a && b) ? "bye" : "forfeit",
+    winner: present[0] ?? null,
+    matchId: null,
+  };
+}
+
+/**
+ * Moves winners on, and decides what needs no play: byes, and the fixtures of
+ * those who are out. A fixture that does not change stays the same object.
+ */
+export function carryForward(draw: Draw, absent: Seed[]): Fixture[] {
+  const carried: Fixture[] = [];
+
+  function carry(fixture: Fixture): Fixture {
+    if (isDecided(fixture)) return fixture;
+    if (draw.format === "round_robin" || fixture.round === 1)
+      return withForfeit(fixture, absent);
+
+    const round = fixture.round - 1;
+    const upper = fixtureAt(carried, { round, slot: 2 * fixture.slot });
+    const lower = fixtureAt(carried, { round, slot: 2 * fixture.slot + 1 });
+    const [a, b] = [upper?.winner ?? null, lower?.winner ?? null];
+    const filled =
+      a === fixture.a && b === fixture.b ? fixture : { ...fixture, a, b };
+    return upper?.outcome && lower?.outcome
+      ? withForfeit(filled, absent)
+      : filled;
+  }
+
+  for (const fixture of draw.fixtures) carried.push(carry(fixture));
+  return carried;
+}
+
+export const withFixtures = (draw: Draw, changed: Fixture[]): Draw => ({
+  format: draw.format,
+  fixtures: draw.fixtures.map((old) => fixtureAt(changed, old) ?? old),
+});
+
+export const isComplete = (draw: Draw): boolean =>
+  draw.fixtures.every(isDecided);
+
+/** The winner's next fixture has a result, so this one's winner can no longer change. */
+export function isBuiltOn(draw: Draw, spot: Spot): boolean {
+  const next =
+    draw.format === "knockout" && fixtureAt(draw.fixtures, spotAfter(spot));
+  return next ? isDecided(next) || next.matchId !== null : false;
+}
+
+export const canReopen = (draw: Draw, fixture: Fixture): boolean =>
+  !isBuiltOn(draw, fixture) && !isComplete(draw);
+
+/** The fixture once its result is void: open again if it can be, or else standing, unrated. */
+export const afterVoid = (draw: Draw, fixture: Fixture): Fixture => ({
+  ...fixture,
+  ...(canReopen(draw, fixture) && UNDECIDED),
+  matchId: null,
+});
+
+/** The first fixture that this player can go and play. */
+export const nextToPlay = <Item extends Fixture>(
+  fixtures: Item[],
+  seed: Seed | null,
+): Item | undefined =>
+  fixtures.find(
+    (fixture) =>
+      playsIn(fixture, seed) &&
+      fixture.a &&
+      fixture.b &&
+      !fixture.outcome &&
+      !fixture.matchId,
+  );
+
+/** Null until the end, and for a tournament that nobody stayed to win. */
+export function championOf(draw: Draw): Seed | null {
+  if (!isComplete(draw)) return null;
+  if (draw.format === "knockout") return draw.fixtures.at(-1)?.winner ?? null;
+  const [top] = groupTable(draw.fixtures);
+  return top?.points ? top.seed : null;
+}
