@@ -5,7 +5,7 @@ import { MAX_MESSAGE_LENGTH } from "@edgeball/rules/chat";
 import type { Resource } from ".";
 import type { Message } from "./chats";
 import type { ErrorBody } from "./errors";
-import { id, line, point, prose, type DONE } from "./fields";
+import { byId, id, line, point, prose, type DONE } from "./fields";
 import type { Notification } from "./notifications";
 import { radiusChoice, slot } from "./requests";
 
@@ -27,6 +27,9 @@ export const clientEvents = {
   "match:propose": inChat.extend({ ...slot.shape, replacesId: id.optional() }),
   "play:watch": point.extend({ radiusKm: radiusChoice }),
   "play:unwatch": z.object({}).default({}),
+  /** Brings `stale` for each change to a tournament that the player may see. */
+  "tournament:watch": byId,
+  "tournament:unwatch": byId,
 };
 export type ClientEvent = keyof typeof clientEvents;
 export type ClientPayload<Event extends ClientEvent> = z.infer<
@@ -38,6 +41,8 @@ export interface ClientResults {
   "match:propose": Message;
   "play:watch": typeof DONE;
   "play:unwatch": typeof DONE;
+  "tournament:watch": typeof DONE;
+  "tournament:unwatch": typeof DONE;
 }
 export type Acknowledgement<Event extends ClientEvent> =
   ClientResults[Event] | { error: ErrorBody };

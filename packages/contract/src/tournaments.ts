@@ -153,13 +153,7 @@ const byFixture = byId.extend({
 });
 export type FixtureKey = z.infer<typeof byFixture>;
 
-const fixtureScoreSchema = byFixture.extend({
-  games: scoreSchema.shape.games,
-  between: z
-    .tuple([id, id])
-    .optional()
-    .describe("Refuses unless these are still the players on sides a and b"),
-});
+const fixtureScoreSchema = byFixture.extend({ games: scoreSchema.shape.games });
 export type FixtureScore = z.infer<typeof fixtureScoreSchema>;
 
 const change = (verb: string, summary: string) =>

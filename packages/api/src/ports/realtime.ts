@@ -14,4 +14,5 @@ export const rooms = {
   player: (profileId: string): string => `player:${profileId}`,
   session: (sessionId: string): string => `session:${sessionId}`,
   area: (cell: string): string => `area:${cell}`,
+  tournament: (id: string): string => `tournament:${id}`,
 };

@@ -14,6 +14,7 @@ import type { PlayerContext } from "../context";
 import { rooms } from "../ports/realtime";
 import { sendMessage } from "../services/chats/messages";
 import { proposeGame } from "../services/games/proposals";
+import { visibleTournament } from "../services/tournaments/access";
 
 type Handlers = {
   [Event in ClientEvent]: (
@@ -59,4 +60,13 @@ export const handlers: Handlers = {
   "play:watch": (_ctx, area, socket) =>
     watchCells(socket, cellsAround(area, area.radiusKm)),
   "play:unwatch": (_ctx, _nothing, socket) => watchCells(socket, []),
+  async "tournament:watch"(ctx, { id }, socket) {
+    await visibleTournament(ctx, id);
+    await socket.join(rooms.tournament(id));
+    return DONE;
+  },
+  async "tournament:unwatch"(_ctx, { id }, socket) {
+    await socket.leave(rooms.tournament(id));
+    return DONE;
+  },
 };

@@ -62,6 +62,7 @@ export const profiles = pgTable(
     index("profiles_by_name").on(table.searchName),
     index("profiles_by_surname").on(afterFirstWord(table.searchName)),
     index("profiles_by_city_and_name").on(table.cityId, table.searchName),
+    index("profiles_by_home").on(table.homeLat, table.homeLng),
     index("profiles_by_photo")
       .on(table.photoId)
       .where(sql`${table.photoId} is not null`),

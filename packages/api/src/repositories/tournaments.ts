@@ -1,0 +1,176 @@
+import { and, eq, gt, inArray, not, sql, type SQL } from "drizzle-orm";
+
+import type { Player } from "@edgeball/contract/profiles";
+import type { TournamentSummary } from "@edgeball/contract/tournaments";
+import type { Db } from "@edgeball/db";
+import { locations } from "@edgeball/db/schema/locations";
+import { profiles } from "@edgeball/db/schema/profiles";
+import { tournaments } from "@edgeball/db/schema/tournaments";
+import type { EntryStatus } from "@edgeball/rules/tournaments";
+
+import type { Slice } from "../lib/paging";
+import { circleParams, inCircle, type Circle } from "./geo";
+import { codeOf, isGuestOf } from "./invites";
+import { tableColumns } from "./locations";
+import { playerColumns } from "./profiles";
+import { isBlockedWith } from "./relations";
+import { iso, only, param, prepared, type Operand } from "./sql";
+
+export type TournamentRow = typeof tournaments.$inferSelect;
+type NewTournament = typeof tournaments.$inferInsert;
+
+const viewer = param("viewerId");
+const isLive = sql`${tournaments.status} in ('open', 'full', 'running')`;
+const isAtItsTable = eq(locations.id, tournaments.locationId);
+
+const involves = (player: Operand<string>): SQL =>
+  sql`(${tournaments.id} = any(array(select id from tournaments where organiser_id = ${player}
+    union all select tournament_id from tournament_entries
+      where profile_id = ${player} and (status = 'entered' or seed is not null))))`;
+
+const summaryColumns = {
+  id: tournaments.id,
+  name: tournaments.name,
+  visibility: tournaments.visibility,
+  organiserId: tournaments.organiserId,
+  locationId: tournaments.locationId,
+  location: tableColumns,
+  startsAt: iso(tournaments.startsAt),
+  entryDeadline: iso(tournaments.entryDeadline),
+  format: tournaments.format,
+  bestOf: tournaments.bestOf,
+  maxPlayers: tournaments.maxPlayers,
+  minRating: tournaments.minRating,
+  maxRating: tournaments.maxRating,
+  recruit: tournaments.recruit,
+  status: tournaments.status,
+  entrantCount: tournaments.entrantCount,
+  winnerId: tournaments.winnerId,
+  myEntry: sql<EntryStatus | null>`(select mine.status from tournament_entries mine
+    where mine.tournament_id = ${tournaments.id} and mine.profile_id = ${viewer})`,
+};
+
+/** A tournament, and how the viewer stands to it. */
+export interface ViewedTournament extends TournamentSummary {
+  organiser: Player;
+  chatId: string;
+  inviteCode: string | null;
+  isGuest: boolean;
+  isBlocked: boolean;
+}
+
+const viewed = prepared((db) =>
+  db
+    .select({
+      ...summaryColumns,
+      organiser: playerColumns(profiles),
+      chatId: tournaments.chatId,
+      inviteCode: codeOf(tournaments.id),
+      isGuest: isGuestOf(tournaments.id, viewer),
+      isBlocked: isBlockedWith(viewer, tournaments.organiserId),
+    })
+    .from(tournaments)
+    .innerJoin(locations, isAtItsTable)
+    .innerJoin(profiles, eq(profiles.id, tournaments.organiserId))
+    .where(eq(tournaments.id, param("id")))
+    .prepare("viewed_tournament"),
+);
+
+export async function selectViewedTournament(
+  db: Db,
+  viewerId: string,
+  id: string,
+): Promise<ViewedTournament | undefined> {
+  const [tournament] = await viewed(db).execute({ viewerId, id });
+  return tournament;
+}
+
+const listOf = (name: string, condition: SQL | undefined, order: SQL) =>
+  prepared((db) =>
+    db
+      .select(summaryColumns)
+      .from(tournaments)
+      .innerJoin(locations, isAtItsTable)
+      .where(condition)
+      .orderBy(order, tournaments.id)
+      .offset(param("offset"))
+      .limit(param("limit"))
+      .prepare(name),
+  );
+
+const own = listOf(
+  "own_tournaments",
+  involves(viewer),
+  sql`${tournaments.status} = 'running' desc,
+    case when ${isLive} then ${tournaments.startsAt} end, ${tournaments.startsAt} desc`,
+);
+
+const nearby = listOf(
+  "nearby_tournaments",
+  and(
+    isLive,
+    sql`${tournaments.visibility} = 'public'`,
+    gt(tournaments.startsAt, sql`${param("since")}`),
+    inCircle(locations),
+    sql`${locations.status} <> 'hidden'`,
+    not(involves(viewer)),
+    not(isBlockedWith(viewer, tournaments.organiserId)),
+  ),
+  sql`${tournaments.startsAt}`,
+);
+
+export const selectOwnTournaments = (
+  db: Db,
+  viewerId: string,
+  slice: Slice,
+): Promise<TournamentSummary[]> => own(db).execute({ viewerId, ...slice });
+
+export const selectNearbyTournaments = (
+  db: Db,
+  { circle, ...search }: { viewerId: string; circle: Circle; since: Date },
+  slice: Slice,
+): Promise<TournamentSummary[]> =>
+  nearby(db).execute({ ...search, ...slice, ...circleParams(circle) });
+
+export const insertTournament = (
+  db: Db,
+  tournament: NewTournament,
+): Promise<TournamentRow> =>
+  db.insert(tournaments).values(tournament).returning().then(only);
+
+export async function updateTournament(
+  db: Db,
+  id: string,
+  changes: Partial<NewTournament>,
+): Promise<void> {
+  await db.update(tournaments).set(changes).where(eq(tournaments.id, id));
+}
+
+/** Every change to a tournament, its entries or its fixtures starts here. */
+export const lockTournaments = (
+  db: Db,
+  ids: string[],
+): Promise<TournamentRow[]> =>
+  db
+    .select()
+    .from(tournaments)
+    .where(inArray(tournaments.id, ids))
+    .orderBy(tournaments.id)
+    .for("no key update");
+
+export const selectTournament = (db: Db, id: string): Promise<TournamentRow> =>
+  db.select().from(tournaments).where(eq(tournaments.id, id)).then(only);
+
+const selectLive = (db: Db, condition: SQL): Promise<TournamentRow[]> =>
+  db.select().from(tournaments).where(and(isLive, condition));
+
+export const selectLiveTournamentsOf = (
+  db: Db,
+  profileId: string,
+): Promise<TournamentRow[]> => selectLive(db, involves(profileId));
+
+export const selectLiveTournamentsAt = (
+  db: Db,
+  locationId: string,
+): Promise<TournamentRow[]> =>
+  selectLive(db, eq(tournaments.locationId, locationId));
