@@ -19,6 +19,7 @@ export const LINE_KINDS = [
   "member_left",
   "renamed",
   "walkover",
+  "both_absent",
   "corrected",
 ] as const;
 export type LineKind = (typeof LINE_KINDS)[number];

@@ -35,9 +35,6 @@ export const UNDECIDED = { outcome: null, winner: null, games: [] };
 const upTo = (length: number): number[] =>
   Array.from({ length }, (_, index) => index);
 
-export const seedsUpTo = (size: number): Seed[] =>
-  upTo(size).map((index) => index + 1);
-
 /** Seeds from top to bottom, placed so that the better two are, the later they meet. */
 function bracketLines(size: number): Seed[] {
   if (size === 1) return [1];
@@ -104,6 +101,20 @@ export const playsIn = ({ a, b }: Fixture, seed: Seed | null): boolean =>
 
 export const rivalIn = ({ a, b }: Fixture, seed: Seed | null): Seed | null =>
   a === seed ? b : a;
+
+interface Seeded {
+  id: string;
+  seed: Seed | null;
+}
+
+export const seedOf = (entrants: Seeded[], id: string | null): Seed | null =>
+  entrants.find((entrant) => entrant.id === id)?.seed ?? null;
+
+/** The entrants are in seed order. */
+export const entrantAt = <Entrant extends Seeded>(
+  entrants: Entrant[],
+  seed: Seed | null,
+): Entrant | undefined => (seed ? entrants[seed - 1] : undefined);
 
 const LAST_ROUNDS = ["Final", "Semi-final", "Quarter-final"];
 

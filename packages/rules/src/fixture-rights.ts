@@ -29,7 +29,9 @@ function playerProblem(
 ): string | null {
   if (outcome) return "This match is decided.";
   if (act === "score")
-    return result ? "This match has a result already. Open it to answer." : null;
+    return result
+      ? "This match has a result already. Open it to answer."
+      : null;
   if (!who.isOrganiser) return "Only the organiser can do this.";
   if (act === "accept") return "In your own match, the two of you must agree.";
   return result?.status === "awaiting_confirmation" &&

@@ -72,13 +72,10 @@ export function isBuiltOn(draw: Draw, spot: Spot): boolean {
   return next ? isDecided(next) || next.matchId !== null : false;
 }
 
-export const canReopen = (draw: Draw, fixture: Fixture): boolean =>
-  !isBuiltOn(draw, fixture) && !isComplete(draw);
-
 /** The fixture once its result is void: open again if it can be, or else standing, unrated. */
 export const afterVoid = (draw: Draw, fixture: Fixture): Fixture => ({
   ...fixture,
-  ...(canReopen(draw, fixture) && UNDECIDED),
+  ...(!isBuiltOn(draw, fixture) && !isComplete(draw) && UNDECIDED),
   matchId: null,
 });
 

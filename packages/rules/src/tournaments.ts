@@ -115,6 +115,20 @@ export function entryBar(
   return inRange(rating, tournament) ? null : "out_of_range";
 }
 
+/** Until the start: the organiser, and in a public tournament its entrants too. */
+export const mayInvite = (
+  tournament: {
+    status: TournamentStatus;
+    visibility: Visibility;
+    organiserId: string;
+    myEntry: EntryStatus | null;
+  },
+  playerId: string,
+): boolean =>
+  isUpcoming(tournament.status) &&
+  (tournament.organiserId === playerId ||
+    (tournament.visibility === "public" && tournament.myEntry === "entered"));
+
 /** Why the organiser cannot start it now, or null if they can. */
 export function startProblem(
   { status, startsAt, format, entrantCount }: TournamentFacts,

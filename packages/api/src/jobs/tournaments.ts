@@ -1,1 +1,3 @@
-export const tournamentJobs = {};
+import { recruitPlayers } from "../services/tournaments/recruit";
+
+export const tournamentJobs = { recruitPlayers };

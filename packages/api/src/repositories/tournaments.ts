@@ -161,16 +161,22 @@ export const lockTournaments = (
 export const selectTournament = (db: Db, id: string): Promise<TournamentRow> =>
   db.select().from(tournaments).where(eq(tournaments.id, id)).then(only);
 
-const selectLive = (db: Db, condition: SQL): Promise<TournamentRow[]> =>
-  db.select().from(tournaments).where(and(isLive, condition));
-
-export const selectLiveTournamentsOf = (
+export async function selectTournamentIdsOf(
   db: Db,
   profileId: string,
-): Promise<TournamentRow[]> => selectLive(db, involves(profileId));
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: tournaments.id })
+    .from(tournaments)
+    .where(involves(profileId));
+  return rows.map(({ id }) => id);
+}
 
 export const selectLiveTournamentsAt = (
   db: Db,
   locationId: string,
 ): Promise<TournamentRow[]> =>
-  selectLive(db, eq(tournaments.locationId, locationId));
+  db
+    .select()
+    .from(tournaments)
+    .where(and(isLive, eq(tournaments.locationId, locationId)));

@@ -30,6 +30,8 @@ const LINES: Record<Exclude<MessageKind, "text">, (parts: Parts) => string> = {
   member_left: ({ sender }) => `${sender} left`,
   renamed: ({ sender, text }) => `${sender} renamed the group to “${text}”`,
   walkover: ({ subject }) => `${subject} won by walkover`,
+  both_absent: ({ sender }) =>
+    `${sender} marked both players of a match absent`,
   corrected: ({ sender, subject }) =>
     `${sender} corrected a result: ${subject} won`,
 };

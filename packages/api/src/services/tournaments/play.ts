@@ -1,0 +1,120 @@
+import type { Entrant } from "@edgeball/contract/tournaments";
+import {
+  entrantAt,
+  rivalIn,
+  seedOf,
+  stageName,
+  type Fixture,
+} from "@edgeball/rules/draws";
+import {
+  carryForward,
+  championOf,
+  isComplete,
+  nextToPlay,
+  withFixtures,
+  type Draw,
+} from "@edgeball/rules/progress";
+import type { GameScore } from "@edgeball/rules/scores";
+
+import type { Context } from "../../context";
+import { selectEntrants } from "../../repositories/entries";
+import { selectFixtures, upsertFixtures } from "../../repositories/fixtures";
+import {
+  selectTournament,
+  updateTournament,
+  type TournamentRow,
+} from "../../repositories/tournaments";
+import { tellOf, tournamentChanged } from "./tell";
+
+/** A tournament from its draw on, read under its lock. */
+export interface Play extends Draw {
+  tournament: TournamentRow;
+  entrants: Entrant[];
+}
+
+export async function loadPlay({ db }: Context, id: string): Promise<Play> {
+  const tournament = await selectTournament(db, id);
+  return {
+    tournament,
+    format: tournament.format,
+    entrants: await selectEntrants(db, id),
+    fixtures: await selectFixtures(db, id),
+  };
+}
+
+/** The fixture once this result counts. */
+export const decidedBy = (
+  { entrants }: Play,
+  fixture: Fixture,
+  result: { id: string; winnerId: string; games: GameScore[] },
+): Fixture => ({
+  ...fixture,
+  outcome: "played",
+  winner: seedOf(entrants, result.winnerId),
+  games: result.games,
+  matchId: result.id,
+});
+
+async function tellNextOpponents(
+  ctx: Context,
+  { tournament, format, entrants, fixtures: before }: Play,
+  fixtures: Fixture[],
+): Promise<void> {
+  const roundCount = fixtures.at(-1)?.round ?? 0;
+  for (const { id, seed } of entrants) {
+    const [old, next] = [nextToPlay(before, seed), nextToPlay(fixtures, seed)];
+    if (!next || (old && rivalIn(old, seed) === rivalIn(next, seed))) continue;
+    await tellOf(ctx, tournament, [id], {
+      actor: entrantAt(entrants, rivalIn(next, seed)),
+      text: `is your next opponent in “${tournament.name}” (${stageName(format, next.round, roundCount).toLowerCase()}).`,
+    });
+  }
+}
+
+async function finish(ctx: Context, play: Play): Promise<void> {
+  const { tournament, entrants } = play;
+  const winner = entrantAt(entrants, championOf(play));
+  const winnerId = winner?.id ?? null;
+  await updateTournament(ctx.db, tournament.id, {
+    status: "finished",
+    winnerId,
+  });
+  // A correction after the end comes here again.
+  if (!winner || winnerId === tournament.winnerId) return;
+
+  const others = entrants
+    .filter(({ status }) => status === "entered")
+    .map(({ id }) => id)
+    .concat(tournament.organiserId)
+    .filter((id) => id !== winnerId);
+  const text = `won “${tournament.name}”.`;
+  await tellOf(ctx, tournament, others, { actor: winner, text });
+  await tellOf(ctx, tournament, [winner.id], { text: `You ${text}` });
+}
+
+/** Stores the draw with all that follows from it, and tells those whom that concerns. */
+export async function saveDraw(
+  ctx: Context,
+  play: Play,
+  draw: Draw,
+): Promise<void> {
+  const absent = play.entrants.flatMap(({ seed, status }) =>
+    seed && status !== "entered" ? seed : [],
+  );
+  const fixtures = carryForward(draw, absent);
+  await upsertFixtures(
+    ctx.db,
+    play.tournament.id,
+    fixtures.filter((fixture, index) => fixture !== play.fixtures[index]),
+  );
+  await tellNextOpponents(ctx, play, fixtures);
+  const saved = { ...play, fixtures };
+  if (isComplete(saved)) await finish(ctx, saved);
+  await tournamentChanged(ctx, play.tournament);
+}
+
+export const saveFixtures = (
+  ctx: Context,
+  play: Play,
+  changed: Fixture[],
+): Promise<void> => saveDraw(ctx, play, withFixtures(play, changed));
