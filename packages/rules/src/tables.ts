@@ -19,3 +19,31 @@ export interface TableFields extends Point {
 
 /** Only the fields that an edit changes. `lat` and `lng` come together. */
 export type TableChanges = Partial<TableFields>;
+
+export const TABLE_COUNT = { min: 1, max: 50 };
+export const MAX_TEXT_LENGTHS = {
+  name: 80,
+  surface: 40,
+  accessNote: 255,
+  openingHours: 255,
+};
+export const MAX_TABLE_PHOTOS = 10;
+export const CONFIRMATIONS_NEEDED = 3;
+export const DUPLICATE_WITHIN_METRES = 50;
+
+/** The fields of `wanted` that differ from the table. */
+export function changesTo(
+  table: TableFields,
+  { lat = table.lat, lng = table.lng, ...wanted }: TableChanges,
+): TableChanges {
+  const differing = Object.entries(wanted).filter(
+    ([field, value]) =>
+      value !== undefined && value !== table[field as keyof TableFields],
+  );
+  const hasMoved = lat !== table.lat || lng !== table.lng;
+  return { ...Object.fromEntries(differing), ...(hasMoved && { lat, lng }) };
+}
+
+/** Where the changes move the pin, if they do. */
+export const movedPin = ({ lat, lng }: TableChanges): Point | null =>
+  lat === undefined || lng === undefined ? null : { lat, lng };

@@ -1,11 +1,11 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 
-import type { TableFacts } from "@edgeball/contract/locations";
+import type { Table, TableFacts } from "@edgeball/contract/locations";
 import type { Db } from "@edgeball/db";
 import { locations } from "@edgeball/db/schema/locations";
 
 import { circleParams, inCircle, kmFromCentre, type Circle } from "./geo";
-import { param, prepared } from "./sql";
+import { only, param, prepared } from "./sql";
 
 export type LocationRow = typeof locations.$inferSelect;
 
@@ -37,6 +37,7 @@ const nearestTables = prepared((db) => {
       and(
         inCircle(locations),
         sql`(${locations.status} = 'approved' or ${locations.status} = 'pending' and ${locations.createdBy} = ${param("viewerId")})`,
+        sql`${locations.kind} = any(${param("kinds")})`,
         sql`strpos(${locations.searchName}, ${param("name")}) > 0`,
         sql`(${param("afterId")}::uuid is null or (${km}, ${locations.id}) > (${param("afterKm")}, ${param("afterId")}))`,
       ),
@@ -49,6 +50,7 @@ const nearestTables = prepared((db) => {
 interface NearestTables {
   viewerId: string;
   circle: Circle;
+  kinds: readonly Table["kind"][];
   name: string;
   after?: [km: number, id: string];
   limit: number;
@@ -74,4 +76,48 @@ export async function selectLocation(
     .from(locations)
     .where(eq(locations.id, id));
   return location;
+}
+
+export async function lockLocation(
+  db: Db,
+  id: string,
+): Promise<LocationRow | undefined> {
+  const [location] = await db
+    .select()
+    .from(locations)
+    .where(eq(locations.id, id))
+    .for("no key update");
+  return location;
+}
+
+/** Pending tables count, whoever added them. */
+export async function selectClosestTable(
+  db: Db,
+  circle: Circle,
+): Promise<Table | undefined> {
+  const [table] = await db
+    .select(tableColumns)
+    .from(locations)
+    .where(and(inCircle(locations), ne(locations.status, "hidden")))
+    .orderBy(kmFromCentre(locations))
+    .limit(1)
+    .execute(circleParams(circle));
+  return table;
+}
+
+export async function insertLocation(
+  db: Db,
+  location: typeof locations.$inferInsert,
+): Promise<string> {
+  return only(
+    await db.insert(locations).values(location).returning({ id: locations.id }),
+  ).id;
+}
+
+export async function updateLocation(
+  db: Db,
+  id: string,
+  changes: Partial<LocationRow>,
+): Promise<void> {
+  await db.update(locations).set(changes).where(eq(locations.id, id));
 }

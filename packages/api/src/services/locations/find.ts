@@ -3,7 +3,7 @@ import { z } from "zod";
 import { id, type Page } from "@edgeball/contract/fields";
 import type {
   NearbyTable,
-  TableFacts,
+  TableDetail,
   TableQuery,
 } from "@edgeball/contract/locations";
 import { shownDistanceKm } from "@edgeball/rules/geo";
@@ -17,6 +17,8 @@ import {
   selectNearestTables,
   type LocationRow,
 } from "../../repositories/locations";
+import { selectTableDetail } from "../../repositories/table-detail";
+import { TABLE_KINDS } from "@edgeball/rules/tables";
 import { originOf } from "../profiles/me";
 
 const distanceKey = z.tuple([z.number(), id]);
@@ -28,6 +30,7 @@ export async function listTables(
   const search = {
     viewerId: ctx.viewer.id,
     circle: { ...originOf(ctx, query), radiusKm: query.radiusKm },
+    kinds: query.kind ? [query.kind] : TABLE_KINDS,
     name: toSearchKey(query.q ?? ""),
   };
   const page = await pageByKey(
@@ -45,9 +48,8 @@ export async function listTables(
 export async function readTable(
   ctx: PlayerContext,
   locationId: string,
-): Promise<TableFacts> {
-  const table = await selectLocation(ctx.db, locationId);
-  return found(table?.status === "hidden" ? null : table, "table");
+): Promise<TableDetail> {
+  return found(await selectTableDetail(ctx.db, ctx.viewer.id, locationId), "table");
 }
 
 /** A table at which the viewer may arrange play: an approved one, or their own pending one. */
