@@ -44,7 +44,9 @@ export interface Whereabouts {
   isHome: boolean;
   /** Undefined until the system has answered. */
   permission: Fix["permission"] | undefined;
-  /** Asks for the position, and says so if it cannot be had. */
+  /** Asks the system for the position. */
+  ask(): Promise<Point | null>;
+  /** Asks, and says so if it cannot be had. */
   locate(): Promise<Point | null>;
 }
 
@@ -60,13 +62,18 @@ export function useWhereabouts(): Whereabouts {
     refetchOnWindowFocus: "always",
   });
 
+  async function ask(): Promise<Point | null> {
+    await Location.requestForegroundPermissionsAsync();
+    return (await fix.refetch()).data?.point ?? null;
+  }
+
   return {
     point: fix.data?.point ?? { lat: me.homeLat, lng: me.homeLng },
     isHome: !fix.data?.point,
     permission: fix.data?.permission,
+    ask,
     async locate() {
-      await Location.requestForegroundPermissionsAsync();
-      const point = (await fix.refetch()).data?.point ?? null;
+      const point = await ask();
       if (!point)
         toast({
           text: "Edgeball can't see your position.",

@@ -26,6 +26,8 @@ import {
   ShareNetworkIcon,
 } from "../icons";
 import { Note } from "../Note";
+import { Row } from "../Row";
+import { openScreen } from "../../lib/navigation";
 import { Body, DetailScreen } from "../Screen";
 import { Section } from "../Section";
 import { Loaded } from "../States";
@@ -73,14 +75,12 @@ function Details({ request }: { request: RequestDetail }): ReactNode {
         ]}
       />
       <Section label="Table" aside={distanceInWords(km)}>
-        <Note
+        <Row
           icon={MapPinIcon}
-          color="accent"
-          text={
-            location.status === "pending"
-              ? `${location.name} · Unconfirmed table`
-              : location.name
-          }
+          iconColor="accent"
+          title={location.name}
+          subtitle={location.status === "pending" ? "Unconfirmed table" : null}
+          onPress={() => openScreen("table", location.id)}
         />
         <TableFactTiles table={location} />
         <Button

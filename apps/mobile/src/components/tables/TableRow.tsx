@@ -4,21 +4,21 @@ import type { Table } from "@edgeball/contract/locations";
 
 import { useDistanceTo } from "../../lib/position";
 import { tableLine } from "../../lib/words/places";
-import { MapPinIcon, WarehouseIcon } from "../icons";
+import { KIND_LOOKS } from "./kind-looks";
 import { Row, type RowProps } from "../Row";
 
 export function TableRow({
   table,
   ...row
-}: { table: Table } & Pick<RowProps, "onPress" | "trailing">): ReactNode {
-  const isIndoor = table.kind === "indoor";
+}: { table: Table } & Pick<RowProps, "onPress" | "trailing" | "subtitle">): ReactNode {
+  const { Icon, color } = KIND_LOOKS[table.kind];
   return (
     <Row
-      {...row}
-      icon={isIndoor ? WarehouseIcon : MapPinIcon}
-      iconColor={isIndoor ? "blue" : "accent"}
+      icon={Icon}
+      iconColor={table.status === "pending" ? "amber" : color}
       title={table.name}
       subtitle={tableLine(table, useDistanceTo(table))}
+      {...row}
     />
   );
 }

@@ -1,0 +1,138 @@
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Table } from "@edgeball/contract/locations";
+import type { Place } from "@edgeball/contract/places";
+import type { Point } from "@edgeball/rules/geo";
+import { palette } from "@edgeball/ui";
+
+import { causeOf } from "../../lib/action";
+import { useDevice } from "../../lib/runtime/hooks";
+import { cameraAt } from "../../lib/tables/camera";
+import type { Spot } from "../../lib/tables/draft";
+import { startingCamera, usePlacedPin, type PlacedPin } from "../../lib/tables/placing";
+import { gapInWords } from "../../lib/tables/words";
+import { Button } from "../Button";
+import { CheckCircleIcon, InfoIcon, MapPinIcon, WarningCircleIcon } from "../icons";
+import { Overlay } from "../map/Overlay";
+import { ownMarker, tableMarker } from "../map/Pins";
+import { useWhereabouts } from "../../lib/position";
+import { Note } from "../Note";
+import { Footer } from "../Screen";
+import { Sheet } from "../Sheet";
+import { Text } from "../Text";
+import { TableRow } from "./TableRow";
+import { MAX_PIN_METRES } from "@edgeball/rules/pins";
+
+const PIN_SIZE = 44;
+
+const VERDICT_LOOKS = {
+  near: { icon: CheckCircleIcon, color: "green" },
+  unchecked: { icon: InfoIcon, color: "amber" },
+  too_far: { icon: WarningCircleIcon, color: "red" },
+} as const;
+
+function Verdict({ check }: Pick<PlacedPin, "check">): ReactNode {
+  if (check.error)
+    return (
+      <Note
+        {...VERDICT_LOOKS.too_far}
+        text={causeOf(check.error)}
+        action={{ label: "Retry", onPress: check.refetch }}
+      />
+    );
+  if (!check.data) return <Note icon={MapPinIcon} text="Measuring the distance…" />;
+  return <Note {...VERDICT_LOOKS[check.data.verdict]} text={check.data.message} />;
+}
+
+/** Its tip is on the middle of the map. */
+function CentrePin({ isTooFar }: { isTooFar: boolean }): ReactNode {
+  return (
+    <View
+      className="absolute top-0 right-0 bottom-0 left-0 items-center justify-center"
+      style={{ pointerEvents: "none", paddingBottom: PIN_SIZE * 0.875 }}
+    >
+      <MapPinIcon size={PIN_SIZE} weight="fill" color={isTooFar ? palette.red : palette.ink} />
+    </View>
+  );
+}
+
+interface Props {
+  place: Place;
+  /** Where the pin was before. */
+  earlier?: Point;
+  /** The table whose pin this is, if it exists already. */
+  tableId?: string;
+  onPlace(spot: Spot): void;
+  /** The player's table is one that is there already. */
+  onDuplicate(table: Table): void;
+}
+
+export function PinStep({ place, earlier, tableId, onPlace, onDuplicate }: Props): ReactNode {
+  const { MapView } = useDevice();
+  const { point, isHome } = useWhereabouts();
+  const [camera, setCamera] = useState(() => startingCamera(place, earlier));
+  const [zoom, setZoom] = useState(camera.zoom);
+  const [isAsking, setIsAsking] = useState(false);
+  const { pin, setPin, check, isAccepted, neighbours, duplicates } =
+    usePlacedPin(place, camera, tableId);
+  const markers = useMemo(() => neighbours.map(tableMarker), [neighbours]);
+
+  return (
+    <>
+      <View className="mt-3 flex-1">
+        <MapView
+          camera={camera}
+          markers={isHome ? markers : [ownMarker(point), ...markers]}
+          circle={place.kind === "address" ? { ...place, metres: MAX_PIN_METRES } : undefined}
+          inset={40}
+          onMove={setPin}
+          onSettle={(settled) => {
+            setPin(settled);
+            setZoom(settled.zoom);
+          }}
+          onPress={(pressed) => setCamera(cameraAt(pressed, zoom))}
+        />
+        <CentrePin isTooFar={check.data?.verdict === "too_far"} />
+        <Overlay className="flex-1 justify-between px-5 py-3">
+          <View role="status" aria-live="polite">
+            <Verdict check={check} />
+          </View>
+          <Text size="xs" tone="muted" className="text-center">
+            Drag or tap the map to put the pin on the table.
+          </Text>
+        </Overlay>
+      </View>
+      <Footer
+        label="The table is here"
+        needsServer
+        disabled={!isAccepted}
+        onPress={() => duplicates.length > 0 ? setIsAsking(true) : onPlace({ ...pin, place })}
+      />
+      {isAsking && (
+        <Sheet title="Is it already on the map?" onClose={() => setIsAsking(false)}>
+          {(closeThen) => (
+            <>
+              <Text tone="muted">
+                Tables that stand together share one pin. If yours is listed here, choose it.
+              </Text>
+              {duplicates.map((table) => (
+                <TableRow
+                  key={table.id}
+                  table={table}
+                  subtitle={`${gapInWords(pin, table)} from your pin`}
+                  onPress={() => closeThen(() => onDuplicate(table))}
+                />
+              ))}
+              <Button
+                variant="secondary"
+                label="No, mine is another table"
+                onPress={() => closeThen(() => onPlace({ ...pin, place, isDistinct: true }))}
+              />
+            </>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

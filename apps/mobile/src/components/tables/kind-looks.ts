@@ -1,0 +1,11 @@
+import type { Icon } from "phosphor-react-native";
+
+import type { TableKind } from "@edgeball/rules/tables";
+import type { ColorName } from "@edgeball/ui";
+
+import { PingPongIcon, WarehouseIcon } from "../icons";
+
+export const KIND_LOOKS: Record<TableKind, { Icon: Icon; color: ColorName }> = {
+  outdoor: { Icon: PingPongIcon, color: "accent" },
+  indoor: { Icon: WarehouseIcon, color: "blue" },
+};
