@@ -20,7 +20,9 @@ jest.mock("react-native-maps", () => {
     default: MapView,
     nativeMap,
     PROVIDER_GOOGLE: "google",
-    Marker: (props) => React.createElement(View, { ...props, testID: "marker" }),
-    Circle: (props) => React.createElement(View, { ...props, testID: "circle" }),
+    Marker: (props) =>
+      React.createElement(View, { ...props, testID: "marker" }),
+    Circle: (props) =>
+      React.createElement(View, { ...props, testID: "circle" }),
   };
 });

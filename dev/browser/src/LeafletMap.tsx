@@ -39,7 +39,13 @@ function toPoint(latLng: L.LatLng): Point {
   return { lat, lng };
 }
 
-function LeafletMarker({ map, marker }: { map: L.Map; marker: MapMarker }): ReactNode {
+function LeafletMarker({
+  map,
+  marker,
+}: {
+  map: L.Map;
+  marker: MapMarker;
+}): ReactNode {
   const { lat, lng, label } = marker;
   const isButton = Boolean(marker.onPress);
   const [html] = useState(() => document.createElement("div"));
@@ -47,7 +53,11 @@ function LeafletMarker({ map, marker }: { map: L.Map; marker: MapMarker }): Reac
 
   useEffect(() => {
     const layer = L.marker(nearestCopy(map, { lat, lng }), {
-      icon: L.divIcon({ html, className: "", iconSize: [MARKER_SIZE, MARKER_SIZE] }),
+      icon: L.divIcon({
+        html,
+        className: "",
+        iconSize: [MARKER_SIZE, MARKER_SIZE],
+      }),
       interactive: isButton,
       keyboard: isButton,
       autoPanOnFocus: false,
@@ -58,7 +68,8 @@ function LeafletMarker({ map, marker }: { map: L.Map; marker: MapMarker }): Reac
     layer.getElement()?.setAttribute("role", isButton ? "button" : "img");
     layer.getElement()?.setAttribute("aria-label", label);
 
-    const follow = (): void => void layer.setLatLng(nearestCopy(map, { lat, lng }));
+    const follow = (): void =>
+      void layer.setLatLng(nearestCopy(map, { lat, lng }));
     map.on("moveend", follow);
     return () => void map.off("moveend", follow).removeLayer(layer);
   }, [map, html, lat, lng, label, isButton]);
@@ -93,9 +104,13 @@ export function LeafletMap(props: MapViewProps): ReactNode {
     created
       .addControl(L.control.scale({ imperial: false }))
       .on("move", () => latest().onMove?.(centre()))
-      .on("moveend", () => latest().onSettle({ ...centre(), zoom: created.getZoom() }))
+      .on("moveend", () =>
+        latest().onSettle({ ...centre(), zoom: created.getZoom() }),
+      )
       .on("click", ({ latlng }) => latest().onPress?.(toPoint(latlng)));
-    const resizes = new ResizeObserver(() => element.clientWidth && created.invalidateSize());
+    const resizes = new ResizeObserver(
+      () => element.clientWidth && created.invalidateSize(),
+    );
     resizes.observe(element);
     setMap(created);
     return () => {
@@ -114,7 +129,9 @@ export function LeafletMap(props: MapViewProps): ReactNode {
     setOutages({ isOnline, ended: outages.ended + Number(isOnline) });
   useEffect(() => {
     if (!map) return;
-    const ground = groundLayer(serverUrl, (areLoaded) => latest().onTiles?.(areLoaded)).addTo(map);
+    const ground = groundLayer(serverUrl, (areLoaded) =>
+      latest().onTiles?.(areLoaded),
+    ).addTo(map);
     const hideNames = showPlaceNames(map, serverUrl);
     return () => {
       ground.remove();
@@ -138,7 +155,10 @@ export function LeafletMap(props: MapViewProps): ReactNode {
   return (
     <div ref={container} role="application" aria-label="Map">
       <style>{`@scope { ${styles(inset)} }`}</style>
-      {map && markers.map((marker) => <LeafletMarker key={marker.key} map={map} marker={marker} />)}
+      {map &&
+        markers.map((marker) => (
+          <LeafletMarker key={marker.key} map={map} marker={marker} />
+        ))}
     </div>
   );
 }

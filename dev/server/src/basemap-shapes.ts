@@ -33,8 +33,15 @@ const LINE_DEPTH: Record<string, number> = {
   MultiPolygon: 2,
 };
 
-function layerOf({ highway, natural, leisure }: Record<string, string>): Layer | undefined {
-  if (highway) return /^(motorway|trunk|primary|secondary)/.test(highway) ? "mainRoad" : "street";
+function layerOf({
+  highway,
+  natural,
+  leisure,
+}: Record<string, string>): Layer | undefined {
+  if (highway)
+    return /^(motorway|trunk|primary|secondary)/.test(highway)
+      ? "mainRoad"
+      : "street";
   if (natural === "water") return "water";
   return leisure === "park" ? "park" : undefined;
 }
@@ -64,19 +71,30 @@ export const readShapes = (dataDir: string): Shape[] =>
     .filter((file) => DRAWN_FILES.test(file))
     .flatMap((file) => {
       const bytes = readFileSync(join(dataDir, file));
-      const text = new TextDecoder().decode(file.endsWith(".gz") ? gunzipSync(bytes) : bytes);
-      return (JSON.parse(text) as { features: Feature[] }).features.flatMap(shapesOf);
+      const text = new TextDecoder().decode(
+        file.endsWith(".gz") ? gunzipSync(bytes) : bytes,
+      );
+      return (JSON.parse(text) as { features: Feature[] }).features.flatMap(
+        shapesOf,
+      );
     });
 
 /** One SVG path for each layer, or null for a tile that no shape comes near. */
-export function drawTile(shapes: Shape[], tile: Square): Partial<Record<Layer, string>> | null {
+export function drawTile(
+  shapes: Shape[],
+  tile: Square,
+): Partial<Record<Layer, string>> | null {
   const tiles = 2 ** tile.level;
-  const isWithin = (margin: number, { left, right, top, bottom }: Shape): boolean =>
+  const isWithin = (
+    margin: number,
+    { left, right, top, bottom }: Shape,
+  ): boolean =>
     right * tiles > tile.x - margin &&
     left * tiles < tile.x + 1 + margin &&
     bottom * tiles > tile.y - margin &&
     top * tiles < tile.y + 1 + margin;
-  const offset = (at: number, start: number): string => ((at * tiles - start) * TILE).toFixed(1);
+  const offset = (at: number, start: number): string =>
+    ((at * tiles - start) * TILE).toFixed(1);
 
   // About a kilometre around, so that the inside of a block counts as mapped.
   const near = shapes.filter((shape) => isWithin(tiles / 25_000, shape));
@@ -85,7 +103,9 @@ export function drawTile(shapes: Shape[], tile: Square): Partial<Record<Layer, s
   const paths: Partial<Record<Layer, string>> = {};
   for (const shape of near) {
     if (tile.level < FIRST_ZOOM[shape.layer] || !isWithin(0.1, shape)) continue;
-    const points = shape.points.map(({ x, y }) => `${offset(x, tile.x)} ${offset(y, tile.y)}`);
+    const points = shape.points.map(
+      ({ x, y }) => `${offset(x, tile.x)} ${offset(y, tile.y)}`,
+    );
     paths[shape.layer] = `${paths[shape.layer] ?? ""}M${points.join(" ")}`;
   }
   return paths;

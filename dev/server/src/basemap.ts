@@ -18,7 +18,10 @@ function placeNames(ctx: Context, query: URLSearchParams): Promise<unknown> {
     .where(
       and(
         between(places.lat, value("south"), value("north")),
-        eastAndWest(gte(places.lng, value("west")), lte(places.lng, value("east"))),
+        eastAndWest(
+          gte(places.lng, value("west")),
+          lte(places.lng, value("east")),
+        ),
         value("zoom") < NEIGHBOURHOODS_FROM_ZOOM ? isTown : undefined,
       ),
     )

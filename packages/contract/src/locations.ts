@@ -2,9 +2,20 @@ import { z } from "zod";
 
 import { TABLE_KINDS, TABLE_STATUSES } from "@edgeball/rules/tables";
 
-import { byId, id, origin, ownId, ownInstant, pageOf, paging, photoFile, point, searchText } from "./fields";
-import { newTableForm, tableEditForm, tableKind } from "./table-forms";
+import {
+  byId,
+  id,
+  origin,
+  ownId,
+  ownInstant,
+  pageOf,
+  paging,
+  photoFile,
+  point,
+  searchText,
+} from "./fields";
 import { route } from "./route";
+import { newTableForm, tableEditForm, tableKind } from "./table-forms";
 
 /** How a location appears on a request, a game or in a list. */
 export const tableSchema = z.object({
@@ -54,14 +65,20 @@ const editSchema = approvalSchema.extend({
 });
 export type TableEdit = z.infer<typeof editSchema>;
 
-const photoSchema = z.object({ id: ownId, url: z.string(), isMine: z.boolean() });
+const photoSchema = z.object({
+  id: ownId,
+  url: z.string(),
+  isMine: z.boolean(),
+});
 export type TablePhoto = z.infer<typeof photoSchema>;
 
 const tableDetailSchema = tableFactsSchema.extend({
   ...approvalSchema.shape,
   updatedAt: ownInstant,
   photos: z.array(photoSchema),
-  edits: z.array(editSchema).describe("Waiting for approval: your own, then the newest"),
+  edits: z
+    .array(editSchema)
+    .describe("Waiting for approval: your own, then the newest"),
 });
 export type TableDetail = z.infer<typeof tableDetailSchema>;
 
@@ -74,10 +91,17 @@ const mapQuery = z
     kind: tableKind.optional(),
     unconfirmed: z.boolean().default(false).describe("Also pending tables"),
   })
-  .refine(({ south, north }) => south <= north, `"south" can't be above "north".`);
+  .refine(
+    ({ south, north }) => south <= north,
+    `"south" can't be above "north".`,
+  );
 export type MapQuery = z.infer<typeof mapQuery>;
 
-const clusterSchema = z.object({ lat: z.number(), lng: z.number(), count: z.number() });
+const clusterSchema = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  count: z.number(),
+});
 export type Cluster = z.infer<typeof clusterSchema>;
 
 const mapAreaSchema = z.object({
@@ -90,23 +114,53 @@ const change = (
   method: "POST" | "PATCH" | "DELETE",
   path: string,
   summary: string,
-) => route("player", method, `/locations${path}`, summary).output(tableDetailSchema);
+) =>
+  route("player", method, `/locations${path}`, summary).output(
+    tableDetailSchema,
+  );
 
 export const locations = {
   list: route("player", "GET", "/locations", "List tables, nearest first")
     .input(tableQuery)
     .output(pageOf(nearbyTableSchema)),
-  map: route("player", "GET", "/locations/map", "Read the tables in and just around a box, as at most 300 markers")
+  map: route(
+    "player",
+    "GET",
+    "/locations/map",
+    "Read the tables in and just around a box, as at most 300 markers",
+  )
     .input(mapQuery)
     .output(mapAreaSchema),
   get: route("player", "GET", "/locations/{id}", "Read a table")
     .input(byId)
     .output(tableDetailSchema),
-  create: change("POST", "", "Add a table, which waits for approval").input(newTableForm),
-  confirm: change("POST", "/{id}/confirm", "Confirm a pending table").input(byId),
-  edit: change("PATCH", "/{id}", "Change your pending table, or suggest an edit to any other").input(tableEditForm),
-  withdrawEdit: change("DELETE", "/{id}/edits/mine", "Withdraw your edit").input(byId),
-  confirmEdit: change("POST", "/{id}/edits/{editId}/confirm", "Confirm an edit").input(byId.extend({ editId: id })),
-  addPhoto: change("POST", "/{id}/photos", "Add a photo of a table").input(byId.extend({ file: photoFile })),
-  removePhoto: change("DELETE", "/{id}/photos/{photoId}", "Remove your photo of a table").input(byId.extend({ photoId: id })),
+  create: change("POST", "", "Add a table, which waits for approval").input(
+    newTableForm,
+  ),
+  confirm: change("POST", "/{id}/confirm", "Confirm a pending table").input(
+    byId,
+  ),
+  edit: change(
+    "PATCH",
+    "/{id}",
+    "Change your pending table, or suggest an edit to any other",
+  ).input(tableEditForm),
+  withdrawEdit: change(
+    "DELETE",
+    "/{id}/edits/mine",
+    "Withdraw your edit",
+  ).input(byId),
+  confirmEdit: change(
+    "POST",
+    "/{id}/edits/{editId}/confirm",
+    "Confirm an edit",
+  ).input(byId.extend({ editId: id })),
+  addPhoto: change("POST", "/{id}/photos", "Add a photo of a table").input(
+    byId.extend({ file: photoFile }),
+  ),
+  removePhoto: change(
+    "DELETE",
+    "/{id}/photos/{photoId}",
+    "Remove your photo of a table",
+  ).input(byId.extend({ photoId: id })),
 };

@@ -8,6 +8,7 @@ import {
 } from "@edgeball/rules/tables";
 
 import { byId, line, point, prose } from "./fields";
+import { placeId } from "./places";
 
 const { name, surface, accessNote, openingHours } = MAX_TEXT_LENGTHS;
 
@@ -44,10 +45,6 @@ export const tableFields = point.extend({
   accessNote: unknownIfEmpty(tableTexts.accessNote),
   openingHours: unknownIfEmpty(tableTexts.openingHours),
 });
-
-const placeId = line(1, 200, "Search for the table's address.").describe(
-  "The searched address, street or park that the pin is checked against",
-);
 
 export const newTableForm = tableFields.extend({
   placeId,

@@ -1,13 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import {
-  blocksOver,
-  boxInView,
-  boxOfBlock,
-  isInBox,
-  MAX_MARKERS,
-} from "./map";
+import { blocksOver, boxInView, boxOfBlock, isInBox, MAX_MARKERS } from "./map";
 
 const between = (min, max) =>
   fc.integer({ min: min * 1e4, max: max * 1e4 }).map((value) => value / 1e4);
@@ -48,8 +42,10 @@ test("a view across 180° holds both sides and not the rest of the world", () =>
     { width: 390, height: 800 },
   );
 
-  expect(
-    [179, -179, 0].map((lng) => isInBox({ lat: -17, lng }, box)),
-  ).toEqual([true, true, false]);
+  expect([179, -179, 0].map((lng) => isInBox({ lat: -17, lng }, box))).toEqual([
+    true,
+    true,
+    false,
+  ]);
   expect(blocksOver(box)).toHaveLength(2);
 });

@@ -30,6 +30,7 @@ export const MAX_TEXT_LENGTHS = {
 export const MAX_TABLE_PHOTOS = 10;
 export const CONFIRMATIONS_NEEDED = 3;
 export const DUPLICATE_WITHIN_METRES = 50;
+export const ADDRESS_REACH_METRES = 100;
 
 /** The fields of `wanted` that differ from the table. */
 export function changesTo(

@@ -94,7 +94,8 @@ export function GoogleMap({
   // A region has no zoom. The camera can't be read from a map that has just closed.
   const reportCamera = (): void =>
     void map.current?.getCamera().then(
-      ({ center, zoom = camera.zoom }) => onSettle({ ...toPoint(center), zoom }),
+      ({ center, zoom = camera.zoom }) =>
+        onSettle({ ...toPoint(center), zoom }),
       () => {},
     );
 

@@ -4,7 +4,10 @@ import atlas from "world-atlas/countries-50m.json";
 import { project } from "@edgeball/rules/map";
 
 type Topology = Parameters<typeof mesh>[0];
-type Collection = Extract<Topology["objects"][string], { type: "GeometryCollection" }>;
+type Collection = Extract<
+  Topology["objects"][string],
+  { type: "GeometryCollection" }
+>;
 
 /** The paths' world is this wide. */
 export const WORLD_WIDTH = 4096;
@@ -17,7 +20,10 @@ function pathOf(lines: number[][][]): Path2D {
       const { x, y } = project({ lat, lng });
       // A line that crosses 180° carries on into the next copy of the world.
       const onward = x + Math.round((before ?? x) - x);
-      path[before === undefined ? "moveTo" : "lineTo"](onward * WORLD_WIDTH, y * WORLD_WIDTH);
+      path[before === undefined ? "moveTo" : "lineTo"](
+        onward * WORLD_WIDTH,
+        y * WORLD_WIDTH,
+      );
       before = onward;
     }
   }
@@ -26,7 +32,10 @@ function pathOf(lines: number[][][]): Path2D {
 
 function trace(): Record<"land" | "borders", Path2D> {
   const world = atlas as unknown as Topology;
-  const { land, countries } = world.objects as Record<"land" | "countries", Collection>;
+  const { land, countries } = world.objects as Record<
+    "land" | "countries",
+    Collection
+  >;
   return {
     land: pathOf(
       feature(world, land).features.flatMap(({ geometry }) =>

@@ -10,7 +10,9 @@ const TILE = 256;
 const CLOSEST_COAST_ZOOM = 10;
 
 /** SVG paths in the tile's own points. Null where the dev server has no streets. */
-type Shapes = Partial<Record<"park" | "water" | "street" | "mainRoad", string>> | null;
+type Shapes = Partial<
+  Record<"park" | "water" | "street" | "mainRoad", string>
+> | null;
 
 function drawCoast(pen: CanvasRenderingContext2D, { x, y, z }: L.Coords): void {
   const { land, borders } = coastlines();
@@ -41,20 +43,30 @@ function drawGrid(pen: CanvasRenderingContext2D): void {
   pen.globalAlpha = 1;
 }
 
-function drawShapes(pen: CanvasRenderingContext2D, shapes: NonNullable<Shapes>, zoom: number): void {
+function drawShapes(
+  pen: CanvasRenderingContext2D,
+  shapes: NonNullable<Shapes>,
+  zoom: number,
+): void {
   for (const area of ["park", "water"] as const) {
     pen.fillStyle = MAP_COLORS[area];
     pen.fill(new Path2D(shapes[area]), "evenodd");
   }
   pen.lineCap = pen.lineJoin = "round";
-  for (const [road, width] of [["street", 1], ["mainRoad", 1.8]] as const) {
+  for (const [road, width] of [
+    ["street", 1],
+    ["mainRoad", 1.8],
+  ] as const) {
     pen.strokeStyle = MAP_COLORS[road];
     pen.lineWidth = width * 1.55 ** (zoom - 13);
     pen.stroke(new Path2D(shapes[road]));
   }
 }
 
-export function groundLayer(serverUrl: string, onTiles: (areLoaded: boolean) => void): L.GridLayer {
+export function groundLayer(
+  serverUrl: string,
+  onTiles: (areLoaded: boolean) => void,
+): L.GridLayer {
   class Ground extends L.GridLayer {
     override createTile(coords: L.Coords): HTMLElement {
       const { x, y, z } = coords;

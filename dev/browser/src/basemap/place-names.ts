@@ -48,7 +48,10 @@ export function showPlaceNames(map: L.Map, serverUrl: string): () => void {
     const zoom = map.getZoom();
     const { lat, lng } = map.getCenter().wrap();
     const { x: width, y: height } = map.getSize();
-    const { south, north, west, east } = boxInView({ lat, lng, zoom }, { width, height });
+    const { south, north, west, east } = boxInView(
+      { lat, lng, zoom },
+      { width, height },
+    );
     // Offline, the names that are there stay.
     const places = await fetch(
       `${serverUrl}/dev/basemap/names?south=${south}&north=${north}&west=${west}&east=${east}&zoom=${zoom}`,

@@ -91,7 +91,11 @@ export async function selectSquares(
   const kept = KEPT_LEVELS.find((level) => level >= block.level);
   const squares = await (kept
     ? keptSquares(db).execute({ ...layers, ...refined(block, kept) })
-    : countedSquares(db).execute({ ...layers, ...block, ...boxOfBlock(block) }));
+    : countedSquares(db).execute({
+        ...layers,
+        ...block,
+        ...boxOfBlock(block),
+      }));
   return squares.map((square) => ({ ...square, level: block.level }));
 }
 

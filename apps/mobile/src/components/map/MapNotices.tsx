@@ -9,7 +9,11 @@ import type { AreaState } from "../../lib/tables/area";
 import { HouseIcon, WarningCircleIcon, WifiSlashIcon } from "../icons";
 import { Note, StatusStrip } from "../Note";
 
-export function MapOfflineStrip({ hasTiles }: { hasTiles: boolean }): ReactNode {
+export function MapOfflineStrip({
+  hasTiles,
+}: {
+  hasTiles: boolean;
+}): ReactNode {
   const isOnline = useIsOnline();
   if (isOnline && hasTiles) return null;
   return (

@@ -57,7 +57,10 @@ export function MapScreen(): ReactNode {
   const pins = useMemo(() => {
     const markerOf = ({ table, ...pin }: Pin): MapMarker =>
       table
-        ? { ...tableMarker(table), onPress: () => openScreen("table", table.id) }
+        ? {
+            ...tableMarker(table),
+            onPress: () => openScreen("table", table.id),
+          }
         : {
             ...clusterMarker(pin),
             onPress: () => moveTo(cameraAt(pin, Math.round(view.zoom) + 2)),
@@ -79,7 +82,9 @@ export function MapScreen(): ReactNode {
       className="flex-1"
       style={{ backgroundColor: MAP_COLORS.ground }}
       // A tab that is out of sight can measure as nothing.
-      onLayout={({ nativeEvent: { layout } }) => layout.width && setSize(layout)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width && setSize(layout)
+      }
     >
       <MapView
         camera={target}
@@ -122,7 +127,9 @@ export function MapScreen(): ReactNode {
             )}
             <Overlay
               className="absolute right-0 bottom-0 left-0 gap-2.5 px-5"
-              onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
+              onLayout={({ nativeEvent }) =>
+                setDockHeight(nativeEvent.layout.height)
+              }
             >
               <Overlay className="flex-row gap-2">
                 <Button
@@ -146,8 +153,15 @@ export function MapScreen(): ReactNode {
                 />
               </Overlay>
               <Overlay>
-                {!showsList && <NearestTableCard kind={layers.kind} onAdd={add} />}
-                <Text size="xs" tone="muted" maxFontSizeMultiplier={1} className="py-0.5 text-right">
+                {!showsList && (
+                  <NearestTableCard kind={layers.kind} onAdd={add} />
+                )}
+                <Text
+                  size="xs"
+                  tone="muted"
+                  maxFontSizeMultiplier={1}
+                  className="py-0.5 text-right"
+                >
                   © OpenStreetMap contributors · GeoNames
                 </Text>
               </Overlay>

@@ -7,6 +7,7 @@ import { winChance } from "@edgeball/rules/rating";
 import { lengthOf } from "@edgeball/rules/time";
 
 import { useMe } from "../../lib/auth/me";
+import { openScreen } from "../../lib/navigation";
 import { openReport } from "../../lib/people/actions";
 import { useDistanceTo } from "../../lib/position";
 import { useRequestActions } from "../../lib/requests/actions";
@@ -27,7 +28,6 @@ import {
 } from "../icons";
 import { Note } from "../Note";
 import { Row } from "../Row";
-import { openScreen } from "../../lib/navigation";
 import { Body, DetailScreen } from "../Screen";
 import { Section } from "../Section";
 import { Loaded } from "../States";

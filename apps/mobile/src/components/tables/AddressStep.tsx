@@ -23,10 +23,16 @@ export function AddressStep({ search, near, onChoose }: Props): ReactNode {
     <>
       <View className="px-5 py-3">
         <Section label="Where is the table?" hint={search.q ? undefined : HINT}>
-          <SearchBox label="Address, street or park" search={search} autoFocus />
+          <SearchBox
+            label="Address, street or park"
+            search={search}
+            autoFocus
+          />
         </Section>
       </View>
-      {search.q ? <PlaceMatches q={search.q} near={near} onChoose={onChoose} /> : null}
+      {search.q ? (
+        <PlaceMatches q={search.q} near={near} onChoose={onChoose} />
+      ) : null}
     </>
   );
 }

@@ -45,7 +45,8 @@ function ApprovalCard({ tag, approval, children }: Props): ReactNode {
       </View>
       {addressUnchecked && (
         <Text size="sm" tone="amber">
-          Address unchecked: we have no street data here to test the pin against.
+          Address unchecked: we have no street data here to test the pin
+          against.
         </Text>
       )}
       {children}
@@ -77,7 +78,11 @@ function EditAnswer({ id, edit }: { id: string; edit: TableEdit }): ReactNode {
     refresh: ["locations"],
     onDone: () => toast({ text: "Thanks for confirming." }),
   });
-  const look = { variant: "secondary", size: "card", needsServer: true } as const;
+  const look = {
+    variant: "secondary",
+    size: "card",
+    needsServer: true,
+  } as const;
 
   return edit.isMine ? (
     <Button
@@ -122,7 +127,10 @@ export function EditCard({
 }): ReactNode {
   const pin = movedPin(edit.changes);
   return (
-    <ApprovalCard tag={edit.isMine ? "Your edit" : "Suggested edit"} approval={edit}>
+    <ApprovalCard
+      tag={edit.isMine ? "Your edit" : "Suggested edit"}
+      approval={edit}
+    >
       {changesInWords(table, edit.changes).map(({ label, before, after }) => (
         <View key={label}>
           <Text size="xs" tone="muted">

@@ -34,7 +34,9 @@ export function ChooseTableScreen(): ReactNode {
   return (
     <DetailScreen
       title="Choose a table"
-      action={<IconButton icon={PlusIcon} label="Add a table" onPress={addTable} />}
+      action={
+        <IconButton icon={PlusIcon} label="Add a table" onPress={addTable} />
+      }
     >
       <View className="px-5 pt-3">
         <SearchBox label="Search tables by name" search={search} />

@@ -10,7 +10,9 @@ import { TableForm } from "./TableForm";
 
 export function EditTableScreen({ id }: { id: string }): ReactNode {
   const { toast } = useOverlays();
-  const query = useQuery(useApi().locations.get.queryOptions({ input: { id } }));
+  const query = useQuery(
+    useApi().locations.get.queryOptions({ input: { id } }),
+  );
 
   if (!query.data)
     return (

@@ -43,7 +43,11 @@ export function FactFields({ form }: { form: TableFormApi }): ReactNode {
       <form.Field name="kind">
         {(field) => (
           <Section label={FACT_LABELS.kind}>
-            <Choice options={KINDS} value={field.state.value} onChange={field.handleChange} />
+            <Choice
+              options={KINDS}
+              value={field.state.value}
+              onChange={field.handleChange}
+            />
           </Section>
         )}
       </form.Field>
@@ -63,13 +67,21 @@ export function FactFields({ form }: { form: TableFormApi }): ReactNode {
         <form.Field key={name} name={name}>
           {(field) => (
             <Section label={FACT_LABELS[name]}>
-              <Choice options={YES_OR_NO} value={field.state.value} onChange={field.handleChange} />
+              <Choice
+                options={YES_OR_NO}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
             </Section>
           )}
         </form.Field>
       ))}
       {OPTIONAL_TEXTS.map(([name, placeholder]) => (
-        <form.Field key={name} name={name} validators={{ onChange: tableTexts[name] }}>
+        <form.Field
+          key={name}
+          name={name}
+          validators={{ onChange: tableTexts[name] }}
+        >
           {(field) => (
             <TextField
               {...textProps(field)}

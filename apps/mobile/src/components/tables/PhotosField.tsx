@@ -26,15 +26,22 @@ export function PhotosField({ value, max, onChange }: Props): ReactNode {
         label: "Remove photo",
         icon: TrashIcon,
         destructive: true,
-        onPress: () => onChange((photos) => photos.filter((each) => each !== photo)),
+        onPress: () =>
+          onChange((photos) => photos.filter((each) => each !== photo)),
       },
     ]);
 
   if (max <= 0) return null;
   return (
-    <Section label="Photos (optional)" hint="We remove the position and other hidden data from photos.">
+    <Section
+      label="Photos (optional)"
+      hint="We remove the position and other hidden data from photos."
+    >
       <PhotoStrip
-        photos={value.map((photo) => ({ uri: photo.uri, onPress: () => offerRemoval(photo) }))}
+        photos={value.map((photo) => ({
+          uri: photo.uri,
+          onPress: () => offerRemoval(photo),
+        }))}
         onAdd={value.length < max ? pick : undefined}
       />
     </Section>

@@ -4,25 +4,34 @@ import { View } from "react-native";
 import type { Table } from "@edgeball/contract/locations";
 import type { Place } from "@edgeball/contract/places";
 import type { Point } from "@edgeball/rules/geo";
+import { ADDRESS_REACH_METRES } from "@edgeball/rules/tables";
 import { palette } from "@edgeball/ui";
 
 import { causeOf } from "../../lib/action";
+import { useWhereabouts } from "../../lib/position";
 import { useDevice } from "../../lib/runtime/hooks";
 import { cameraAt } from "../../lib/tables/camera";
 import type { Spot } from "../../lib/tables/draft";
-import { startingCamera, usePlacedPin, type PlacedPin } from "../../lib/tables/placing";
+import {
+  startingCamera,
+  usePlacedPin,
+  type PlacedPin,
+} from "../../lib/tables/placing";
 import { gapInWords } from "../../lib/tables/words";
 import { Button } from "../Button";
-import { CheckCircleIcon, InfoIcon, MapPinIcon, WarningCircleIcon } from "../icons";
+import {
+  CheckCircleIcon,
+  InfoIcon,
+  MapPinIcon,
+  WarningCircleIcon,
+} from "../icons";
 import { Overlay } from "../map/Overlay";
 import { ownMarker, tableMarker } from "../map/Pins";
-import { useWhereabouts } from "../../lib/position";
 import { Note } from "../Note";
 import { Footer } from "../Screen";
 import { Sheet } from "../Sheet";
 import { Text } from "../Text";
 import { TableRow } from "./TableRow";
-import { MAX_PIN_METRES } from "@edgeball/rules/pins";
 
 const PIN_SIZE = 44;
 
@@ -41,8 +50,11 @@ function Verdict({ check }: Pick<PlacedPin, "check">): ReactNode {
         action={{ label: "Retry", onPress: check.refetch }}
       />
     );
-  if (!check.data) return <Note icon={MapPinIcon} text="Measuring the distance…" />;
-  return <Note {...VERDICT_LOOKS[check.data.verdict]} text={check.data.message} />;
+  if (!check.data)
+    return <Note icon={MapPinIcon} text="Measuring the distance…" />;
+  return (
+    <Note {...VERDICT_LOOKS[check.data.verdict]} text={check.data.message} />
+  );
 }
 
 /** Its tip is on the middle of the map. */
@@ -52,7 +64,11 @@ function CentrePin({ isTooFar }: { isTooFar: boolean }): ReactNode {
       className="absolute top-0 right-0 bottom-0 left-0 items-center justify-center"
       style={{ pointerEvents: "none", paddingBottom: PIN_SIZE * 0.875 }}
     >
-      <MapPinIcon size={PIN_SIZE} weight="fill" color={isTooFar ? palette.red : palette.ink} />
+      <MapPinIcon
+        size={PIN_SIZE}
+        weight="fill"
+        color={isTooFar ? palette.red : palette.ink}
+      />
     </View>
   );
 }
@@ -68,7 +84,13 @@ interface Props {
   onDuplicate(table: Table): void;
 }
 
-export function PinStep({ place, earlier, tableId, onPlace, onDuplicate }: Props): ReactNode {
+export function PinStep({
+  place,
+  earlier,
+  tableId,
+  onPlace,
+  onDuplicate,
+}: Props): ReactNode {
   const { MapView } = useDevice();
   const { point, isHome } = useWhereabouts();
   const [camera, setCamera] = useState(() => startingCamera(place, earlier));
@@ -84,7 +106,11 @@ export function PinStep({ place, earlier, tableId, onPlace, onDuplicate }: Props
         <MapView
           camera={camera}
           markers={isHome ? markers : [ownMarker(point), ...markers]}
-          circle={place.kind === "address" ? { ...place, metres: MAX_PIN_METRES } : undefined}
+          circle={
+            place.kind === "address"
+              ? { ...place, metres: ADDRESS_REACH_METRES }
+              : undefined
+          }
           inset={40}
           onMove={setPin}
           onSettle={(settled) => {
@@ -107,14 +133,20 @@ export function PinStep({ place, earlier, tableId, onPlace, onDuplicate }: Props
         label="The table is here"
         needsServer
         disabled={!isAccepted}
-        onPress={() => duplicates.length > 0 ? setIsAsking(true) : onPlace({ ...pin, place })}
+        onPress={() =>
+          duplicates.length > 0 ? setIsAsking(true) : onPlace({ ...pin, place })
+        }
       />
       {isAsking && (
-        <Sheet title="Is it already on the map?" onClose={() => setIsAsking(false)}>
+        <Sheet
+          title="Is it already on the map?"
+          onClose={() => setIsAsking(false)}
+        >
           {(closeThen) => (
             <>
               <Text tone="muted">
-                Tables that stand together share one pin. If yours is listed here, choose it.
+                Tables that stand together share one pin. If yours is listed
+                here, choose it.
               </Text>
               {duplicates.map((table) => (
                 <TableRow
@@ -127,7 +159,9 @@ export function PinStep({ place, earlier, tableId, onPlace, onDuplicate }: Props
               <Button
                 variant="secondary"
                 label="No, mine is another table"
-                onPress={() => closeThen(() => onPlace({ ...pin, place, isDistinct: true }))}
+                onPress={() =>
+                  closeThen(() => onPlace({ ...pin, place, isDistinct: true }))
+                }
               />
             </>
           )}

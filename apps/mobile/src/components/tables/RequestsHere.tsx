@@ -25,7 +25,9 @@ const AT_A_TIME = 5;
 
 function Missing({ query }: { query: Loadable<unknown> }): ReactNode {
   if (!useIsOnline())
-    return <Note icon={WifiSlashIcon} text="Requests show once you're online." />;
+    return (
+      <Note icon={WifiSlashIcon} text="Requests show once you're online." />
+    );
   if (!query.error) return <Skeleton count={1} />;
   return (
     <Note

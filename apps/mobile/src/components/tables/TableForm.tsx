@@ -41,8 +41,14 @@ function Progress({ current }: { current: Step["name"] }): ReactNode {
     <View className="flex-row gap-2 px-5 py-1">
       {STEPS.map((name, index) => (
         <View key={name} className="flex-1 gap-1.5">
-          <View className={`h-1 ${index <= STEPS.indexOf(current) ? "bg-accent" : "bg-edge"}`} />
-          <Text size="xs" medium={name === current} tone={name === current ? "ink" : "muted"}>
+          <View
+            className={`h-1 ${index <= STEPS.indexOf(current) ? "bg-accent" : "bg-edge"}`}
+          />
+          <Text
+            size="xs"
+            medium={name === current}
+            tone={name === current ? "ink" : "muted"}
+          >
             {index + 1}. {name}
           </Text>
         </View>
@@ -59,14 +65,20 @@ interface Props {
   onDuplicate(table: Table): void;
 }
 
-export function TableForm({ onSaved, onDuplicate, ...props }: Props): ReactNode {
+export function TableForm({
+  onSaved,
+  onDuplicate,
+  ...props
+}: Props): ReactNode {
   // As it was when the form opened, to tell what the player has changed.
   const [editing] = useState(props.editing);
   const start = editing && withOwnEdit(editing);
   const { point } = useWhereabouts();
   const { confirm, toast } = useOverlays();
   const search = useSearch();
-  const [step, setStep] = useState<Step>({ name: start ? "Details" : "Address" });
+  const [step, setStep] = useState<Step>({
+    name: start ? "Details" : "Address",
+  });
   const [spot, setSpot] = useState<Spot | undefined>(start);
   const [photos, setPhotos] = useState<DraftPhoto[]>([]);
 
@@ -76,7 +88,9 @@ export function TableForm({ onSaved, onDuplicate, ...props }: Props): ReactNode 
     () => toast({ text: "Check the field that is marked red." }),
   );
   const isTyped = useStore(form.store, (state) => !state.isDefaultValue);
-  const leave = useLeaveGuard(isTyped || photos.length > 0 || Boolean(spot?.place));
+  const leave = useLeaveGuard(
+    isTyped || photos.length > 0 || Boolean(spot?.place),
+  );
   const save: Action<Submission> = useAction(useTableWriter(editing), {
     refresh: ["locations", "requests", "games"],
     retry: form.handleSubmit,
@@ -98,7 +112,8 @@ export function TableForm({ onSaved, onDuplicate, ...props }: Props): ReactNode 
   });
 
   function takeSpot(placed: Spot, { kind, name }: Place): void {
-    if (kind !== "area" && !form.state.values.name) form.setFieldValue("name", name);
+    if (kind !== "area" && !form.state.values.name)
+      form.setFieldValue("name", name);
     setSpot(placed);
     setStep({ name: "Details" });
   }
@@ -111,12 +126,17 @@ export function TableForm({ onSaved, onDuplicate, ...props }: Props): ReactNode 
   }
 
   function movePin(): void {
-    setStep(spot?.place ? { name: "Pin", place: spot.place } : { name: "Address" });
+    setStep(
+      spot?.place ? { name: "Pin", place: spot.place } : { name: "Address" },
+    );
   }
 
   const waits = editing && !(editing.isMine && editing.status === "pending");
   return (
-    <DetailScreen title={editing ? "Edit table" : "Add a table"} onBack={stepBack}>
+    <DetailScreen
+      title={editing ? "Edit table" : "Add a table"}
+      onBack={stepBack}
+    >
       {!editing && <Progress current={step.name} />}
       {step.name === "Address" && (
         <AddressStep
@@ -139,7 +159,8 @@ export function TableForm({ onSaved, onDuplicate, ...props }: Props): ReactNode 
           <Body>
             {waits && (
               <Text size="sm" tone="muted">
-                Your changes show once other players or a moderator confirm them.
+                Your changes show once other players or a moderator confirm
+                them.
               </Text>
             )}
             <Section label="Position">

@@ -4,13 +4,16 @@ import type { Table } from "@edgeball/contract/locations";
 
 import { useDistanceTo } from "../../lib/position";
 import { tableLine } from "../../lib/words/places";
-import { KIND_LOOKS } from "./kind-looks";
 import { Row, type RowProps } from "../Row";
+import { KIND_LOOKS } from "./kind-looks";
 
 export function TableRow({
   table,
   ...row
-}: { table: Table } & Pick<RowProps, "onPress" | "trailing" | "subtitle">): ReactNode {
+}: { table: Table } & Pick<
+  RowProps,
+  "onPress" | "trailing" | "subtitle"
+>): ReactNode {
   const { Icon, color } = KIND_LOOKS[table.kind];
   return (
     <Row

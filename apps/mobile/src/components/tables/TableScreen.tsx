@@ -60,7 +60,12 @@ function Facts({ table }: { table: TableFacts }): ReactNode {
   return (
     <View className="gap-2.5">
       <StatTiles
-        stats={[stat("tableCount"), stat("surface"), stat("covered"), stat("lit")]}
+        stats={[
+          stat("tableCount"),
+          stat("surface"),
+          stat("covered"),
+          stat("lit"),
+        ]}
       />
       {table.openingHours || table.accessNote ? (
         notes.map((note) => <StatTiles key={note[0]} stats={[note]} />)
@@ -125,7 +130,8 @@ function TableFooter({ table }: { table: Known }): ReactNode {
         }
       />
     );
-  if (!isDetailed(table) || table.confirmedByMe) return <Footer {...directions} />;
+  if (!isDetailed(table) || table.confirmedByMe)
+    return <Footer {...directions} />;
   return (
     <Footer
       secondary={directions}

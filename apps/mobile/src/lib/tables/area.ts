@@ -22,7 +22,8 @@ export const MAP_LAYERS: Preference<Layers> = {
 const KEPT_UP_TO_DEGREES = 1;
 
 const isInLayers = (table: Table, { kind, unconfirmed }: Layers): boolean =>
-  (!kind || table.kind === kind) && (unconfirmed || table.status === "approved");
+  (!kind || table.kind === kind) &&
+  (unconfirmed || table.status === "approved");
 
 export const nearestFirst = <Item extends Point>(
   from: Point,
@@ -77,7 +78,9 @@ export function useMapArea(box: Box, layers: Layers): AreaState {
 }
 
 /** Null when there is none within 25 km, and undefined while that is not known. */
-export function useNearestTable(kind: Layers["kind"]): Table | null | undefined {
+export function useNearestTable(
+  kind: Layers["kind"],
+): Table | null | undefined {
   const { point } = useWhereabouts();
   const isOnline = useIsOnline();
   const kept = useKeptTables().tables;

@@ -3,7 +3,11 @@ import { useForm } from "@tanstack/react-form";
 
 import type { TableDraft } from "./draft";
 
-export function useTableForm(draft: TableDraft, onSubmit: (draft: TableDraft) => void, onInvalid: () => void) {
+export function useTableForm(
+  draft: TableDraft,
+  onSubmit: (draft: TableDraft) => void,
+  onInvalid: () => void,
+) {
   const [defaultValues] = useState(draft);
   return useForm({
     defaultValues,

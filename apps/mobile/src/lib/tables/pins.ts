@@ -1,6 +1,10 @@
 import Supercluster from "supercluster";
 
-import type { Cluster, MapArea, TableFacts } from "@edgeball/contract/locations";
+import type {
+  Cluster,
+  MapArea,
+  TableFacts,
+} from "@edgeball/contract/locations";
 import { distanceKm, type Box } from "@edgeball/rules/geo";
 import { MAX_MARKERS, type Camera } from "@edgeball/rules/map";
 

@@ -1,5 +1,9 @@
 import { useMemo, useState } from "react";
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useDebounce } from "use-debounce";
 
 import type { Table } from "@edgeball/contract/locations";
@@ -46,10 +50,16 @@ export interface PlacedPin {
 }
 
 /** A pin that is measured against its place as it moves. */
-export function usePlacedPin(place: Place, start: Point, tableId?: string): PlacedPin {
+export function usePlacedPin(
+  place: Place,
+  start: Point,
+  tableId?: string,
+): PlacedPin {
   const api = useApi();
   const [pin, setPin] = useState(() => rounded(start));
-  const [measured] = useDebounce(pin, MEASURE_EVERY, { maxWait: MEASURE_EVERY });
+  const [measured] = useDebounce(pin, MEASURE_EVERY, {
+    maxWait: MEASURE_EVERY,
+  });
   const passing = { placeholderData: keepPreviousData, gcTime: 0 };
 
   const check = useQuery(
@@ -60,7 +70,10 @@ export function usePlacedPin(place: Place, start: Point, tableId?: string): Plac
   );
   const around = useQuery(
     api.locations.map.queryOptions({
-      input: { ...boxAround(measured, NEIGHBOURS_WITHIN_KM), unconfirmed: true },
+      input: {
+        ...boxAround(measured, NEIGHBOURS_WITHIN_KM),
+        unconfirmed: true,
+      },
       ...passing,
     }),
   ).data;
@@ -74,7 +87,8 @@ export function usePlacedPin(place: Place, start: Point, tableId?: string): Plac
     pin,
     setPin: (moved) => setPin(rounded(moved)),
     check,
-    isAccepted: isCurrent && check.isSuccess && check.data.verdict !== "too_far",
+    isAccepted:
+      isCurrent && check.isSuccess && check.data.verdict !== "too_far",
     neighbours,
     duplicates: nearestFirst(pin, neighbours).filter(
       (table) => distanceKm(pin, table) * 1000 <= DUPLICATE_WITHIN_METRES,

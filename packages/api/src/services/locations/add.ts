@@ -20,7 +20,10 @@ export async function acceptPin(
   pin: Point,
 ): Promise<{ addressUnchecked: boolean }> {
   if (!placeId)
-    throw new Refusal("BAD_REQUEST", "To move the pin, search for its address.");
+    throw new Refusal(
+      "BAD_REQUEST",
+      "To move the pin, search for its address.",
+    );
   const { verdict, message } = await checkPin(ctx, placeId, pin);
   if (verdict === "too_far") throw new Refusal("BAD_REQUEST", message);
   return { addressUnchecked: verdict === "unchecked" };

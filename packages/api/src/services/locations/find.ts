@@ -7,6 +7,7 @@ import type {
   TableQuery,
 } from "@edgeball/contract/locations";
 import { shownDistanceKm } from "@edgeball/rules/geo";
+import { TABLE_KINDS } from "@edgeball/rules/tables";
 
 import type { PlayerContext } from "../../context";
 import { found } from "../../lib/found";
@@ -18,7 +19,6 @@ import {
   type LocationRow,
 } from "../../repositories/locations";
 import { selectTableDetail } from "../../repositories/table-detail";
-import { TABLE_KINDS } from "@edgeball/rules/tables";
 import { originOf } from "../profiles/me";
 
 const distanceKey = z.tuple([z.number(), id]);
@@ -49,7 +49,10 @@ export async function readTable(
   ctx: PlayerContext,
   locationId: string,
 ): Promise<TableDetail> {
-  return found(await selectTableDetail(ctx.db, ctx.viewer.id, locationId), "table");
+  return found(
+    await selectTableDetail(ctx.db, ctx.viewer.id, locationId),
+    "table",
+  );
 }
 
 /** A table at which the viewer may arrange play: an approved one, or their own pending one. */

@@ -1,0 +1,78 @@
+import { Linking, Platform } from "react-native";
+import { fireEventAsync } from "@testing-library/react-native";
+import { screen } from "expo-router/testing-library";
+
+import { aTable, someData } from "../fakes/data";
+import { tableRoutes, WIENER_STRASSE } from "../fakes/tables";
+import { northOf } from "../support/places";
+import { press, renderApp, see, type } from "../support/render-app";
+
+function start(path, tables = []) {
+  const data = someData({ tables });
+  renderApp(data, { path, routes: tableRoutes(data) });
+  return data;
+}
+
+const onMap = async (event, payload) =>
+  fireEventAsync(await screen.findByTestId("map"), event, payload);
+
+test("without permission the map centres on home, and the banner opens the settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  start("/map");
+
+  await press("Settings");
+
+  expect(openSettings).toHaveBeenCalled();
+  expect(screen.getByTestId("map").props.initialCamera.center).toEqual({
+    latitude: 52.5,
+    longitude: 13.4,
+  });
+});
+
+test("a pin opens its table, where unknown is not no, and Directions opens the platform's maps", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  start("/map", [aTable("Böcklerpark", { lit: false })]);
+  await onMap("mapReady");
+
+  await fireEventAsync.press(
+    await screen.findByLabelText("Böcklerpark, outdoor table"),
+  );
+  await press("Directions");
+
+  expect(screen.getAllByText("No")).toHaveLength(1);
+  expect(screen.getAllByText("Not known")).toHaveLength(4);
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.OS === "ios"
+      ? "https://maps.apple.com/?daddr=52.51,13.4"
+      : "https://www.google.com/maps/dir/?api=1&destination=52.51,13.4",
+  );
+});
+
+test("the distance follows the pin, and only a pin within reach goes on", async () => {
+  const data = start("/table/new");
+  const dragNorth = (km) => {
+    const { lat, lng } = northOf(WIENER_STRASSE, km);
+    return onMap("regionChange", { latitude: lat, longitude: lng });
+  };
+  await type("Address, street or park", "wiener");
+  await press(/^Wiener Straße 10/);
+
+  await dragNorth(0.105);
+  await see("The pin is 105 m away.");
+  expect(
+    screen.getByRole("button", { name: "The table is here" }),
+  ).toBeDisabled();
+  await dragNorth(0.095);
+  await see("The pin is 95 m away.");
+  await press("The table is here");
+  await press("Add table");
+
+  await see("0 of 3 confirmations");
+  expect(data.tables).toMatchObject([
+    {
+      name: "Wiener Straße 10",
+      lat: expect.closeTo(northOf(WIENER_STRASSE, 0.095).lat, 5),
+      lit: null,
+    },
+  ]);
+});
