@@ -1,0 +1,1 @@
+export { NewLeagueScreen as default } from "../../../components/leagues/NewLeagueScreen";

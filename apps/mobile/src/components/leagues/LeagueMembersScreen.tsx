@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { router } from "expo-router";
+
+import type { Player } from "@edgeball/contract/profiles";
+import { MAX_LEAGUE_MEMBERS } from "@edgeball/rules/leagues";
+
+import { useAction } from "../../lib/action";
+import { useMe } from "../../lib/auth/me";
+import { useLeague } from "../../lib/leagues/queries";
+import { useApi, useOverlays } from "../../lib/runtime/hooks";
+import { IconButton } from "../IconButton";
+import { UserMinusIcon } from "../icons";
+import { PlayerRow } from "../people/PlayerRow";
+import { Body, DetailScreen, Footer } from "../Screen";
+import { Section } from "../Section";
+import { Loaded } from "../States";
+import { Tag } from "../Tag";
+
+function RemoveButton({
+  leagueId,
+  member,
+}: {
+  leagueId: string;
+  member: Player;
+}): ReactNode {
+  const { confirm } = useOverlays();
+  const remove = useAction(useApi().leagues.removeMember.call, {
+    refresh: ["leagues"],
+  });
+  const ask = (): void =>
+    confirm({
+      title: `Remove ${member.displayName}?`,
+      text: "They leave the league and its chat, and their results stay. To keep them from joining again, renew the code under Invite.",
+      label: "Remove member",
+      destructive: true,
+      onConfirm: () => remove.run({ id: leagueId, profileId: member.id }),
+    });
+  return (
+    <IconButton
+      icon={UserMinusIcon}
+      label={`Remove ${member.displayName}`}
+      disabled={remove.isBusy}
+      onPress={ask}
+    />
+  );
+}
+
+export function LeagueMembersScreen({ id }: { id: string }): ReactNode {
+  const me = useMe();
+  return (
+    <DetailScreen title="Members">
+      <Loaded query={useLeague(id)} skeleton={{}}>
+        {({ name, ownerId, members }) => (
+          <>
+            <Body>
+              <Section
+                label={name}
+                aside={`${members.length} of ${MAX_LEAGUE_MEMBERS}`}
+              >
+                {members.map((member) => (
+                  <PlayerRow
+                    key={member.id}
+                    player={member}
+                    trailing={
+                      member.id === ownerId ? (
+                        <Tag label="Organiser" tone="accent" />
+                      ) : undefined
+                    }
+                    actions={
+                      me.id === ownerId &&
+                      member.id !== ownerId && (
+                        <RemoveButton leagueId={id} member={member} />
+                      )
+                    }
+                  />
+                ))}
+              </Section>
+            </Body>
+            <Footer
+              label="Invite players"
+              onPress={() => router.push(`/league/${id}/invite`)}
+            />
+          </>
+        )}
+      </Loaded>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { router } from "expo-router";
+
+import { Refusal } from "@edgeball/contract/errors";
+import type { League } from "@edgeball/contract/leagues";
+import { MIN_LEAGUE_MEMBERS } from "@edgeball/rules/leagues";
+
+import { useInvitations } from "../../lib/invites/invitations";
+import { useLeague } from "../../lib/leagues/queries";
+import { openScreen } from "../../lib/navigation";
+import { Button } from "../Button";
+import { ChatCircleTextIcon, HourglassIcon, QrCodeIcon } from "../icons";
+import { InvitationScreen } from "../invites/InvitationScreen";
+import { Body, DetailScreen, Footer } from "../Screen";
+import { Empty, Loaded } from "../States";
+import { Text } from "../Text";
+import { LeagueMenu } from "./LeagueMenu";
+import { Season } from "./Season";
+
+function LeagueBody({ league }: { league: League }): ReactNode {
+  const { id, description, chatId, members } = league;
+  const isWaiting = members.length < MIN_LEAGUE_MEMBERS;
+  const invite = (): void => router.push(`/league/${id}/invite`);
+  return (
+    <>
+      <Body>
+        {description ? (
+          <Text size="sm" tone="muted" className="-my-1 text-center">
+            {description}
+          </Text>
+        ) : null}
+        <View className="flex-row gap-2.5">
+          <Button
+            label="Invite"
+            icon={QrCodeIcon}
+            variant="secondary"
+            size="card"
+            className="flex-1"
+            onPress={invite}
+          />
+          <Button
+            label="League chat"
+            icon={ChatCircleTextIcon}
+            variant="secondary"
+            size="card"
+            className="flex-1"
+            onPress={() => openScreen("chat", chatId)}
+          />
+        </View>
+        {isWaiting ? (
+          <Empty
+            icon={HourglassIcon}
+            title="Waiting for players"
+            text="The league starts once a second player accepts an invitation or joins with the code."
+          />
+        ) : (
+          <Season league={league} />
+        )}
+      </Body>
+      {isWaiting ? (
+        <Footer label="Invite players" onPress={invite} />
+      ) : (
+        <Footer
+          label="Record league match"
+          onPress={() => router.push(`/league/${id}/record`)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The league for a member, and the invitation for one who has yet to answer it. */
+export function LeagueScreen({ id }: { id: string }): ReactNode {
+  const { data, error, refetch } = useLeague(id);
+  const invitations = useInvitations();
+  const isOutsider = error instanceof Refusal && error.code === "NOT_FOUND";
+  const league = isOutsider ? undefined : data;
+  const invitation = invitations.data?.items.find((one) => one.id === id);
+  if (invitation && !league) return <InvitationScreen invitation={invitation} />;
+
+  const mayBeInvited = isOutsider && invitations.isFetching;
+  return (
+    <DetailScreen
+      title={league?.name ?? "League"}
+      action={league && <LeagueMenu league={league} />}
+    >
+      <Loaded
+        query={{ refetch, data: league, error: mayBeInvited ? null : error }}
+        skeleton={{ count: 7 }}
+      >
+        {(loaded) => <LeagueBody league={loaded} />}
+      </Loaded>
+    </DetailScreen>
+  );
+}
