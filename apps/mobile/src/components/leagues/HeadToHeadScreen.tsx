@@ -22,7 +22,11 @@ function Pairs({ standings }: { standings: LeagueLine[] }): ReactNode {
     <>
       <View className="py-2">
         <ChipStrip>
-          <View role="radiogroup" aria-label="Player" className="flex-row gap-2">
+          <View
+            role="radiogroup"
+            aria-label="Player"
+            className="flex-row gap-2"
+          >
             {[me, ...others].map((player) => (
               <Chip
                 key={player.id}

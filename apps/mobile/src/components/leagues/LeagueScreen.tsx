@@ -77,7 +77,8 @@ export function LeagueScreen({ id }: { id: string }): ReactNode {
   const isOutsider = error instanceof Refusal && error.code === "NOT_FOUND";
   const league = isOutsider ? undefined : data;
   const invitation = invitations.data?.items.find((one) => one.id === id);
-  if (invitation && !league) return <InvitationScreen invitation={invitation} />;
+  if (invitation && !league)
+    return <InvitationScreen invitation={invitation} />;
 
   const mayBeInvited = isOutsider && invitations.isFetching;
   return (

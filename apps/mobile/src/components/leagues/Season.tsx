@@ -42,7 +42,10 @@ export function Season({ league }: { league: League }): ReactNode {
     <>
       <Section
         label="Standings"
-        aside={linkTo(counted(members.length, "member"), `/league/${id}/members`)}
+        aside={linkTo(
+          counted(members.length, "member"),
+          `/league/${id}/members`,
+        )}
         hint={
           standings.some((line) => line.isProvisional)
             ? "* Provisional: counts a result that is not confirmed yet."
@@ -66,7 +69,10 @@ export function Season({ league }: { league: League }): ReactNode {
             aside={linkTo("All pairs", `/league/${id}/head-to-head`)}
           >
             <Rivalries
-              rivalries={rivalriesOf(standings, me.id).slice(0, SHOWN_RIVALRIES)}
+              rivalries={rivalriesOf(standings, me.id).slice(
+                0,
+                SHOWN_RIVALRIES,
+              )}
             />
           </Section>
         </>

@@ -59,7 +59,11 @@ export function Standings({ lines }: { lines: LeagueLine[] }): ReactNode {
         {line.position}
       </Text>
       <View className="flex-1">
-        <Text size="sm" tone={line.isMember ? "ink" : "muted"} numberOfLines={1}>
+        <Text
+          size="sm"
+          tone={line.isMember ? "ink" : "muted"}
+          numberOfLines={1}
+        >
           {nameOrYou(line, me.id)}
         </Text>
         {!line.isMember && (

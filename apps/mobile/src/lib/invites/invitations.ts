@@ -16,7 +16,10 @@ export const useInvitations = (): Pages<Page<Invitation>> =>
   usePages(useApi().invites.received, { limit: MAX_PAGE_SIZE });
 
 /** The props of an invitation's two buttons. */
-export function useInvitationAnswers({ kind, id }: EventRef, onDeclined?: () => void): Record<
+export function useInvitationAnswers(
+  { kind, id }: EventRef,
+  onDeclined?: () => void,
+): Record<
   "accept" | "decline",
   { needsServer: true; busy: boolean; onPress(): void }
 > {
@@ -26,7 +29,10 @@ export function useInvitationAnswers({ kind, id }: EventRef, onDeclined?: () => 
     refresh: EVENT_RESOURCES,
     onDone: ({ name }) => toast({ text: `You joined ${name}.` }),
   });
-  const decline = useAction(invites.decline.call, { refresh: EVENT_RESOURCES, onDone: onDeclined });
+  const decline = useAction(invites.decline.call, {
+    refresh: EVENT_RESOURCES,
+    onDone: onDeclined,
+  });
   return {
     accept: {
       needsServer: true,

@@ -1,9 +1,8 @@
 import type { QuestionType } from "@edgeball/rules/notifications";
 
-import { LEAGUE_ANSWERS } from "../leagues/answers";
+import { INVITATION_ANSWERS } from "../invites/answers";
 import { RESULT_ANSWERS } from "../matches/answers";
 import type { Runtime } from "../runtime/create";
-import { TOURNAMENT_ANSWERS } from "../tournaments/answers";
 
 export interface Answer {
   label: string;
@@ -13,10 +12,9 @@ export interface Answer {
 }
 
 /** The buttons of each thing that can wait in the inbox: yes, then no. */
-export const ANSWERS: Partial<Record<QuestionType, [Answer, Answer]>> = {
+export const ANSWERS: Record<QuestionType, [Answer, Answer]> = {
   ...RESULT_ANSWERS,
-  ...LEAGUE_ANSWERS,
-  ...TOURNAMENT_ANSWERS,
+  ...INVITATION_ANSWERS,
   friend_request: [
     {
       label: "Accept",

@@ -37,10 +37,5 @@ export function assertOwner(ctx: PlayerContext, league: LeagueFacts): void {
 }
 
 export async function refreshLeague(ctx: Context, id: string): Promise<void> {
-  markStale(
-    ctx,
-    await selectLeagueMemberIds(ctx.db, id),
-    "leagues",
-    "invites",
-  );
+  markStale(ctx, await selectLeagueMemberIds(ctx.db, id), "leagues", "invites");
 }

@@ -1,8 +1,4 @@
-import type {
-  League,
-  LeagueEdit,
-  NewLeague,
-} from "@edgeball/contract/leagues";
+import type { League, LeagueEdit, NewLeague } from "@edgeball/contract/leagues";
 
 import type { PlayerContext } from "../../context";
 import {

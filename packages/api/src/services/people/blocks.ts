@@ -10,6 +10,7 @@ import {
 } from "../../repositories/blocks";
 import { deleteFriendship } from "../../repositories/friends";
 import { selectUnfinishedGames } from "../../repositories/games";
+import { deleteInvitationsBetween } from "../../repositories/invites";
 import { deleteNotificationsBetween } from "../../repositories/notifications";
 import { cancelGame } from "../games/call-off";
 import { withPlayer } from "../profiles/others";
@@ -30,6 +31,7 @@ export const block = (
   withPlayer(outer, otherId, async (ctx) => {
     await insertBlock(ctx.db, ctx.viewer.id, otherId);
     await deleteFriendship(ctx.db, ctx.viewer.id, otherId);
+    await deleteInvitationsBetween(ctx.db, ctx.viewer.id, otherId);
     await deleteNotificationsBetween(ctx.db, ctx.viewer.id, otherId);
 
     for (const game of await selectUnfinishedGames(
@@ -45,7 +47,7 @@ export const block = (
           game.isMyRequest ? "released" : undefined,
         );
     }
-    return relationChanged(ctx, otherId, "blocks");
+    return relationChanged(ctx, otherId, "blocks", "invites");
   });
 
 export const unblock = (
@@ -54,5 +56,5 @@ export const unblock = (
 ): Promise<PublicProfile> =>
   withPlayer(outer, otherId, async (ctx) => {
     await deleteBlock(ctx.db, ctx.viewer.id, otherId);
-    return relationChanged(ctx, otherId, "blocks");
+    return relationChanged(ctx, otherId, "blocks", "invites");
   });

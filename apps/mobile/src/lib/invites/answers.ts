@@ -10,7 +10,7 @@ const toInvitation = (kind: EventKind): [Answer, Answer] => [
   },
 ];
 
-export const LEAGUE_ANSWERS = {
+export const INVITATION_ANSWERS = {
   league_invitation: toInvitation("league"),
   tournament_invitation: toInvitation("tournament"),
 };
