@@ -22,3 +22,38 @@ export async function beat(winner, loser, fields = {}) {
   const { id } = await record(winner, loser, fields);
   return loser.api.matches.confirm({ id });
 }
+
+export async function friends(world, profile) {
+  const pair = await world.players(2, profile);
+  await world.befriend(...pair);
+  return pair;
+}
+
+export async function alexAndMara(world) {
+  const alex = await world.player({ displayName: "Alex Kern" });
+  const mara = await world.player({ displayName: "Mara Vogt" });
+  await world.befriend(alex, mara);
+  return [alex, mara];
+}
+
+export const questionsOf = async (player) =>
+  (await player.api.notifications.list({})).items.filter(
+    ({ question }) => question,
+  );
+
+/** Ranks the player, behind so many neighbours. */
+export async function addRankedNeighbours(world, player, count) {
+  await world.sql(
+    "update profiles set rated_matches = 3 where id = $1",
+    player.id,
+  );
+  const copied = `level, rating_reached_at, neighbourhood_id, neighbourhood, city_id, city, country_code,
+    home_lat, home_lng, contact_pref, created_at`;
+  await world.sql(
+    `insert into profiles (display_name, search_name, rating, rated_matches, ${copied})
+     select 'Neighbour ' || n, 'neighbour ' || n, rating + n % 400, 4 + n % 37, ${copied}
+     from profiles, generate_series(1, $2) n where id = $1`,
+    player.id,
+    count,
+  );
+}

@@ -26,6 +26,9 @@ export type Game = z.infer<typeof gameSchema>;
 
 const agendaSchema = z.object({
   games: z.array(gameSchema),
+  gamesToRecord: z
+    .array(gameSchema)
+    .describe("Ended within a day, and with no result yet"),
   openRequests: z.array(requestSchema),
   lastRequest: requestSchema.nullable(),
 });

@@ -17,6 +17,10 @@ const rankingSchema = pageOf(rankedPlayerSchema).extend({
     position: z.number().nullable().describe("Null until you are ranked"),
   }),
   total: z.number(),
+  areaName: z
+    .string()
+    .nullable()
+    .describe("Null for friends, and for a home with no neighbourhood"),
 });
 export type Ranking = z.infer<typeof rankingSchema>;
 

@@ -1,12 +1,20 @@
-import { and, eq, not, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, not, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Player } from "@edgeball/contract/profiles";
 import type { Db } from "@edgeball/db";
 import { chats } from "@edgeball/db/schema/chats";
+import { games } from "@edgeball/db/schema/games";
+import { matches } from "@edgeball/db/schema/matches";
 import { profiles } from "@edgeball/db/schema/profiles";
-import { ANSWER_KINDS, type Acquaintance } from "@edgeball/rules/matches";
+import {
+  ANSWER_KINDS,
+  RECORD_OFFER,
+  type Acquaintance,
+} from "@edgeball/rules/matches";
+import { after } from "@edgeball/rules/time";
 
 import type { Slice } from "../lib/paging";
+import { isMatchOf } from "./matches";
 import { isActive, playerColumns } from "./profiles";
 import { friendsOf, isBlockedWith, isFriendOf } from "./relations";
 import { only, param, prepared } from "./sql";
@@ -80,6 +88,43 @@ export const selectOpponents = (
   name: string,
   slice: Slice,
 ): Promise<Player[]> => opponents(db).execute({ viewerId, name, ...slice });
+
+const gamesToRecord = prepared((db) =>
+  db
+    .select({ id: games.id })
+    .from(games)
+    .innerJoin(
+      profiles,
+      eq(
+        profiles.id,
+        sql`case when ${games.hostId} = ${viewer} then ${games.guestId} else ${games.hostId} end`,
+      ),
+    )
+    .where(
+      and(
+        or(eq(games.hostId, viewer), eq(games.guestId, viewer)),
+        sql`${games.status} = 'on' and ${games.endsAt} between ${param("since")} and ${param("now")}`,
+        isActive,
+        not(isBlockedWith(viewer, profiles.id)),
+        sql`not exists(select from ${matches}
+          where ${isMatchOf(games.hostId, games.guestId)} and ${matches.playedAt} >= ${games.startsAt})`,
+      ),
+    )
+    .orderBy(games.endsAt)
+    .prepare("games_to_record"),
+);
+
+/** The viewer's games that have just ended, and since whose start the pair has recorded nothing. */
+export const selectGamesToRecord = (
+  db: Db,
+  viewerId: string,
+  now: Date,
+): Promise<{ id: string }[]> =>
+  gamesToRecord(db).execute({
+    viewerId,
+    now,
+    since: after(now, -RECORD_OFFER),
+  });
 
 export const selectActor = (db: Db, id: string): Promise<Player> =>
   db

@@ -119,6 +119,8 @@ const ownEntry = prepared((db) =>
   db
     .select({
       contender: contenderColumns,
+      neighbourhood: profiles.neighbourhood,
+      city: profiles.city,
       areas: {
         friends: profiles.id,
         neighbourhood: profiles.neighbourhoodId,
@@ -136,5 +138,7 @@ export const selectRankingEntry = (
   id: string,
 ): Promise<{
   contender: Contender;
+  neighbourhood: string | null;
+  city: string | null;
   areas: Record<RankingScope, string | null>;
 }> => ownEntry(db).execute({ id }).then(only);

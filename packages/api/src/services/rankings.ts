@@ -12,6 +12,7 @@ import {
   selectRankingEntry,
   type RankKey,
 } from "../repositories/rankings";
+import { countryName } from "./places/countries";
 
 const count = z.int32().min(0);
 const cursorKey = z.tuple([count, count, instantKey, id]);
@@ -24,9 +25,19 @@ export async function readRanking(
   { db, viewer }: PlayerContext,
   { scope, ...paging }: RankingQuery,
 ): Promise<Ranking> {
-  const { contender: me, areas } = await selectRankingEntry(db, viewer.id);
+  const {
+    contender: me,
+    areas,
+    ...home
+  } = await selectRankingEntry(db, viewer.id);
   const area = areas[scope];
-  if (!area) return { ...EMPTY_PAGE, total: 0, me: { ...me, position: null } };
+  if (!area)
+    return {
+      ...EMPTY_PAGE,
+      total: 0,
+      areaName: null,
+      me: { ...me, position: null },
+    };
 
   const ladder = { scope, area };
   const { items, nextCursor } = await pageByKey(
@@ -50,6 +61,10 @@ export async function readRanking(
     })),
     nextCursor,
     total,
+    areaName:
+      scope === "country"
+        ? countryName(area)
+        : { ...home, friends: null }[scope],
     me: { ...me, position: isRanked ? ahead + 1 : null },
   };
 }

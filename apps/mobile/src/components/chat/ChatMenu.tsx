@@ -6,6 +6,7 @@ import type { Player } from "@edgeball/contract/profiles";
 
 import { useAction } from "../../lib/action";
 import { refreshUnread } from "../../lib/chat/unread";
+import { openRecordMatch } from "../../lib/matches/actions";
 import { goBack, openScreen } from "../../lib/navigation";
 import { usePeopleActions } from "../../lib/people/actions";
 import { useOverlays, useRuntime } from "../../lib/runtime/hooks";
@@ -13,6 +14,7 @@ import { MenuButton } from "../Header";
 import {
   CalendarPlusIcon,
   PencilSimpleIcon,
+  PingPongIcon,
   SignOutIcon,
   UserIcon,
   UserPlusIcon,
@@ -40,6 +42,11 @@ export function DirectChatMenu({
         label: "Propose a game",
         icon: CalendarPlusIcon,
         onPress: () => router.push(`/chat/${chat.id}/propose`),
+      },
+      chat.contactBar !== "unavailable" && {
+        label: "Record match",
+        icon: PingPongIcon,
+        onPress: () => openRecordMatch(partner),
       },
       ...safetyItems(partner, chat.blockedByMe, people),
     ]);

@@ -4,13 +4,15 @@ import { useDebounce } from "use-debounce";
 
 import type { Chat } from "@edgeball/contract/chats";
 import type { Game } from "@edgeball/contract/games";
-import { hasEnded, millis, SECOND } from "@edgeball/rules/time";
+import { RECORD_OFFER } from "@edgeball/rules/matches";
+import { after, hasEnded, millis, SECOND } from "@edgeball/rules/time";
 
 import { useChat, useConversation } from "../../lib/chat/hooks";
 import { useNow } from "../../lib/clock";
 import { useIsLive, useLiveEvent } from "../../lib/runtime/hooks";
 import { PinnedGame } from "../games/PinnedGame";
 import { ArrowClockwiseIcon } from "../icons";
+import { FinishedGame } from "../matches/FinishedGame";
 import { StatusStrip } from "../Note";
 import { ContactBarNote } from "../people/PlayerActions";
 import { DetailScreen } from "../Screen";
@@ -24,6 +26,12 @@ const nextGame = ({ games }: Chat, now: Date): Game | undefined =>
   games
     .filter((game) => game.status === "on" && !hasEnded(game, now))
     .sort((a, b) => millis(a.startsAt) - millis(b.startsAt))[0];
+
+const lastGame = ({ games }: Chat, now: Date): Game | undefined =>
+  games.find(
+    (game) =>
+      game.status === "on" && !hasEnded(game, after(now, -RECORD_OFFER)),
+  );
 
 function Reconnecting(): ReactNode {
   const isLive = useIsLive();
@@ -45,6 +53,12 @@ export function ChatScreen({ id }: { id: string }): ReactNode {
 
   const { data } = query;
   const game = data && nextGame(data, now);
+  const finished = data && !game && !data.contactBar && lastGame(data, now);
+  const resultSince = ({ startsAt }: Game): boolean =>
+    messages?.some(
+      ({ kind, createdAt }) =>
+        kind === "result" && millis(createdAt) >= millis(startsAt),
+    ) ?? false;
   const menu =
     data &&
     (data.partner ? (
@@ -62,6 +76,9 @@ export function ChatScreen({ id }: { id: string }): ReactNode {
         {(chat) => (
           <View className="flex-1 border-t border-hairline">
             {game && <PinnedGame game={game} />}
+            {finished && (
+              <FinishedGame game={finished} hasResult={resultSince(finished)} />
+            )}
             <Loaded
               query={{ data: messages, error, refetch: conversation.sync }}
               skeleton={{ count: 4 }}

@@ -11,6 +11,7 @@ import { chatRows, type ChatRow } from "../../lib/chat/rows";
 import { dayName } from "../../lib/words/time";
 import { ProposalCard } from "../games/ProposalCard";
 import { ShieldCheckIcon } from "../icons";
+import { ResultCard } from "../matches/ResultCard";
 import { Note } from "../Note";
 import { Text } from "../Text";
 import { MessageBubble, OutgoingBubble } from "./Bubbles";
@@ -32,6 +33,11 @@ function MessageRow({
         message={message}
         showsSender={startsRun && !chat.partner}
       />
+    );
+
+  if (message.kind === "result" && message.refId)
+    return (
+      <ResultCard id={message.refId} caption={inOneLine(message, me.id)} />
     );
 
   const game =

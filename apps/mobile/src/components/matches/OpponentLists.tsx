@@ -7,7 +7,7 @@ import type { Player } from "@edgeball/contract/profiles";
 
 import { useMe } from "../../lib/auth/me";
 import { usePages } from "../../lib/pages";
-import { useApi, useLiveEvent } from "../../lib/runtime/hooks";
+import { useApi } from "../../lib/runtime/hooks";
 import { useSearch } from "../../lib/search";
 import { Button } from "../Button";
 import { UsersIcon } from "../icons";
@@ -43,10 +43,6 @@ export function FriendlyOpponents(choice: Props): ReactNode {
     useApi().matches.opponents,
     { q: search.q },
     { placeholderData: keepPreviousData, gcTime: 0 },
-  );
-  useLiveEvent(
-    "stale",
-    ({ resources }) => resources.includes("friends") && pages.refetch(),
   );
 
   return (

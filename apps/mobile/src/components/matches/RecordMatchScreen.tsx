@@ -22,7 +22,7 @@ function AgainstPlayer({ id }: { id: string }): ReactNode {
   return (
     <Loaded query={profile}>
       {(player) =>
-        bar && player.friendship !== "friends" ? (
+        bar ? (
           <Body>
             <Empty
               icon={LockIcon}

@@ -8,6 +8,7 @@ import { hasEnded } from "@edgeball/rules/time";
 
 import { useNow } from "../../lib/clock";
 import { useGameActions } from "../../lib/games/actions";
+import { openRecordMatch, proposeRematch } from "../../lib/matches/actions";
 import { openScreen } from "../../lib/navigation";
 import { useAgenda } from "../../lib/play/queries";
 import { useRequestActions } from "../../lib/requests/actions";
@@ -18,6 +19,7 @@ import { capitalised, dotted } from "../../lib/words/text";
 import { dayAndTime } from "../../lib/words/time";
 import { Avatar, IconAvatar } from "../Avatar";
 import { MenuButton } from "../Header";
+import { IconButton } from "../IconButton";
 import {
   ClockIcon,
   HourglassIcon,
@@ -82,6 +84,26 @@ function GameRow({ game }: { game: Game }): ReactNode {
   );
 }
 
+function FinishedGameRow({ game }: { game: Game }): ReactNode {
+  const name = firstName(game.partner);
+  return (
+    <Row
+      leading={<Avatar player={game.partner} size={36} />}
+      title="Record match"
+      tone="accent"
+      subtitle={dotted(`You played ${name}`, game.location.name)}
+      actions={
+        <IconButton
+          icon={RepeatIcon}
+          label={`Rematch with ${name}`}
+          onPress={() => proposeRematch(game.chatId)}
+        />
+      }
+      onPress={() => openRecordMatch(game.partner)}
+    />
+  );
+}
+
 function OpenRequestRow({ request }: { request: MatchRequest }): ReactNode {
   const { menu } = useOverlays();
   const actions = useRequestActions();
@@ -133,7 +155,8 @@ export function MyGames(): ReactNode {
   const open = agenda.openRequests.filter((request) => !hasEnded(request, now));
   const repeatable =
     games.length + open.length === 0 ? agenda.lastRequest : null;
-  if (games.length + open.length === 0 && !repeatable) return null;
+  const rows = games.length + open.length + agenda.gamesToRecord.length;
+  if (rows === 0 && !repeatable) return null;
 
   return (
     <View className="pb-4">
@@ -144,6 +167,9 @@ export function MyGames(): ReactNode {
           `${open.length} of ${MAX_OPEN_REQUESTS} requests open`
         }
       >
+        {agenda.gamesToRecord.map((game) => (
+          <FinishedGameRow key={game.id} game={game} />
+        ))}
         {games.map((game) => (
           <GameRow key={game.id} game={game} />
         ))}

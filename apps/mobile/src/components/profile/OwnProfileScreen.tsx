@@ -1,16 +1,66 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { MAX_PAGE_SIZE } from "@edgeball/contract/fields";
+
 import { useMe } from "../../lib/auth/me";
+import { openRecordMatch } from "../../lib/matches/actions";
+import { usePages } from "../../lib/pages";
+import { useRanking } from "../../lib/rankings/queries";
+import { useApi } from "../../lib/runtime/hooks";
 import { homeArea } from "../../lib/words/places";
-import { Button } from "../Button";
+import { isNewPlayer } from "../../lib/words/players";
+import { Button, LinkButton } from "../Button";
 import { IconButton } from "../IconButton";
 import { GearSixIcon } from "../icons";
+import { MatchRow } from "../matches/MatchRow";
 import { Body, TabScreen } from "../Screen";
+import { Section } from "../Section";
+import { CareerSections } from "./CareerSections";
 import { IdentityCard } from "./IdentityCard";
+
+function FriendsButton(): ReactNode {
+  const friends = useQuery(
+    useApi().friends.list.queryOptions({
+      input: { only: "friends", limit: MAX_PAGE_SIZE },
+    }),
+  ).data;
+  return (
+    <Button
+      label={
+        friends?.items.length
+          ? `Friends · ${friends.items.length}${friends.nextCursor ? "+" : ""}`
+          : "Friends"
+      }
+      spoken="Friends"
+      variant="secondary"
+      className="flex-1"
+      onPress={() => router.push("/friends")}
+    />
+  );
+}
+
+function UnconfirmedMatches(): ReactNode {
+  const me = useMe();
+  const pages = usePages(useApi().matches.unconfirmed, { limit: 5 });
+  if (!pages.data?.items.length) return null;
+  return (
+    <Section label="Not confirmed yet">
+      {pages.data.items.map((match) => (
+        <MatchRow key={match.id} match={match} seenBy={me.id} />
+      ))}
+      {pages.hasNextPage && (
+        <LinkButton label="Show more" onPress={pages.fetchNextPage} />
+      )}
+    </Section>
+  );
+}
 
 export function OwnProfileScreen(): ReactNode {
   const me = useMe();
+  const position = useRanking("city").data?.me.position;
   return (
     <TabScreen
       title="Profile"
@@ -23,19 +73,26 @@ export function OwnProfileScreen(): ReactNode {
       }
     >
       <Body>
-        <IdentityCard
-          player={me}
-          area={homeArea(me)}
-          figures={[
-            ["Rating", me.rating],
-            ["Rated matches", me.ratedMatches],
-          ]}
-        />
-        <Button
-          label="Friends"
-          variant="secondary"
-          onPress={() => router.push("/friends")}
-        />
+        <View className="gap-2.5">
+          <IdentityCard
+            player={me}
+            area={homeArea(me)}
+            figure={[
+              isNewPlayer(me) ? "Not ranked yet" : `in ${me.city}`,
+              position ? `#${position}` : undefined,
+            ]}
+          />
+          <View className="flex-row gap-2.5">
+            <Button
+              label="Record match"
+              className="flex-1"
+              onPress={openRecordMatch}
+            />
+            <FriendsButton />
+          </View>
+        </View>
+        <UnconfirmedMatches />
+        <CareerSections player={me} />
       </Body>
     </TabScreen>
   );

@@ -1,16 +1,23 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 
 import { useMe } from "../../lib/auth/me";
+import { openRecordMatch } from "../../lib/matches/actions";
+import { useCareer } from "../../lib/matches/queries";
 import { useApi } from "../../lib/runtime/hooks";
 import { ContactButtons, PlayerMenu } from "../people/PlayerActions";
-import { Body, DetailScreen } from "../Screen";
+import { Body, DetailScreen, Footer } from "../Screen";
 import { Loaded } from "../States";
+import { CareerSections } from "./CareerSections";
 import { IdentityCard } from "./IdentityCard";
 
 export function PlayerScreen({ id }: { id: string }): ReactNode {
   const query = useQuery(useApi().profiles.get.queryOptions({ input: { id } }));
+  const career = useCareer(id).data;
   const isOther = useMe().id !== id && !query.data?.isDeleted;
+  const isOpponent = career?.opponentBar === null;
+
   return (
     <DetailScreen
       title="Player"
@@ -18,17 +25,25 @@ export function PlayerScreen({ id }: { id: string }): ReactNode {
     >
       <Loaded query={query}>
         {(player) => (
-          <Body>
-            <IdentityCard
-              player={player}
-              area={player.city}
-              figures={[
-                ["Rating", player.rating],
-                ["Rated matches", player.ratedMatches],
-              ]}
-            />
-            {isOther && <ContactButtons player={player} />}
-          </Body>
+          <>
+            <Body>
+              <View className="gap-2.5">
+                <IdentityCard
+                  player={player}
+                  area={player.city}
+                  figure={["Rating", player.rating]}
+                />
+                {isOther && <ContactButtons player={player} />}
+              </View>
+              {!player.isDeleted && <CareerSections player={player} />}
+            </Body>
+            {isOpponent && (
+              <Footer
+                label="Record match"
+                onPress={() => openRecordMatch(player)}
+              />
+            )}
+          </>
         )}
       </Loaded>
     </DetailScreen>

@@ -1,22 +1,78 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
 
-import { useMe } from "../../lib/auth/me";
-import { PlayerRow } from "../people/PlayerRow";
-import { Body, TabScreen } from "../Screen";
+import { RANKING_SCOPES, type RankingScope } from "@edgeball/rules/rating";
+import { counted } from "@edgeball/rules/text";
+
+import { useRanking } from "../../lib/rankings/queries";
+import { usePreference } from "../../lib/runtime/hooks";
+import { capitalised } from "../../lib/words/text";
+import { PagedList } from "../PagedList";
+import { TabScreen } from "../Screen";
 import { Section } from "../Section";
+import { Tabs } from "../Tabs";
+import { NobodyRanked } from "./NobodyRanked";
+import { RankingRow } from "./RankingRow";
+
+const TABS = RANKING_SCOPES.map((value) => ({
+  value,
+  label: capitalised(value),
+}));
+const LAST_TAB = { key: "rankings.scope", fallback: "city" as RankingScope };
 
 export function RankingsScreen(): ReactNode {
-  const me = useMe();
+  const [scope, setScope] = usePreference(LAST_TAB);
+  const pages = useRanking(scope);
+  const ranking = pages.data;
+  // A player who drops while the list is scrolled comes again on a later page.
+  const players = useMemo(
+    () =>
+      [
+        ...new Map(
+          ranking?.items.map((player) => [player.id, player]),
+        ).values(),
+      ].sort((a, b) => a.position - b.position),
+    [ranking],
+  );
+  const digits = Math.max(2, `${players.at(-1)?.position ?? 0}`.length);
+
   return (
     <TabScreen title="Rankings">
-      <Body>
-        <Section
-          label={me.city}
-          hint="A player is ranked after three rated matches."
+      <Tabs options={TABS} value={scope} onChange={setScope} />
+      <PagedList
+        key={scope}
+        pages={pages}
+        items={players}
+        skeleton={{ count: 8 }}
+        header={
+          ranking &&
+          ranking.total > 0 && (
+            <View className="pt-1 pb-2">
+              <Section
+                label={ranking.areaName ?? "You and your friends"}
+                aside={counted(ranking.total, "ranked player")}
+              />
+            </View>
+          )
+        }
+        renderItem={(player) => <RankingRow player={player} digits={digits} />}
+        empty={
+          <NobodyRanked
+            scope={scope}
+            areaName={ranking?.areaName ?? null}
+            onScope={setScope}
+          />
+        }
+      />
+      {ranking && (
+        <View
+          role="group"
+          aria-label="Your position"
+          className="border-t border-hairline px-5 py-2"
         >
-          <PlayerRow player={me} selected />
-        </Section>
-      </Body>
+          <RankingRow player={ranking.me} digits={digits} />
+        </View>
+      )}
     </TabScreen>
   );
 }

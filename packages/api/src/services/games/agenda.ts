@@ -3,6 +3,7 @@ import type { Agenda, Game } from "@edgeball/contract/games";
 import type { PlayerContext } from "../../context";
 import { found } from "../../lib/found";
 import { selectGame, selectUnfinishedGames } from "../../repositories/games";
+import { selectGamesToRecord } from "../../repositories/opponents";
 import {
   selectOwnLastRequest,
   selectOwnOpenRequests,
@@ -15,7 +16,11 @@ export async function readAgenda(ctx: PlayerContext): Promise<Agenda> {
   const games = await selectUnfinishedGames(db, viewer.id, ctx.now());
   const open = await selectOwnOpenRequests(db, viewer.id, ctx.now());
   const last = await selectOwnLastRequest(db, viewer.id);
+  const gamesToRecord: Game[] = [];
+  for (const { id } of await selectGamesToRecord(db, viewer.id, ctx.now()))
+    gamesToRecord.push(await readGame(ctx, id));
   return {
+    gamesToRecord,
     games: games.filter((game) => game.status === "on"),
     openRequests: open.map((request) => presentRequest(ctx, request)),
     lastRequest: last ? presentRequest(ctx, last) : null,
