@@ -49,7 +49,7 @@ test("a long ranking loads as it scrolls, pins the true position, and is there o
   expect(await button(page, /^Position/).count()).toBeLessThan(50);
 
   await page.waitForFunction(() =>
-    localStorage.getItem("edgeball.cache")?.includes('"position":1501'),
+    sessionStorage.getItem("edgeball.cache")?.includes('"position":1501'),
   );
   await page.route(/\/api\//, (route) => route.abort());
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());

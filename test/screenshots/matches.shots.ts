@@ -56,6 +56,7 @@ test("a long name and five games, through every state", async ({
     bestOf: 5,
     games: games("9-11 12-10 26-28 11-4 10-12"),
   });
+  await page.reload();
   await tap(page, "Record match");
   await page.getByRole("radio", { name: "Best of 5" }).click();
   await page.getByLabel("Game 1, You").click();

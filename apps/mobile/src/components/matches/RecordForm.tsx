@@ -22,7 +22,7 @@ interface Props {
 
 /** Records the viewer's own match: first the opponent, then the score. */
 export function RecordForm({ opponent: given, league }: Props): ReactNode {
-  const { toast } = useOverlays();
+  const { store, toast, dismiss } = useOverlays();
   const form = useRef<ScoreFormHandle>(null);
   const [opponent, setOpponent] = useState(given);
   const [isChoosing, setIsChoosing] = useState(!given);
@@ -39,8 +39,11 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
       toast({ text: `Sent to ${firstName(match.playerB)} to confirm.` });
     },
     onRefused({ code }, result) {
-      if (code === "POSSIBLE_DUPLICATE") setDoubted(result);
-      return code === "POSSIBLE_DUPLICATE";
+      if (code !== "POSSIBLE_DUPLICATE") return false;
+      // The toast that announced the opponent's result would cover the question.
+      dismiss(store.getState().toast ?? undefined);
+      setDoubted(result);
+      return true;
     },
   });
 

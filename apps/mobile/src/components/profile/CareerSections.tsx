@@ -63,7 +63,7 @@ function RatedCareer({
     <>
       <HeadToHead player={player} tally={career.headToHead} />
       <View className="gap-2.5">
-        <RatingChart history={career.history} />
+        <RatingChart key={wins + losses} history={career.history} />
         <StatTiles
           stats={[
             ["Best rating", bestRating?.toString()],

@@ -178,6 +178,7 @@ export function RatingChart({ history }: { history: RatingStep[] }): ReactNode {
           onStartShouldSetResponder={() => true}
           onResponderGrant={follow}
           onResponderMove={follow}
+          onResponderTerminate={() => setTouched(undefined)}
           style={{ height: HEIGHT }}
         >
           <View style={{ pointerEvents: "none" }}>

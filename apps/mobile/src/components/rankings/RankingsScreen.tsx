@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { RANKING_SCOPES, type RankingScope } from "@edgeball/rules/rating";
-import { counted } from "@edgeball/rules/text";
 
 import { useRanking } from "../../lib/rankings/queries";
 import { usePreference } from "../../lib/runtime/hooks";
@@ -34,23 +33,26 @@ export function RankingsScreen(): ReactNode {
       ].sort((a, b) => a.position - b.position),
     [ranking],
   );
+  const isAlone =
+    scope === "friends" && players.every(({ id }) => id === ranking?.me.id);
+  const listed = isAlone ? [] : players;
   const digits = Math.max(2, `${players.at(-1)?.position ?? 0}`.length);
 
   return (
     <TabScreen title="Rankings">
-      <Tabs options={TABS} value={scope} onChange={setScope} />
+      <Tabs<RankingScope> options={TABS} value={scope} onChange={setScope} />
       <PagedList
         key={scope}
         pages={pages}
-        items={players}
+        items={listed}
         skeleton={{ count: 8 }}
         header={
           ranking &&
-          ranking.total > 0 && (
+          listed.length > 0 && (
             <View className="pt-1 pb-2">
               <Section
                 label={ranking.areaName ?? "You and your friends"}
-                aside={counted(ranking.total, "ranked player")}
+                aside={`${ranking.total.toLocaleString("en")} ranked ${ranking.total === 1 ? "player" : "players"}`}
               />
             </View>
           )
