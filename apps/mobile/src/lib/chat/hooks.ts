@@ -8,6 +8,7 @@ import { useIsFocused } from "expo-router";
 import { useStore } from "zustand";
 
 import type { Chat } from "@edgeball/contract/chats";
+import { SECOND } from "@edgeball/rules/time";
 
 import { useAction, type Action } from "../action";
 import { openScreen } from "../navigation";
@@ -34,7 +35,11 @@ export function useConversation(
   const seq = state.messages?.at(-1)?.seq;
 
   useEffect(() => {
-    if (isLooking) void conversation.sync();
+    if (!isLooking) return;
+    void conversation.sync();
+    // A server that dies between storing a message and announcing it leaves no gap to notice.
+    const timer = setInterval(conversation.sync, 30 * SECOND);
+    return () => clearInterval(timer);
   }, [conversation, isLooking]);
 
   useEffect(() => {
