@@ -1,5 +1,5 @@
 import { withProviders } from "../support/accounts-world";
-import { button, see, tap } from "../support/browser-test";
+import { see, tap } from "../support/browser-test";
 import {
   test as base,
   capture,
@@ -12,6 +12,10 @@ test("signing in, and the public texts", async ({ open }) => {
   const page = await open(null, { failingCalls: true });
   await see(page, "Continue with Google");
   await capture(page, "sign-in", { gallery: true });
+  await page.getByLabel("E-mail").fill("alex@example.com");
+  await tap(page, "Send code");
+  await see(page, "Get help");
+  await capture(page, "sign-in-help");
 
   for (const topic of ["rules", "privacy", "support", "credits"]) {
     await page.goto(`/info/${topic}`);
@@ -36,8 +40,6 @@ test("settings", async ({ world, open }) => {
   const page = await open(player, { path: "/settings" });
   await see(page, "Edit profile");
   await capture(page, "settings");
-  await button(page, "Sign out").scrollIntoViewIfNeeded();
-  await capture(page, "settings-account");
 
   await tap(page, `${player.displayName}, Edit profile`);
   await capture(page, "edit-profile");

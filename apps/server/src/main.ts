@@ -14,8 +14,11 @@ import { startWorker } from "./worker";
 
 await runCommand(async () => {
   const settings = readServerSettings(readEnvironment());
-  // No request waits for its log line. What is left is written at exit.
-  const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
+  // Lines are written in batches, so no request waits for its own. What is left is written at exit.
+  const log = createLog(
+    settings.LOG_LEVEL,
+    destination({ sync: false, minLength: 4096, periodicFlush: 250 }),
+  );
 
   await prepareDatabase(settings.DATABASE_URL, log);
   const server = await startServer({

@@ -9,6 +9,7 @@ import {
   type ArticleSection,
 } from "@edgeball/contract/about";
 
+import { useCloseArticle } from "../../lib/about";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { ArrowSquareOutIcon, EnvelopeIcon } from "../icons";
 import { Row } from "../Row";
@@ -81,9 +82,10 @@ function ArticleBody({ topic }: { topic: AboutTopic }): ReactNode {
 
 /** The text comes from the server, so an old app never shows an old privacy notice. */
 export function ArticleScreen({ topic }: { topic: string }): ReactNode {
+  const close = useCloseArticle();
   if (!isAboutTopic(topic)) return <MissingScreen />;
   return (
-    <DetailScreen title={ABOUT_TITLES[topic]}>
+    <DetailScreen title={ABOUT_TITLES[topic]} onBack={close}>
       <ArticleBody topic={topic} />
     </DetailScreen>
   );
