@@ -72,12 +72,20 @@ test("a long name and five games, through every state", async ({
   await capture(page, "match-sent");
   await max.api.matches.dispute({ id: page.url().split("/").at(-1) });
   await capture(page, "match-disputed");
+  await tap(page, "Correct");
+  await capture(page, "match-correct");
+  await tap(page, "Back");
   await tap(page, "Withdraw");
   await tap(sheet(page), "Withdraw result");
   await capture(page, "match-void");
   await page.goto(`/match/${theirs.id}`);
   await tap(page, "Confirm");
   await capture(page, "match-confirmed");
+
+  const stranger = await world.player({ displayName: "Tomek Lis" });
+  await page.goto(`/match/new?opponent=${stranger.id}`);
+  await see(page, "has answered you in a chat");
+  await capture(page, "record-stranger");
 });
 
 test("rankings that are empty, long or not loaded", async ({ world, open }) => {
