@@ -33,6 +33,8 @@ export function openPool(
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
+    // Compiling a query with a high estimate takes longer than running it.
+    options: "-c jit=off",
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 30_000,
     // A connection that only listens would never notice that its peer is gone.
