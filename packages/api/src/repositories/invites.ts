@@ -128,12 +128,12 @@ export const selectWaitingInvitations = (
 
 export const hasWaitingInvitation = async (
   db: Db,
-  eventId: string,
+  event: EventRef,
   profileId: string,
 ): Promise<boolean> =>
   (await db.$count(
     invitations,
-    and(eq(invitations.eventId, eventId), waitsFor(profileId)),
+    and(eq(invitations.eventKind, event.kind), eq(invitations.eventId, event.id), waitsFor(profileId)),
   )) > 0;
 
 const isTo = (eventId: string, profileId?: string): SQL | undefined =>

@@ -101,7 +101,7 @@ export const acceptInvitation = (
   event: EventRef,
 ): Promise<EventPreview> =>
   withEvent(outer, event, async (ctx) => {
-    if (!(await hasWaitingInvitation(ctx.db, event.id, ctx.viewer.id)))
+    if (!(await hasWaitingInvitation(ctx.db, event, ctx.viewer.id)))
       throw new Refusal("NOT_FOUND", "This invitation is not available.");
     return enter(ctx, event);
   });
@@ -111,7 +111,7 @@ export const declineInvitation = (
   event: EventRef,
 ): Promise<void> =>
   withEvent(outer, event, async (ctx) => {
-    if (!(await hasWaitingInvitation(ctx.db, event.id, ctx.viewer.id))) return;
+    if (!(await hasWaitingInvitation(ctx.db, event, ctx.viewer.id))) return;
     await settleInvitations(ctx, event, ctx.viewer.id);
     await deleteInvitations(ctx.db, event.id, ctx.viewer.id);
   });
