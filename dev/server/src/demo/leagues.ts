@@ -4,8 +4,10 @@ import type { Context } from "@edgeball/api";
 import { joinByCode } from "@edgeball/api/services/invites/guest";
 import { inviteFriends } from "@edgeball/api/services/invites/host";
 import { startLeague } from "@edgeball/api/services/leagues/organise";
-import { confirmMatch } from "@edgeball/api/services/matches/answer";
-import { openResult } from "@edgeball/api/services/matches/transitions";
+import {
+  markConfirmed,
+  openResult,
+} from "@edgeball/api/services/matches/transitions";
 import type { League, LeagueForm } from "@edgeball/contract/leagues";
 import { notifications } from "@edgeball/db/schema/notifications";
 import { DAY, HOUR, MINUTE } from "@edgeball/rules/time";
@@ -51,22 +53,28 @@ async function foundLeague(
 async function playSeason(ctx: Context, leagueId: string): Promise<string[]> {
   const random = seededRandom(6);
   const matchIds = [];
+  const lastTuesday = new Date(ctx.now());
+  do lastTuesday.setDate(lastTuesday.getDate() - 1);
+  while (lastTuesday.getDay() !== 2);
+  const sinceLast = ctx.now().getTime() - lastTuesday.setHours(18, 30, 0, 0);
   const results = EVENINGS.flatMap((evening, week) =>
     evening.split(", ").map((result, turn) => ({
       words: result.split(" "),
-      ago: (1 + 7 * (EVENINGS.length - 1 - week)) * DAY - turn * 20 * MINUTE,
+      ago:
+        sinceLast + 7 * (EVENINGS.length - 1 - week) * DAY - turn * 20 * MINUTE,
     })),
   );
   for (const result of results) {
     const [winner = "", loser = "", taken] = result.words;
     const recorder = await actAs(ctx, fullName(winner), result.ago);
-    const confirmer = await actAs(ctx, fullName(loser), result.ago - MINUTE);
+    // Rated after the demo's friendlies, so that no rating history runs backwards.
+    const confirmer = await actAs(ctx, fullName(loser), HOUR);
     const games = (taken === "1" ? [true, false, true] : [true, true]).map(
       (won) =>
         won ? { a: 11, b: random.int(4, 9) } : { a: random.int(6, 9), b: 11 },
     );
     // Not `recordMatch`, whose line would land in a direct chat after newer ones.
-    const { id } = await openResult(
+    const match = await openResult(
       recorder,
       {
         playerAId: recorder.viewer.id,
@@ -76,8 +84,9 @@ async function playSeason(ctx: Context, leagueId: string): Promise<string[]> {
       },
       { bestOf: 3, games },
     );
-    if (result !== results.at(-1)) await confirmMatch(confirmer, { id });
-    matchIds.push(id);
+    if (result !== results.at(-1))
+      await markConfirmed(confirmer, match, match.confirmerId);
+    matchIds.push(match.id);
   }
   return matchIds;
 }
@@ -89,11 +98,11 @@ export async function addLeagues(ctx: Context): Promise<void> {
       name: "Tuesday Loopers",
       description: "Best of three. Last place buys the balls.",
     },
-    35 * DAY,
+    40 * DAY,
     "Alex Lena Mara Piet Aylin Jonas Tomek",
   );
   const matchIds = await playSeason(ctx, loopers.id);
-  await converse(ctx, loopers.chatId, 20 * HOUR, [
+  await converse(ctx, loopers.chatId, 4 * HOUR, [
     ["Mara Vogt", "For the record: Lena can be beaten."],
     ["Lena Roth", "Two edge balls in the decider. Two."],
     ["Alex Kern", "They all count. Same time next week?"],

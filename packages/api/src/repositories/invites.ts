@@ -133,7 +133,11 @@ export const hasWaitingInvitation = async (
 ): Promise<boolean> =>
   (await db.$count(
     invitations,
-    and(eq(invitations.eventKind, event.kind), eq(invitations.eventId, event.id), waitsFor(profileId)),
+    and(
+      eq(invitations.eventKind, event.kind),
+      eq(invitations.eventId, event.id),
+      waitsFor(profileId),
+    ),
   )) > 0;
 
 const isTo = (eventId: string, profileId?: string): SQL | undefined =>

@@ -49,7 +49,7 @@ export function CodeCard({
         <QRCode value={link} size={168} quietZone={20} color={palette.page} />
       </View>
       <Text size="xs" tone="muted" className="text-center">
-        Scan it with a phone's camera, or enter the code under Events.
+        Players scan it, or enter the code under Events.
       </Text>
       <View className="flex-row gap-2.5 self-stretch">
         <Button

@@ -50,7 +50,7 @@ export function EnterCodeScreen(): ReactNode {
         </form.Field>
         <Note
           icon={QrCodeIcon}
-          text="Got a QR code? Point your phone's camera at it."
+          text="For a QR code, use your phone's camera."
         />
       </Body>
       <Footer

@@ -19,7 +19,7 @@ const FIGURES: Record<string, (line: LeagueLine) => string | number> = {
 };
 
 const DIGIT_WIDTH = 8.5;
-const CELL_PADDING = 7;
+const ROOMY_SCREEN = 375;
 const NARROWEST_NAME = 88;
 const BORDERS = 2;
 const ROW = "flex-row items-center pr-1.5 pl-3";
@@ -28,11 +28,12 @@ const ROW = "flex-row items-center pr-1.5 pl-3";
 export function Standings({ lines }: { lines: LeagueLine[] }): ReactNode {
   const me = useMe();
   const screen = useWindowDimensions();
+  const padding = screen.width / screen.fontScale < ROOMY_SCREEN ? 7 : 11;
   const widthOf = (texts: (string | number)[]): number =>
     Math.max(2, ...texts.map((text) => String(text).length)) *
       DIGIT_WIDTH *
       screen.fontScale +
-    CELL_PADDING;
+    padding;
 
   const rank = { width: widthOf([lines.length]) };
   const columns = Object.entries(FIGURES).map(([heading, figureOf]) => ({
