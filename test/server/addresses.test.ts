@@ -2,6 +2,7 @@ import { dirname } from "node:path";
 
 import { expect, vi } from "vitest";
 
+import { inTransaction } from "@edgeball/api/services/transaction";
 import { importDataDir } from "@edgeball/dev-server/data-dir";
 import { addAddresses } from "@edgeball/dev-server/demo/addresses";
 import { STREETS } from "@edgeball/dev-server/demo/streets";
@@ -215,4 +216,24 @@ test("DATA_DIR reads a file again only when it has changed", async ({
   await importDataDir(world.ctx, folder);
   expect(log).toHaveBeenCalledWith("Reading tables.geojson");
   log.mockRestore();
+});
+
+test("a demo that comes after an import doubles nothing either", async ({
+  world,
+  file,
+  load,
+}) => {
+  await load(
+    await file([
+      house("Wiener Straße", "10", WIENER_10),
+      mappedTable(1, GOERLI, { name: "Görlitzer Park" }),
+    ]),
+  );
+  await inTransaction(world.ctx, async (ctx) => {
+    await addTables(ctx);
+    await addAddresses(ctx);
+  });
+  const { search } = await searcher(world);
+  expect(await search("wiener str 10")).toMatchObject([WIENER_10]);
+  expect(await world.sql("table locations")).toHaveLength(SITES.length);
 });

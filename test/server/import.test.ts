@@ -185,7 +185,11 @@ test("a broken file is named with its cause, and nothing is imported", async ({
     ["plain.geojson.gz", good, /not compressed/],
     ["empty.geojson", "", /is empty/],
     ["typo.geojson", good.replace('"sport":', '"sport"'), /not valid JSON/],
-    ["page.geojson", "<html>Too many requests</html>", /not a GeoJSON/],
+    [
+      "page.geojson",
+      "<html>Too many requests</html>",
+      /not valid JSON: Unexpected "<" after 0 features/,
+    ],
     ["overpass.json", '{"elements":[]}', /not a GeoJSON/],
     ["latin.geojson", Buffer.from(good, "latin1"), /not UTF-8/],
     ["metres.geojson", [projected], /Feature 1 .* in degrees/],

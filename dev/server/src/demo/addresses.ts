@@ -1,4 +1,4 @@
-import { and, between, eq, or, type SQL } from "drizzle-orm";
+import { and, between, eq, or } from "drizzle-orm";
 
 import { areaFinder } from "@edgeball/api/services/import/areas";
 import { rebuildLandmarks } from "@edgeball/api/services/import/landmarks";
@@ -62,23 +62,33 @@ const LAWNS = PARKS.filter(
 
 type PartTable = typeof addresses | typeof parkPieces;
 
-const isInBerlin = ({ lat, lng }: PartTable): SQL | undefined =>
-  and(
-    between(lat, INNER_CITY.south, INNER_CITY.north),
-    between(lng, INNER_CITY.west, INNER_CITY.east),
-  );
+/** With this many names, Berlin's streets or parks count as imported. */
+const COVERED = 100;
 
-/** Made-up addresses and parks around the demo's tables, unless Berlin has real ones. */
+/** Made-up addresses and parks around the demo's tables, where real ones are missing. */
 export async function addAddresses(ctx: ImportContext): Promise<void> {
-  const objects = [];
-  for (const [table, madeUp] of [
-    [addresses, HOUSES],
-    [parkPieces, LAWNS],
-  ] as const) {
-    if ((await ctx.db.$count(table, isInBerlin(table))) === 0)
-      objects.push(madeUp);
+  async function missing(
+    table: PartTable,
+    madeUp: MapObject[],
+  ): Promise<MapObject[]> {
+    const { south, north, west, east } = INNER_CITY;
+    const real = await ctx.db
+      .selectDistinct({ key: table.key })
+      .from(table)
+      .where(
+        and(between(table.lat, south, north), between(table.lng, west, east)),
+      );
+    if (real.length >= COVERED) return [];
+    return madeUp.filter((object) => {
+      const part = toParkPiece(object) ?? toAddresses(object)[0];
+      return !real.some(({ key }) => key === part?.key);
+    });
   }
-  if (objects.length === 0) return;
+  const objects = [
+    await missing(addresses, HOUSES),
+    await missing(parkPieces, LAWNS),
+  ];
+  if (objects.flat().length === 0) return;
   const source = { fileName: "demo", fileDate: ctx.now(), objects };
   await importSources(ctx, [source], () => {});
 }

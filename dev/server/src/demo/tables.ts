@@ -1,5 +1,8 @@
+import { sql } from "drizzle-orm";
+
 import type { Context } from "@edgeball/api";
 import { toSearchKey } from "@edgeball/api/lib/search-key";
+import { importSources } from "@edgeball/api/services/import/sources";
 import { locations } from "@edgeball/db/schema/locations";
 
 import { stableId } from "./acting";
@@ -110,4 +113,16 @@ export async function addTables(ctx: Context): Promise<void> {
       openingHours: "Mon–Fri 16:00–22:00, Sat–Sun 10:00–22:00",
     })),
   ]);
+  await dropImportedTwins(ctx);
+}
+
+/** After an import that came first, works out the tables near the demo's again, as if it had come second. */
+async function dropImportedTwins(ctx: Context): Promise<void> {
+  const { rowCount } = await ctx.db.execute(sql`
+    delete from locations imported using locations demo
+    where demo.id = any(${sql.param(SITES.map(([name]) => stableId(name)))})
+      and imported.id in (select location_id from import_links)
+      and imported.lat between demo.lat - 0.002 and demo.lat + 0.002
+      and imported.lng between demo.lng - 0.003 and demo.lng + 0.003`);
+  if (rowCount) await importSources(ctx, [], () => {});
 }

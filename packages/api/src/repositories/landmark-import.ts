@@ -23,14 +23,14 @@ type PartTable = typeof addresses | typeof parkPieces;
 const staged = (table: PartTable): SQL =>
   sql.raw(`staged_${getTableName(table)}`);
 
-/** Imports take turns, and gather their rows in tables that end with the transaction. */
+/** Needs a transaction. Imports take turns, and gather their rows in temporary tables. */
 export async function openStaging(db: Db): Promise<void> {
   await db.execute(
     sql`select pg_advisory_xact_lock(hashtext('edgeball import'))`,
   );
   for (const table of [addresses, parkPieces]) {
     await db.execute(
-      sql`create temporary table ${staged(table)} (like ${table}) on commit drop`,
+      sql`create temporary table ${staged(table)} (like ${table})`,
     );
   }
 }
@@ -81,6 +81,7 @@ async function merge(
       returning key
     )
     select key from redrawn union select key from written`);
+  await db.execute(sql`drop table ${staged(table)}`);
   if (rows.length > 0) await db.execute(sql`analyze ${table}`);
   return rows.map(({ key }) => key);
 }

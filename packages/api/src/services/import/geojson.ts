@@ -4,6 +4,8 @@ import { createGunzip } from "node:zlib";
 
 import { JSONParser } from "@streamparser/json";
 
+import { counted } from "@edgeball/rules/text";
+
 const CHUNK_BYTES = 256 * 1024;
 
 /** A file that can't be imported, named with the cause. */
@@ -68,17 +70,18 @@ export async function* featuresIn(path: string): AsyncGenerator<unknown[]> {
   };
 
   let isEmpty = true;
+  let given = 0;
   for await (const text of textOf(path)) {
     isEmpty &&= text.trim() === "";
     try {
       parser.write(text);
     } catch (cause) {
-      throw new Error(
-        isCollection
-          ? `It is not valid JSON: ${explain(cause)}`
-          : NOT_A_COLLECTION,
-      );
+      // The parser's own position counts from the start of the chunk.
+      const fault = explain(cause).replace(/ (at position|in state) .*/s, "");
+      const where = `after ${counted(given + features.length, "feature")}`;
+      throw new Error(`It is not valid JSON: ${fault} ${where}.`);
     }
+    given += features.length;
     yield features.splice(0);
   }
   if (isEmpty) throw new Error("It is empty.");

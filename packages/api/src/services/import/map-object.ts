@@ -115,7 +115,7 @@ export const isOsmId = (id: string): boolean => !id.startsWith(BY_POSITION);
 
 function faultOf({ issues: [issue] }: z.ZodError): string {
   if (issue?.path.includes("coordinates"))
-    return "has coordinates that are not [longitude, latitude] in degrees (WGS 84)";
+    return "has coordinates that are not two numbers, [longitude, latitude] in degrees (WGS 84)";
   return issue?.path.length
     ? `has no valid "${String(issue.path[0])}"`
     : "is not an object";

@@ -31,7 +31,7 @@ const PARK_WORD = /(park|(?<!spiel|bolz)platz|garten|hain)\b/i;
 /** "Böcklerpark, Spiel Bolz" is a piece of "Böcklerpark". */
 export function parkName(mappedName: string): string {
   const parts = mappedName
-    .split(/[,/()]| - |(?<=\.)- /)
+    .split(/[()]|[,/](?: |$)| [-/] ?|(?<=\.)(?:- |\/)/)
     .map((part) =>
       part
         .trim()
