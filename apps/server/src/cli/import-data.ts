@@ -3,7 +3,7 @@ import { resolve } from "node:path";
 import { asDb } from "@edgeball/db";
 import { readDatabaseUrl } from "@edgeball/env";
 
-import { CommandError, runCommand } from "../command";
+import { CommandError, readEnvironment, runCommand } from "../command";
 import { connect, prepareDatabase } from "../database";
 import { importAloud } from "../import-files";
 import { createLog } from "../log";
@@ -17,7 +17,7 @@ await runCommand(async () => {
     throw new CommandError(USAGE);
   // npm runs a script from the project's root, and says in INIT_CWD where it was typed.
   const paths = names.map((name) => resolve(process.env.INIT_CWD ?? "", name));
-  const databaseUrl = readDatabaseUrl(process.env);
+  const databaseUrl = readDatabaseUrl(readEnvironment());
   const log = createLog("warn");
 
   console.log("Preparing the database");

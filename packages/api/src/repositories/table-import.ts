@@ -93,6 +93,7 @@ export async function retireImported(
         isUntouched,
         sql`id not in (
           select location_id from match_requests where status = 'open' and ends_at > ${now}
+          union select location_id from tournaments where status in ('open', 'full', 'running')
           union select location_id from games where status in ('proposed', 'on') and ends_at > ${now})`,
       ),
     )

@@ -1,6 +1,7 @@
 import type { Db } from "@edgeball/db";
 import { distanceKm, radians, type Point } from "@edgeball/rules/geo";
 import { kmToOutline } from "@edgeball/rules/outlines";
+import { MAX_TEXT_LENGTHS } from "@edgeball/rules/tables";
 
 import { toSearchKey } from "../../lib/search-key";
 import {
@@ -26,7 +27,7 @@ const STREET_REACH_KM = 0.15;
 const PARK_REACH_KM = 0.02;
 const NEIGHBOUR_KM = 3;
 /** Leaves room for a number within the limit on a table's name. */
-const MAX_NAME_LENGTH = 70;
+const MAX_NAME_LENGTH = MAX_TEXT_LENGTHS.name - 10;
 
 const COMPASS = [
   "north",

@@ -1,4 +1,4 @@
-import type { TableFields } from "@edgeball/rules/tables";
+import { TABLE_COUNT, type TableFields } from "@edgeball/rules/tables";
 
 import type { MappedTable } from "../../repositories/table-import";
 import {
@@ -10,7 +10,6 @@ import {
   type Group,
 } from "./collections";
 import { isOsmId } from "./map-object";
-import { MAX_TABLE_COUNT } from "./table-tags";
 
 export const SAME_SITE_KM = 0.03;
 
@@ -41,7 +40,7 @@ function countTables(objects: TableObject[], records: MappedTable[]): number {
     .filter(({ fileName }) => fileName === newest?.fileName)
     .reduce((sum, { capacity }) => sum + (capacity ?? 1), 0);
   const distinct = objects.filter(({ objectId }) => isOsmId(objectId)).length;
-  return Math.min(MAX_TABLE_COUNT, Math.max(listed, distinct));
+  return Math.min(TABLE_COUNT.max, Math.max(listed, distinct));
 }
 
 function toSite(objects: Group<TableObject>): Site {

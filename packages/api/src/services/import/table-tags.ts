@@ -1,9 +1,8 @@
+import { MAX_TEXT_LENGTHS, TABLE_COUNT } from "@edgeball/rules/tables";
+
 import { toSearchKey } from "../../lib/search-key";
 import type { MappedTable } from "../../repositories/table-import";
 import { shortened, type MapObject } from "./map-object";
-
-export const MAX_TABLE_COUNT = 50;
-const MAX_SURFACE_LENGTH = 40;
 
 const CLOSED =
   /^(no|private|customers|permit|members|employees|residents|students)$/;
@@ -58,7 +57,7 @@ function isIndoor(value: Value): boolean | null {
 function capacity(value: Value): number | null {
   const count = Number(/^\d[\d.,]*/.exec(value("capacity"))?.[0]);
   const isCount = Number.isInteger(count) && count >= 1;
-  return isCount && count <= MAX_TABLE_COUNT ? count : null;
+  return isCount && count <= TABLE_COUNT.max ? count : null;
 }
 
 function accessNote(value: Value): string | null {
@@ -68,7 +67,8 @@ function accessNote(value: Value): string | null {
     hasFee !== null && (hasFee ? "There is a fee." : "Free."),
     yesOrNo(access) && !OPEN.test(access) && `Access: ${inWords(access)}.`,
   ];
-  return notes.filter(Boolean).join(" ") || null;
+  const note = notes.filter(Boolean).join(" ");
+  return shortened(note, MAX_TEXT_LENGTHS.accessNote) || null;
 }
 
 export function toTable(
@@ -82,7 +82,10 @@ export function toTable(
   if (!isForTableTennis || isShop) return null;
 
   const name = object.tag("name");
-  const surface = shortened(inWords(value("surface")), MAX_SURFACE_LENGTH);
+  const surface = shortened(
+    inWords(value("surface")),
+    MAX_TEXT_LENGTHS.surface,
+  );
   return {
     objectId: object.id,
     lat: object.lat,

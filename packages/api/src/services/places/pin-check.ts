@@ -1,6 +1,7 @@
 import type { PinCheck } from "@edgeball/contract/places";
 import { distanceKm, type Point } from "@edgeball/rules/geo";
 import { kmToOutline } from "@edgeball/rules/outlines";
+import { ADDRESS_REACH_METRES } from "@edgeball/rules/tables";
 
 import type { Context } from "../../context";
 import { found } from "../../lib/found";
@@ -14,7 +15,6 @@ import {
 import { selectPlace, type PlaceRow } from "../../repositories/places";
 import { NUMBER_MARK } from "./search";
 
-const ADDRESS_REACH_METRES = 100;
 const TOWN_REACH_METRES = 10_000;
 const STREET_DATA_KM = 5;
 
