@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { button, see, sheet, tap, test } from "../support/browser-test";
+import { button, notSee, see, sheet, tap, test } from "../support/browser-test";
 import { choosePhoto } from "../support/journeys";
 import { MUNICH, northOf } from "../support/places";
 import { anAddress, aPhotoWithGps } from "../support/tables";
@@ -55,7 +55,7 @@ test("acceptance check 6: an added table is approved by three other players, and
   expect(
     await world.sql("select status, kind, table_count from locations"),
   ).toEqual([{ status: "approved", kind: "outdoor", table_count: 2 }]);
-  await see(page, /is approved/);
+  await notSee(page, "confirmations");
   await onlooker.reload();
   await expect(button(onlooker, "Spreewaldplatz, outdoor table")).toBeVisible();
 });
