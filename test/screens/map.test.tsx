@@ -1,5 +1,5 @@
 import { Linking, Platform } from "react-native";
-import { fireEventAsync } from "@testing-library/react-native";
+import { fireEventAsync, waitFor } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 
 import { aTable, someData } from "../fakes/data";
@@ -75,4 +75,18 @@ test("the distance follows the pin, and only a pin within reach goes on", async 
       lit: null,
     },
   ]);
+});
+
+test("at most 1,000 tables are kept for offline", async () => {
+  const data = someData({
+    tables: Array.from({ length: 1200 }, () => aTable("Lawn")),
+  });
+  const { stored } = renderApp(data, {
+    path: "/map",
+    routes: tableRoutes(data),
+  });
+
+  await waitFor(() =>
+    expect(stored.get("edgeball.cache").match(/Lawn/g)).toHaveLength(1000),
+  );
 });

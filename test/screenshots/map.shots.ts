@@ -4,7 +4,7 @@ import { button, see, tap } from "../support/browser-test";
 import { MUNICH } from "../support/places";
 import { capture, captureUnloaded, test } from "../support/screenshot-test";
 
-const position = { lat: 52.499, lng: 13.418 };
+const position = { lat: 52.4985, lng: 13.4265 };
 const pathOf = (name) => `/table/${stableId(name)}`;
 
 test("map", async ({ demo, open }) => {

@@ -29,7 +29,7 @@ import { nearestCopy } from "./basemap/world-copies";
 const styles = (inset: number): string => `
   :scope { position: absolute; inset: 0; z-index: 0; background: ${MAP_COLORS.ground}; font-family: ${fonts.plex}; outline: none; }
   .leaflet-bottom .leaflet-control-scale { margin: 0 0 ${inset + 10}px ${GUTTER}px; }
-  .leaflet-control-scale-line { border-width: 1px; border-color: ${palette.outline}; background: none; color: ${MAP_COLORS.label}; text-shadow: none; }
+  .leaflet-control-scale-line { border-width: 1px; border-color: ${palette.outline}; background: ${MAP_COLORS.ground}; color: ${MAP_COLORS.label}; text-shadow: none; }
   .place-name { color: ${MAP_COLORS.label}; text-align: center; white-space: nowrap; text-shadow: 0 0 4px ${MAP_COLORS.ground}; }
   .place-name.town { font: 14px/20px ${fonts["plex-medium"]}; }
   .place-name.neighbourhood { font-size: 10px; line-height: 20px; letter-spacing: 1px; text-transform: uppercase; }`;
@@ -97,6 +97,7 @@ export function LeafletMap(props: MapViewProps): ReactNode {
       zoomControl: false,
       attributionControl: false,
       fadeAnimation: false,
+      trackResize: false,
       // Its timer outlives a map that is closed in mid-zoom, and then throws.
       zoomAnimation: false,
     });

@@ -5,10 +5,19 @@ import { gunzipSync } from "node:zlib";
 import { project, type Square } from "@edgeball/rules/map";
 
 const TILE = 256;
+/** In tiles: a wide line just outside a tile still shows in it. */
+const LINE_REACH = 0.2;
 const DRAWN_FILES = /(^basemap[\\/].*|parks)\.geojson(\.gz)?$/;
-const FIRST_ZOOM = { water: 10, park: 10, mainRoad: 10, street: 13 };
+const FIRST_ZOOM = {
+  water: 10,
+  river: 10,
+  canal: 11,
+  park: 10,
+  mainRoad: 10,
+  street: 13,
+};
 
-type Layer = keyof typeof FIRST_ZOOM;
+export type Layer = keyof typeof FIRST_ZOOM;
 type Line = [lng: number, lat: number][];
 
 interface Feature {
@@ -46,24 +55,28 @@ function layerOf({
   return leisure === "park" ? "park" : undefined;
 }
 
+export function toShape(layer: Layer, line: Line): Shape {
+  const points = line.map(([lng, lat]) => project({ lat, lng }));
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  return {
+    layer,
+    points,
+    left: Math.min(...xs),
+    right: Math.max(...xs),
+    top: Math.min(...ys),
+    bottom: Math.max(...ys),
+  };
+}
+
 function shapesOf({ properties, geometry }: Feature): Shape[] {
   const layer = layerOf(properties ?? {});
   const depth = LINE_DEPTH[geometry?.type ?? ""];
   if (!layer || !geometry || depth === undefined) return [];
 
-  return ([geometry.coordinates].flat(depth) as Line[]).map((line) => {
-    const points = line.map(([lng, lat]) => project({ lat, lng }));
-    const xs = points.map(({ x }) => x);
-    const ys = points.map(({ y }) => y);
-    return {
-      layer,
-      points,
-      left: Math.min(...xs),
-      right: Math.max(...xs),
-      top: Math.min(...ys),
-      bottom: Math.max(...ys),
-    };
-  });
+  return ([geometry.coordinates].flat(depth) as Line[]).map((line) =>
+    toShape(layer, line),
+  );
 }
 
 export const readShapes = (dataDir: string): Shape[] =>
@@ -79,34 +92,27 @@ export const readShapes = (dataDir: string): Shape[] =>
       );
     });
 
-/** One SVG path for each layer, or null for a tile that no shape comes near. */
+/** One SVG path for each layer. */
 export function drawTile(
   shapes: Shape[],
   tile: Square,
-): Partial<Record<Layer, string>> | null {
+): Partial<Record<Layer, string>> {
   const tiles = 2 ** tile.level;
-  const isWithin = (
-    margin: number,
-    { left, right, top, bottom }: Shape,
-  ): boolean =>
-    right * tiles > tile.x - margin &&
-    left * tiles < tile.x + 1 + margin &&
-    bottom * tiles > tile.y - margin &&
-    top * tiles < tile.y + 1 + margin;
+  const isDrawn = ({ layer, left, right, top, bottom }: Shape): boolean =>
+    tile.level >= FIRST_ZOOM[layer] &&
+    right * tiles > tile.x - LINE_REACH &&
+    left * tiles < tile.x + 1 + LINE_REACH &&
+    bottom * tiles > tile.y - LINE_REACH &&
+    top * tiles < tile.y + 1 + LINE_REACH;
   const offset = (at: number, start: number): string =>
     ((at * tiles - start) * TILE).toFixed(1);
 
-  // About a kilometre around, so that the inside of a block counts as mapped.
-  const near = shapes.filter((shape) => isWithin(tiles / 25_000, shape));
-  if (near.length === 0) return null;
-
   const paths: Partial<Record<Layer, string>> = {};
-  for (const shape of near) {
-    if (tile.level < FIRST_ZOOM[shape.layer] || !isWithin(0.1, shape)) continue;
-    const points = shape.points.map(
+  for (const { layer, points } of shapes.filter(isDrawn)) {
+    const line = points.map(
       ({ x, y }) => `${offset(x, tile.x)} ${offset(y, tile.y)}`,
     );
-    paths[shape.layer] = `${paths[shape.layer] ?? ""}M${points.join(" ")}`;
+    paths[layer] = `${paths[layer] ?? ""}M${line.join(" ")}`;
   }
   return paths;
 }

@@ -9,10 +9,19 @@ const TILE = 256;
 /** Any closer, the coarse outline would put harbour towns in the sea. */
 const CLOSEST_COAST_ZOOM = 10;
 
-/** SVG paths in the tile's own points. Null where the dev server has no streets. */
-type Shapes = Partial<
-  Record<"park" | "water" | "street" | "mainRoad", string>
-> | null;
+/** Each with its colour and its width at zoom 13. */
+const LINES = [
+  ["river", MAP_COLORS.water, 9],
+  ["canal", MAP_COLORS.water, 3.5],
+  ["street", MAP_COLORS.street, 1],
+  ["mainRoad", MAP_COLORS.mainRoad, 1.6],
+] as const;
+
+interface Tile {
+  /** SVG paths in the tile's own points. */
+  paths: Partial<Record<"park" | "water" | (typeof LINES)[number][0], string>>;
+  hasSurvey: boolean;
+}
 
 function drawCoast(pen: CanvasRenderingContext2D, { x, y, z }: L.Coords): void {
   const { land, borders } = coastlines();
@@ -35,7 +44,7 @@ function drawCoast(pen: CanvasRenderingContext2D, { x, y, z }: L.Coords): void {
 /** Bare ground would not show that it moves. */
 function drawGrid(pen: CanvasRenderingContext2D): void {
   pen.fillStyle = MAP_COLORS.street;
-  pen.globalAlpha = 0.45;
+  pen.globalAlpha = 0.3;
   for (let at = 0; at < TILE; at += TILE / 4) {
     pen.fillRect(at, 0, 1, TILE);
     pen.fillRect(0, at, TILE, 1);
@@ -43,23 +52,20 @@ function drawGrid(pen: CanvasRenderingContext2D): void {
   pen.globalAlpha = 1;
 }
 
-function drawShapes(
+function drawPaths(
   pen: CanvasRenderingContext2D,
-  shapes: NonNullable<Shapes>,
+  paths: Tile["paths"],
   zoom: number,
 ): void {
-  for (const area of ["park", "water"] as const) {
-    pen.fillStyle = MAP_COLORS[area];
-    pen.fill(new Path2D(shapes[area]), "evenodd");
-  }
+  pen.fillStyle = MAP_COLORS.park;
+  pen.fill(new Path2D(paths.park));
+  pen.fillStyle = MAP_COLORS.water;
+  pen.fill(new Path2D(paths.water), "evenodd");
   pen.lineCap = pen.lineJoin = "round";
-  for (const [road, width] of [
-    ["street", 1],
-    ["mainRoad", 1.8],
-  ] as const) {
-    pen.strokeStyle = MAP_COLORS[road];
+  for (const [layer, color, width] of LINES) {
+    pen.strokeStyle = color;
     pen.lineWidth = width * 1.55 ** (zoom - 13);
-    pen.stroke(new Path2D(shapes[road]));
+    pen.stroke(new Path2D(paths[layer]));
   }
 }
 
@@ -78,11 +84,11 @@ export function groundLayer(
       if (z <= CLOSEST_COAST_ZOOM) drawCoast(pen, coords);
       if (z >= CLOSEST_COAST_ZOOM)
         fetch(`${serverUrl}/dev/basemap/tile?x=${x}&y=${y}&zoom=${z}`)
-          .then((response) => response.json() as Promise<Shapes>)
+          .then((response) => response.json() as Promise<Tile>)
           .then(
-            (shapes) => {
-              if (shapes) drawShapes(pen, shapes, z);
-              else if (z > CLOSEST_COAST_ZOOM) drawGrid(pen);
+            ({ paths, hasSurvey }) => {
+              if (!hasSurvey && z > CLOSEST_COAST_ZOOM) drawGrid(pen);
+              drawPaths(pen, paths, z);
               onTiles(true);
             },
             () => onTiles(false),

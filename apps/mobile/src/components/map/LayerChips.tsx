@@ -3,12 +3,12 @@ import { View } from "react-native";
 
 import type { Layers } from "../../lib/tables/area";
 import { Chip, ChipStrip } from "../Chip";
-import { CheckIcon, TreeIcon, WarehouseIcon } from "../icons";
+import { CheckIcon } from "../icons";
 
 const KINDS = [
-  { kind: undefined, label: "Both", icon: undefined },
-  { kind: "outdoor", label: "Outdoor", icon: TreeIcon },
-  { kind: "indoor", label: "Indoor", icon: WarehouseIcon },
+  { kind: undefined, label: "Both" },
+  { kind: "outdoor", label: "Outdoor" },
+  { kind: "indoor", label: "Indoor" },
 ] as const;
 
 export function LayerChips({
@@ -22,10 +22,10 @@ export function LayerChips({
   return (
     <ChipStrip>
       <View role="radiogroup" className="flex-row gap-2">
-        {KINDS.map(({ kind, ...chip }) => (
+        {KINDS.map(({ kind, label }) => (
           <Chip
-            key={chip.label}
-            {...chip}
+            key={label}
+            label={label}
             role="radio"
             aria-checked={kind === layers.kind}
             selected={kind === layers.kind}

@@ -44,7 +44,7 @@ export function MapNotices({ state }: { state: AreaState }): ReactNode {
           <Note
             icon={HouseIcon}
             color="amber"
-            text="Location is off, so the map starts at your home area."
+            text="Location is off, so the map starts at home."
             action={{ label: "Settings", onPress: openSettings }}
           />
         </View>

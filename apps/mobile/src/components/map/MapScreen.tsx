@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { boxInView, type Size } from "@edgeball/rules/map";
 
 import { MAP_COLORS } from "../../device/map-style";
-import type { MapMarker } from "../../device/map-view";
+import { ZOOM_RANGE, type MapMarker } from "../../device/map-view";
 import { openScreen } from "../../lib/navigation";
 import { useWhereabouts } from "../../lib/position";
 import { useDevice, usePreference } from "../../lib/runtime/hooks";
@@ -55,6 +55,7 @@ export function MapScreen(): ReactNode {
   const state = useMapArea(box, layers);
   const index = useMemo(() => indexPins(state.area), [state.area]);
   const pins = useMemo(() => {
+    const closer = Math.min(ZOOM_RANGE.max, Math.round(view.zoom) + 2);
     const markerOf = ({ table, ...pin }: Pin): MapMarker =>
       table
         ? {
@@ -63,7 +64,7 @@ export function MapScreen(): ReactNode {
           }
         : {
             ...clusterMarker(pin),
-            onPress: () => moveTo(cameraAt(pin, Math.round(view.zoom) + 2)),
+            onPress: () => moveTo(cameraAt(pin, closer)),
           };
     return pinsIn(index, box, view).map(markerOf);
   }, [index, box, view, moveTo]);
@@ -126,7 +127,8 @@ export function MapScreen(): ReactNode {
               <MapNotices state={state} />
             )}
             <Overlay
-              className="absolute right-0 bottom-0 left-0 gap-2.5 px-5"
+              className={`absolute right-0 bottom-0 left-0 gap-2.5 px-5 ${showsList ? "border-t border-hairline bg-page pt-3" : ""}`}
+              isSolid={showsList}
               onLayout={({ nativeEvent }) =>
                 setDockHeight(nativeEvent.layout.height)
               }
@@ -152,19 +154,17 @@ export function MapScreen(): ReactNode {
                   onPress={add}
                 />
               </Overlay>
-              <Overlay>
-                {!showsList && (
-                  <NearestTableCard kind={layers.kind} onAdd={add} />
-                )}
-                <Text
-                  size="xs"
-                  tone="muted"
-                  maxFontSizeMultiplier={1}
-                  className="py-0.5 text-right"
-                >
-                  © OpenStreetMap contributors · GeoNames
-                </Text>
-              </Overlay>
+              {!showsList && (
+                <NearestTableCard kind={layers.kind} onAdd={add} />
+              )}
+              <Text
+                size="xs"
+                tone="muted"
+                maxFontSizeMultiplier={1}
+                className="-mx-5 bg-page px-5 py-0.5 text-right"
+              >
+                © OpenStreetMap contributors · GeoNames
+              </Text>
             </Overlay>
           </>
         )}

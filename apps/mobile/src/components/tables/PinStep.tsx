@@ -19,8 +19,10 @@ import {
 } from "../../lib/tables/placing";
 import { gapInWords } from "../../lib/tables/words";
 import { Button } from "../Button";
+import { IconButton } from "../IconButton";
 import {
   CheckCircleIcon,
+  CrosshairIcon,
   InfoIcon,
   MapPinIcon,
   WarningCircleIcon,
@@ -92,13 +94,18 @@ export function PinStep({
   onDuplicate,
 }: Props): ReactNode {
   const { MapView } = useDevice();
-  const { point, isHome } = useWhereabouts();
+  const { point, isHome, locate } = useWhereabouts();
   const [camera, setCamera] = useState(() => startingCamera(place, earlier));
   const [zoom, setZoom] = useState(camera.zoom);
   const [isAsking, setIsAsking] = useState(false);
   const { pin, setPin, check, isAccepted, neighbours, duplicates } =
     usePlacedPin(place, camera, tableId);
   const markers = useMemo(() => neighbours.map(tableMarker), [neighbours]);
+
+  async function moveToPlayer(): Promise<void> {
+    const position = await locate();
+    if (position) setCamera(cameraAt(position, zoom));
+  }
 
   return (
     <>
@@ -124,9 +131,19 @@ export function PinStep({
           <View role="status" aria-live="polite">
             <Verdict check={check} />
           </View>
-          <Text size="xs" tone="muted" className="text-center">
-            Drag or tap the map to put the pin on the table.
-          </Text>
+          <Overlay className="gap-4">
+            <Overlay className="items-end">
+              <IconButton
+                variant="secondary"
+                icon={CrosshairIcon}
+                label="Put the pin where I am"
+                onPress={moveToPlayer}
+              />
+            </Overlay>
+            <Text size="xs" tone="muted" className="text-center">
+              Drag or tap the map to put the pin on the table.
+            </Text>
+          </Overlay>
         </Overlay>
       </View>
       <Footer
