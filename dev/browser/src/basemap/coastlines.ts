@@ -5,7 +5,7 @@ import { project } from "@edgeball/rules/map";
 
 type Topology = Parameters<typeof mesh>[0];
 type Collection = Extract<
-  Topology["objects"][string],
+  Parameters<typeof mesh>[1],
   { type: "GeometryCollection" }
 >;
 
