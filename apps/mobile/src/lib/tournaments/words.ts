@@ -1,4 +1,15 @@
-import type { TournamentSummary } from "@edgeball/contract/tournaments";
+import type {
+  ShownFixture,
+  Tournament,
+  TournamentSummary,
+} from "@edgeball/contract/tournaments";
+import { entrantAt, stageName, type Seed } from "@edgeball/rules/draws";
+import {
+  gamesWon,
+  scoreText,
+  type GameScore,
+  type Side,
+} from "@edgeball/rules/scores";
 import { counted } from "@edgeball/rules/text";
 import { isUpcoming } from "@edgeball/rules/tournaments";
 
@@ -11,3 +22,59 @@ export const fieldInWords = ({
   isUpcoming(status)
     ? `${entrantCount} of ${maxPlayers} players`
     : counted(entrantCount, "player");
+
+/** A whole round of a knockout: "Semi-finals", "Final". */
+export const roundHeading = (round: number, roundCount: number): string =>
+  stageName("knockout", round, roundCount).replace("-final", "-finals");
+
+export function nameOn(
+  side: Side,
+  fixture: ShownFixture,
+  { entrants }: Tournament,
+  mySeed: Seed | null,
+): string {
+  const entrant = entrantAt(entrants, fixture[side]);
+  if (entrant) return entrant.seed === mySeed ? "You" : entrant.displayName;
+  return fixture.outcome ? "Bye" : "To be decided";
+}
+
+/** The score that counts, or else the one that waits. */
+export const shownGames = (fixture: ShownFixture): GameScore[] =>
+  fixture.outcome ? fixture.games : (fixture.result?.games ?? []);
+
+export function stateOf(fixture: ShownFixture): string {
+  const { a, b, outcome, winner, result } = fixture;
+  if (!a || !b) return outcome ? "Bye" : "Waiting for an earlier match";
+  if (outcome === "walkover") return winner ? "Walkover" : "Both absent";
+  if (outcome === "forfeit") return "Forfeited";
+  if (!result) return outcome ? "Stands, unrated" : "Ready to play";
+  if (result.status === "confirmed") return "Confirmed";
+  if (result.status === "disputed") return "Disputed";
+  return outcome
+    ? "Counts, and is rated once confirmed"
+    : "Awaiting confirmation";
+}
+
+/** "Final: Lena Roth v You, 2–1. Confirmed. Lena Roth won". */
+export function fixtureInWords(
+  fixture: ShownFixture,
+  tournament: Tournament,
+  mySeed: Seed | null,
+): string {
+  const { format, roundCount } = tournament;
+  const a = nameOn("a", fixture, tournament, mySeed);
+  const b = nameOn("b", fixture, tournament, mySeed);
+  const games = shownGames(fixture);
+  const score = games.length > 0 ? `, ${scoreText(gamesWon(games))}` : "";
+  const winner = fixture.winner
+    ? `. ${fixture.winner === fixture.a ? a : b} won`
+    : "";
+  return `${stageName(format, fixture.round, roundCount)}: ${a} v ${b}${score}. ${stateOf(fixture)}${winner}`;
+}
+
+export const recruitmentInWords = (
+  visibility: Tournament["visibility"],
+): string =>
+  visibility === "private"
+    ? "Invites players in range within 25 km, who can then see it and join."
+    : "Tells players in range within 25 km, once.";

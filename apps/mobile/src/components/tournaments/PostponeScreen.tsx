@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from "react";
+import { useForm } from "@tanstack/react-form";
+
+import type { Tournament } from "@edgeball/contract/tournaments";
+
+import { useAction } from "../../lib/action";
+import { errorOf } from "../../lib/forms";
+import { goBack } from "../../lib/navigation";
+import { useApi } from "../../lib/runtime/hooks";
+import { scheduleFields, validSchedule } from "../../lib/tournaments/draft";
+import { useTournament } from "../../lib/tournaments/queries";
+import { dayAndTime } from "../../lib/words/time";
+import { InfoIcon } from "../icons";
+import { Note } from "../Note";
+import { Body, DetailScreen, Footer } from "../Screen";
+import { Loaded } from "../States";
+import { ScheduleField } from "./ScheduleField";
+
+function PostponeForm({ tournament }: { tournament: Tournament }): ReactNode {
+  const [defaultValues] = useState({
+    schedule: {
+      startsAt: new Date(tournament.startsAt),
+      entryDeadline: new Date(tournament.entryDeadline),
+    },
+  });
+  const form = useForm({
+    defaultValues,
+    onSubmit({ value }): void {
+      save.run({ id: tournament.id, ...scheduleFields(value.schedule) });
+    },
+  });
+  const save = useAction(useApi().tournaments.postpone.call, {
+    refresh: ["tournaments"],
+    retry: form.handleSubmit,
+    onDone: goBack,
+  });
+
+  return (
+    <>
+      <Body>
+        <Note
+          icon={InfoIcon}
+          text={`Planned: ${dayAndTime(tournament.startsAt)}. Entrants keep their places, and are told the new start.`}
+        />
+        <form.Field name="schedule" validators={validSchedule(tournament)}>
+          {(field) => (
+            <ScheduleField
+              value={field.state.value}
+              before={tournament}
+              error={errorOf(field)}
+              onChange={field.handleChange}
+            />
+          )}
+        </form.Field>
+      </Body>
+      <Footer
+        label="Save new time"
+        needsServer
+        busy={save.isBusy}
+        onPress={form.handleSubmit}
+      />
+    </>
+  );
+}
+
+export function PostponeScreen({ id }: { id: string }): ReactNode {
+  return (
+    <DetailScreen title="Postpone">
+      <Loaded query={useTournament(id)}>
+        {(tournament) => <PostponeForm tournament={tournament} />}
+      </Loaded>
+    </DetailScreen>
+  );
+}

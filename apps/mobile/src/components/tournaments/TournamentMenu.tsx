@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+
+import type { Tournament } from "@edgeball/contract/tournaments";
+import { isOver, isUpcoming } from "@edgeball/rules/tournaments";
+
+import { openScreen } from "../../lib/navigation";
+import { useOverlays } from "../../lib/runtime/hooks";
+import { openDirections } from "../../lib/tables/directions";
+import { useTournamentActions } from "../../lib/tournaments/actions";
+import { useParticipant } from "../../lib/tournaments/queries";
+import { MenuButton } from "../Header";
+import {
+  CalendarIcon,
+  ChatCircleTextIcon,
+  MapPinIcon,
+  NavigationArrowIcon,
+  ProhibitIcon,
+  QrCodeIcon,
+  SignOutIcon,
+} from "../icons";
+
+export function TournamentMenu({
+  tournament,
+}: {
+  tournament: Tournament;
+}): ReactNode {
+  const { name, status, chatId, inviteCode, location, myEntry } = tournament;
+  const { menu } = useOverlays();
+  const actions = useTournamentActions(tournament);
+  const mayManage = useParticipant(tournament).isOrganiser && !isOver(status);
+
+  const open = (): void =>
+    menu(name, [
+      chatId !== null && {
+        label: "Group chat",
+        icon: ChatCircleTextIcon,
+        onPress: () => openScreen("chat", chatId),
+      },
+      inviteCode !== null && {
+        label: "Invite players",
+        icon: QrCodeIcon,
+        onPress: actions.invite,
+      },
+      {
+        label: "Directions",
+        icon: NavigationArrowIcon,
+        onPress: () => openDirections(location),
+      },
+      mayManage &&
+        isUpcoming(status) && {
+          label: "Postpone",
+          icon: CalendarIcon,
+          onPress: actions.postpone,
+        },
+      mayManage && {
+        label: "Move to another table",
+        icon: MapPinIcon,
+        onPress: actions.moveTable,
+      },
+      myEntry === "entered" &&
+        status === "running" && {
+          label: "Withdraw",
+          icon: SignOutIcon,
+          destructive: true,
+          onPress: actions.leave,
+        },
+      mayManage && {
+        label: "Cancel tournament",
+        icon: ProhibitIcon,
+        destructive: true,
+        onPress: actions.cancel,
+      },
+    ]);
+
+  return <MenuButton onPress={open} />;
+}
