@@ -62,7 +62,7 @@ function TournamentTabs({
           <TournamentHead tournament={tournament} />
         </View>
       )}
-      <Tabs
+      <Tabs<Tab>
         options={tabs.map((label) => ({ label, value: label }))}
         value={tab}
         onChange={setChosenTab}

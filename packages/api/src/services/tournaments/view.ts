@@ -57,10 +57,18 @@ export async function readTournament(
   const round = Math.min(roundCount, askedRound ?? roundInPlay ?? roundCount);
   const seed = seedOf(entrants, viewer.id);
   const isGroup = format === "round_robin" && all.length > 0;
-  const shown = isGroup
-    ? all.filter((fixture) => fixture.round === round || playsIn(fixture, seed))
-    : all;
-  const isInChat = organiserId === viewer.id || myEntry === "entered";
+  const isOrganiser = organiserId === viewer.id;
+  const toReview = all
+    .filter(({ outcome, matchId }) => isOrganiser && matchId && !outcome)
+    .slice(0, entrants.length);
+  const shown = all.filter(
+    (fixture) =>
+      !isGroup ||
+      fixture.round === round ||
+      playsIn(fixture, seed) ||
+      toReview.includes(fixture),
+  );
+  const isInChat = isOrganiser || myEntry === "entered";
 
   return {
     ...tournament,
