@@ -2,13 +2,21 @@ import { expect } from "@playwright/test";
 
 import { HOUR } from "@edgeball/rules/time";
 
-import { button, openTab, see, sheet, tap, test } from "../support/browser-test";
+import {
+  button,
+  openTab,
+  see,
+  sheet,
+  tap,
+  test,
+} from "../support/browser-test";
 import { games } from "../support/results";
 import { announce, underWay } from "../support/tournaments";
 
 async function typeScore(page, winner, loser, losingPoints = [5, 7]) {
   for (const [index, points] of losingPoints.entries()) {
-    const cell = (name) => page.getByLabel(`Game ${index + 1}, ${name}`, { exact: true });
+    const cell = (name) =>
+      page.getByLabel(`Game ${index + 1}, ${name}`, { exact: true });
     await cell(winner).fill("11");
     await cell(loser).fill(String(points));
   }
@@ -20,7 +28,10 @@ async function inSheets(page, ...labels) {
 
 const choose = (page, name) => page.getByRole("radio", { name }).click();
 
-test("acceptance check 9: the fourth entry fills a tournament, and a fifth is refused", async ({ world, open }) => {
+test("acceptance check 9: the fourth entry fills a tournament, and a fifth is refused", async ({
+  world,
+  open,
+}) => {
   const [organiser, fourth, fifth, ...three] = await world.players(6);
   const { id } = await announce(world, organiser, { maxPlayers: 4 }, three);
   const path = `/tournament/${id}`;
@@ -29,41 +40,55 @@ test("acceptance check 9: the fourth entry fills a tournament, and a fifth is re
   await see(latecomer, "3 of 4 players");
 
   // The fifth player's tap is on its way while the fourth gets in.
-  const fourthIsIn = Promise.withResolvers();
-  await latecomer.route(/\/join$/, (route) => fourthIsIn.promise.then(() => route.continue()));
+  let heldCall;
+  await latecomer.route(/\/join$/, (route) => void (heldCall = route));
   await tap(latecomer, "Join tournament");
   await tap(page, "Join tournament");
   await see(page, "Leave tournament");
   await see(page, /^Full$/);
   await see(latecomer, /^Full$/);
   const answer = latecomer.waitForResponse(/\/join$/);
-  fourthIsIn.resolve();
+  await heldCall.continue();
 
   expect(await (await answer).json()).toMatchObject({ code: "FULL" });
   await see(latecomer, "This tournament is full.");
   await expect(button(latecomer, "Join tournament")).toBeDisabled();
-  expect(await fifth.api.tournaments.get({ id })).toMatchObject({ status: "full", entrantCount: 4, myEntry: null });
+  expect(await fifth.api.tournaments.get({ id })).toMatchObject({
+    status: "full",
+    entrantCount: 4,
+    myEntry: null,
+  });
 });
 
-test("an organiser creates, recruits, postpones, removes and cancels", async ({ world, open }) => {
+test("an organiser creates, recruits, postpones, removes and cancels", async ({
+  world,
+  open,
+}) => {
   const organiser = await world.player();
   const neighbour = await world.player({ displayName: "Mara Vogt" });
   await world.table();
   const page = await open(organiser, { path: "/tournament/new" });
 
-  await page.getByLabel("Name").fill("  Office   Cup ");
+  await page.getByLabel("Name", { exact: true }).fill("  Office   Cup ");
   await tap(page, /^Choose a table/);
   await tap(page, /^Böcklerpark/);
-  for (const name of ["Private", "Round robin", "Best of 5", "Near mine"]) await choose(page, name);
+  for (const name of ["Private", "Round robin", "Best of 5", "Near mine"])
+    await choose(page, name);
   await tap(page, "Decrease maximum players");
-  await page.getByRole("switch", { name: /who can then see it/ }).click();
+  await page.getByRole("switch", { name: /They can then see it/ }).click();
   await tap(page, "Create tournament");
   await see(page, "Böcklerpark · Round robin · 0 of 7 players");
 
   await world.runJobs();
   const id = page.url().split("/").at(-1);
   const created = await neighbour.api.tournaments.join({ id });
-  expect(created).toMatchObject({ name: "Office Cup", visibility: "private", bestOf: 5, minRating: 1050, maxRating: 1350 });
+  expect(created).toMatchObject({
+    name: "Office Cup",
+    visibility: "private",
+    bestOf: 5,
+    minRating: 1050,
+    maxRating: 1350,
+  });
   await tap(page, "Invite");
   await see(page, "Copy");
   await tap(page, "Back");
@@ -71,7 +96,10 @@ test("an organiser creates, recruits, postpones, removes and cancels", async ({ 
   await tap(page, "More");
   await inSheets(page, "Postpone");
   await tap(page, /^Start time/);
-  await page.getByLabel("Time", { exact: true }).and(page.locator("input")).fill("16:30");
+  await page
+    .getByLabel("Time", { exact: true })
+    .and(page.locator("input"))
+    .fill("16:30");
   await inSheets(page, "Done");
   await see(page, "15:30");
   await tap(page, "Save new time");
@@ -87,7 +115,10 @@ test("an organiser creates, recruits, postpones, removes and cancels", async ({ 
   await see(page, /^Cancelled$/);
 });
 
-test("the draw comes to the front for everyone when the organiser starts", async ({ world, open }) => {
+test("the draw comes to the front for everyone when the organiser starts", async ({
+  world,
+  open,
+}) => {
   const [organiser, ...four] = await world.players(5);
   world.advance(-2 * HOUR);
   const { id } = await announce(world, organiser, {}, four);
@@ -103,7 +134,10 @@ test("the draw comes to the front for everyone when the organiser starts", async
   await see(entrant, "Enter result against Player");
 });
 
-test("a 13-player knockout with a no-show, a corrected score and a dispute runs to its winner", async ({ world, open }) => {
+test("a 13-player knockout with a no-show, a corrected score and a dispute runs to its winner", async ({
+  world,
+  open,
+}) => {
   test.slow();
   const { id, organiser, seed, enter } = await underWay(world, 13);
   const path = `/tournament/${id}`;
@@ -139,7 +173,15 @@ test("a 13-player knockout with a no-show, a corrected score and a dispute runs 
   await inSheets(desk, "Accept result");
   await expect(button(five, /^Semi-final: To be decided v You/)).toBeVisible();
 
-  for (const [winner, loser] of [[6, 11], [7, 10], [1, 8], [3, 6], [2, 7], [5, 1], [2, 3]])
+  for (const [winner, loser] of [
+    [6, 11],
+    [7, 10],
+    [1, 8],
+    [3, 6],
+    [2, 7],
+    [5, 1],
+    [2, 3],
+  ])
     await enter(winner, loser);
   await tap(desk, /^Final: Seed5 v Seed2/);
   await inSheets(desk, "Enter result");
@@ -154,11 +196,18 @@ test("a 13-player knockout with a no-show, a corrected score and a dispute runs 
   await see(desk, "You corrected a result: Seed8 won");
 });
 
-test("a round robin of five with a three-way tie runs to its winner", async ({ world, open }) => {
+test("a round robin of five with a three-way tie runs to its winner", async ({
+  world,
+  open,
+}) => {
   const names = ["Ben", "Cleo", "Ana", "Dan", "Eva"];
   const [ben, cleo, ana, dan, eva] = [1, 2, 3, 4, 5];
-  const { id, organiser, enter } = await underWay(world, 5, { format: "round_robin", names });
-  for (const winner of [ana, ben, cleo]) for (const loser of [dan, eva]) await enter(winner, loser);
+  const { id, organiser, enter } = await underWay(world, 5, {
+    format: "round_robin",
+    names,
+  });
+  for (const winner of [ana, ben, cleo])
+    for (const loser of [dan, eva]) await enter(winner, loser);
   await enter(dan, eva);
   await enter(ben, cleo, { games: games("11-5 5-11 11-5") });
   await enter(cleo, ana, { games: games("11-5 5-11 11-5") });
@@ -177,6 +226,10 @@ test("a round robin of five with a three-way tie runs to its winner", async ({ w
   await tap(desk, "Save result");
 
   await see(onlooker, "Ana won");
-  for (const line of [/^1\. Ana, 7 points/, /^2\. Cleo, 7 points/, /^3\. Ben, 7 points/])
+  for (const line of [
+    /^1\. Ana, 7 points/,
+    /^2\. Cleo, 7 points/,
+    /^3\. Ben, 7 points/,
+  ])
     await expect(button(onlooker, line)).toBeVisible();
 });

@@ -4,7 +4,11 @@ import { groupTable } from "@edgeball/rules/group-table";
 import { carryForward } from "@edgeball/rules/progress";
 import { winningSide } from "@edgeball/rules/scores";
 import { after, DAY } from "@edgeball/rules/time";
-import { entryBar, entryStatusAt, WHY_NO_ENTRY } from "@edgeball/rules/tournaments";
+import {
+  entryBar,
+  entryStatusAt,
+  WHY_NO_ENTRY,
+} from "@edgeball/rules/tournaments";
 
 import { byId, type FakeRoutes } from "./api";
 import { aTable, type FakeData } from "./data";
@@ -29,7 +33,11 @@ export function aTournament(organiser, players, fields = {}) {
     maxRating: null,
     recruit: false,
     status: "open",
-    entrants: players.map((player) => ({ ...player, seed: null, status: "entered" })),
+    entrants: players.map((player) => ({
+      ...player,
+      seed: null,
+      status: "entered",
+    })),
     winnerId: null,
     inviteCode: null,
     chatId: null,
@@ -45,8 +53,14 @@ export function started({ format, entrants, ...tournament }) {
     ...tournament,
     format,
     status: "running",
-    entrants: entrants.map((entrant, index) => ({ ...entrant, seed: index + 1 })),
-    fixtures: carryForward({ format, fixtures }, []).map((fixture) => ({ ...fixture, result: null })),
+    entrants: entrants.map((entrant, index) => ({
+      ...entrant,
+      seed: index + 1,
+    })),
+    fixtures: carryForward({ format, fixtures }, []).map((fixture) => ({
+      ...fixture,
+      result: null,
+    })),
   };
 }
 
@@ -81,7 +95,10 @@ export function tournamentRoutes({ me }: FakeData, held): FakeRoutes {
       score({ id, games, ...spot }) {
         const { fixtures, entrants, bestOf } = byId(held, id);
         const fixture = fixtureAt(fixtures, spot);
-        const ids = { a: entrants[fixture.a - 1].id, b: entrants[fixture.b - 1].id };
+        const ids = {
+          a: entrants[fixture.a - 1].id,
+          b: entrants[fixture.b - 1].id,
+        };
         fixture.matchId = crypto.randomUUID();
         fixture.result = {
           id: fixture.matchId,

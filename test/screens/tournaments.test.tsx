@@ -4,10 +4,18 @@ import { aPlayer, aTable, someData } from "../fakes/data";
 import { aTournament, started, tournamentRoutes } from "../fakes/tournaments";
 import { press, renderApp, see, type } from "../support/render-app";
 
-const [olga, ...three] = ["Olga Brandt", "Lena Roth", "Mara Vogt", "Jonas Beck"].map((name) => aPlayer(name));
+const [olga, ...three] = [
+  "Olga Brandt",
+  "Lena Roth",
+  "Mara Vogt",
+  "Jonas Beck",
+].map((name) => aPlayer(name));
 
 const show = (data, tournament) =>
-  renderApp(data, { path: `/tournament/${tournament.id}`, routes: tournamentRoutes(data, [tournament]) });
+  renderApp(data, {
+    path: `/tournament/${tournament.id}`,
+    routes: tournamentRoutes(data, [tournament]),
+  });
 
 test("joining takes the last place", async () => {
   show(someData(), aTournament(olga, three));
@@ -22,7 +30,9 @@ test("a player who cannot join reads why", async () => {
   show(someData(), aTournament(olga, three, { minRating: 1300 }));
 
   await see("Your rating is outside this tournament's range.");
-  expect(screen.getByRole("button", { name: "Join tournament" })).toBeDisabled();
+  expect(
+    screen.getByRole("button", { name: "Join tournament" }),
+  ).toBeDisabled();
 });
 
 test("a player enters a result from the bracket, and it shows as waiting", async () => {
@@ -36,11 +46,17 @@ test("a player enters a result from the bracket, and it shows as waiting", async
   }
   await press("Send for confirmation");
 
-  expect(await screen.findByLabelText("Semi-final: Lena Roth v You, 0–2. Awaiting confirmation")).toBeVisible();
+  expect(
+    await screen.findByLabelText(
+      "Semi-final: Lena Roth v You, 0–2. Awaiting confirmation",
+    ),
+  ).toBeVisible();
 });
 
 test("an onlooker's table follows the results", async () => {
-  const tournament = started(aTournament(olga, three, { format: "round_robin" }));
+  const tournament = started(
+    aTournament(olga, three, { format: "round_robin" }),
+  );
   const { chat } = show(someData(), tournament);
   await screen.findByLabelText(/^1\. Lena Roth, 0 points/);
 
@@ -55,7 +71,10 @@ test("an onlooker's table follows the results", async () => {
 test("the form names what is missing, and then creates the tournament", async () => {
   const data = someData({ tables: [aTable("Böcklerpark")] });
   const held = [];
-  renderApp(data, { path: "/tournament/new", routes: tournamentRoutes(data, held) });
+  renderApp(data, {
+    path: "/tournament/new",
+    routes: tournamentRoutes(data, held),
+  });
 
   await press("Create tournament");
   await see("A name has 2 to 40 characters.");
@@ -68,5 +87,12 @@ test("the form names what is missing, and then creates the tournament", async ()
   await press("Create tournament");
 
   await see("A knockout needs 4 entrants to start.");
-  expect(held).toMatchObject([{ name: "Office Cup", maxPlayers: 16, recruit: true, locationId: data.tables[0].id }]);
+  expect(held).toMatchObject([
+    {
+      name: "Office Cup",
+      maxPlayers: 16,
+      recruit: true,
+      locationId: data.tables[0].id,
+    },
+  ]);
 });

@@ -6,7 +6,10 @@ import { capture, captureUnloaded, test } from "../support/screenshot-test";
 import { underWay } from "../support/tournaments";
 
 async function pathTo(world, name) {
-  const [{ id }] = await world.sql("select id from tournaments where name = $1", name);
+  const [{ id }] = await world.sql(
+    "select id from tournaments where name = $1",
+    name,
+  );
   return `/tournament/${id}`;
 }
 
@@ -32,7 +35,9 @@ test("the demo's tournaments", async ({ world, demo, open }) => {
   await visit("Boxi Four", "full");
   await captureUnloaded(page, "tournament", /api\/tournaments/);
 
-  const desk = await open(await demo("Tomek Lis"), { path: await pathTo(world, "Canal Cup") });
+  const desk = await open(await demo("Tomek Lis"), {
+    path: await pathTo(world, "Canal Cup"),
+  });
   await see(desk, "Invite");
   await capture(desk, "tournament-open");
   await openTab(desk, "Details");
@@ -45,10 +50,12 @@ test("the demo's tournaments", async ({ world, demo, open }) => {
 
 test("a new tournament", async ({ world, open }) => {
   const page = await open(await world.player(), { path: "/tournament/new" });
-  await tap(page, "Create tournament");
-  await capture(page, "tournament-new");
-  await page.getByRole("switch").scrollIntoViewIfNeeded();
+  await page.getByRole("radio", { name: "Private" }).click();
+  await page.getByRole("switch").click();
   await capture(page, "tournament-new-end");
+  await tap(page, "Create tournament");
+  await page.getByRole("textbox").scrollIntoViewIfNeeded();
+  await capture(page, "tournament-new");
 });
 
 test("a bracket of 64", async ({ world, open }) => {

@@ -8,17 +8,27 @@ import { DAY } from "@edgeball/rules/time";
 
 import { test } from "../support/server-test";
 
-test("the demo has a tournament in each state, on whatever day it is started", async ({ world }) => {
+test("the demo has a tournament in each state, on whatever day it is started", async ({
+  world,
+}) => {
   await addTables(world.ctx);
   await addPlayers(world.ctx);
-  const statesOf = ({ items }) => items.map(({ status, format }) => `${status} ${format}`);
+  const statesOf = ({ items }) =>
+    items.map(({ status, format }) => `${status} ${format}`);
 
   for (const wait of [0, 20 * DAY]) {
     world.advance(wait);
     await freshenTournaments(world.ctx);
     const { token } = await signInAs(world.ctx, "alex@example.com");
     const { mine, nearby } = world.client(token).tournaments;
-    expect(statesOf(await mine({}))).toEqual(["running knockout", "finished knockout"]);
-    expect(statesOf(await nearby({}))).toEqual(["running round_robin", "full round_robin", "open knockout"]);
+    expect(statesOf(await mine({}))).toEqual([
+      "running knockout",
+      "finished knockout",
+    ]);
+    expect(statesOf(await nearby({}))).toEqual([
+      "running round_robin",
+      "full round_robin",
+      "open knockout",
+    ]);
   }
 });

@@ -18,41 +18,76 @@ export async function announce(world, organiser, fields = {}, entrants = []) {
     ...scheduleIn(world, 2),
     ...fields,
   });
-  for (const { api } of entrants) await api.tournaments.join({ id: tournament.id });
+  for (const { api } of entrants)
+    await api.tournaments.join({ id: tournament.id });
   return tournament;
 }
 
 /** A tournament that has just started, with the clock back at the real time. Players go by their seeds. */
-export async function underWay(world, size, { names = [], organiserSeed, ...fields } = {}) {
+export async function underWay(
+  world,
+  size,
+  { names = [], organiserSeed, ...fields } = {},
+) {
   const players = await Promise.all(
     Array.from({ length: size }, (_, index) =>
-      world.player({ rating: 1800 - 10 * index, displayName: names[index] ?? `Seed${index + 1}` }),
+      world.player({
+        rating: 1800 - 10 * index,
+        displayName: names[index] ?? `Seed${index + 1}`,
+      }),
     ),
   );
   const seed = (number) => players[number - 1];
-  const organiser = seed(organiserSeed) ?? (await world.player({ displayName: "Olga Brandt" }));
+  const organiser =
+    seed(organiserSeed) ?? (await world.player({ displayName: "Olga Brandt" }));
   world.advance(-2 * HOUR);
-  const { id, chatId } = await announce(world, organiser, fields, players.toReversed());
+  const { id, chatId } = await announce(
+    world,
+    organiser,
+    fields,
+    players.toReversed(),
+  );
   world.advance(2 * HOUR);
   await organiser.api.tournaments.start({ id });
 
   const read = (viewer = organiser) => viewer.api.tournaments.get({ id });
   const between = async (x, y) => {
     const { fixtures } = await read(seed(x));
-    const fixture = fixtures.find(({ a, b }) => [a, b].includes(x) && [a, b].includes(y));
-    return fixture && { ...fixture, key: { id, round: fixture.round, slot: fixture.slot } };
+    const fixture = fixtures.find(
+      ({ a, b }) => [a, b].includes(x) && [a, b].includes(y),
+    );
+    return (
+      fixture && {
+        ...fixture,
+        key: { id, round: fixture.round, slot: fixture.slot },
+      }
+    );
   };
   /** `games` are from the winner's side. Gives the match's `{ id }`. */
   async function enter(winner, loser, { by = organiser, games = WIN } = {}) {
     const { key, a } = await between(winner, loser);
     const { matchId } = await by.api.tournaments.score({
       ...key,
-      games: a === winner ? games : games.map((game) => ({ a: game.b, b: game.a })),
+      games:
+        a === winner ? games : games.map((game) => ({ a: game.b, b: game.a })),
     });
     return { id: matchId };
   }
   const walkover = async (winner, loser, by = organiser) =>
-    by.api.tournaments.walkover({ ...(await between(winner, loser)).key, winnerId: seed(winner).id });
+    by.api.tournaments.walkover({
+      ...(await between(winner, loser)).key,
+      winnerId: seed(winner).id,
+    });
 
-  return { id, chatId, organiser, players, seed, read, between, enter, walkover };
+  return {
+    id,
+    chatId,
+    organiser,
+    players,
+    seed,
+    read,
+    between,
+    enter,
+    walkover,
+  };
 }

@@ -138,7 +138,9 @@ const tournamentSchema = summarySchema.extend({
   round: z.number().describe("The one asked for, or the first still in play"),
   fixtures: z
     .array(fixtureSchema)
-    .describe("All of a knockout. Of a round robin, that round's, your own, and those that wait for you as its organiser"),
+    .describe(
+      "All of a knockout. Of a round robin, that round's, your own, and those that wait for you as its organiser",
+    ),
   standings: z.array(standingSchema).describe("Of a round robin, best first"),
 });
 export type Tournament = z.infer<typeof tournamentSchema>;

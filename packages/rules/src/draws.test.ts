@@ -33,7 +33,9 @@ test.each(upTo(64, 4))("a knockout of %i is drawn by seed", (size) => {
   expect(fixtures).toHaveLength(lines - 1);
   expect(sorted(first.flatMap(({ a, b }) => [a, b]))).toEqual(upTo(size));
   expect([first[0].a, first.at(-1).b]).toEqual([1, 2]);
-  expect(byes.every(({ outcome, winner }) => outcome === "bye" && winner)).toBe(true);
+  expect(byes.every(({ outcome, winner }) => outcome === "bye" && winner)).toBe(
+    true,
+  );
   expect(sorted(byes.map(({ winner }) => winner))).toEqual(upTo(lines - size));
 
   // If the favourites win, each round holds exactly the best seeds.
@@ -65,7 +67,10 @@ test.each(upTo(64, 3))("in a round robin of %i all meet once", (size) => {
     const seeds = fixtures
       .filter((fixture) => fixture.round === round)
       .flatMap(({ a, b }) => [a, b]);
-    expect([seeds.length, new Set(seeds).size]).toEqual([size - (size % 2), size - (size % 2)]);
+    expect([seeds.length, new Set(seeds).size]).toEqual([
+      size - (size % 2),
+      size - (size % 2),
+    ]);
   }
 });
 

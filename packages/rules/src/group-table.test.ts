@@ -19,13 +19,21 @@ const played = (a, b, gamesA, gamesB, margin = 6) => ({
 function order(seeding, results) {
   const fixtures = results.split(", ").map((result) => {
     const [a, b, ...numbers] = result.split(/[- ]/);
-    return played(seeding.indexOf(a) + 1, seeding.indexOf(b) + 1, ...numbers.map(Number));
+    return played(
+      seeding.indexOf(a) + 1,
+      seeding.indexOf(b) + 1,
+      ...numbers.map(Number),
+    );
   });
-  return groupTable(fixtures).map(({ seed }) => seeding[seed - 1]).join("");
+  return groupTable(fixtures)
+    .map(({ seed }) => seeding[seed - 1])
+    .join("");
 }
 
 test("two who are level are split by their own match, whatever their games overall", () => {
-  expect(order("DCBA", "A-B 3-2, A-C 3-2, D-A 3-0, B-C 3-0, B-D 3-0, C-D 3-2")).toBe("ABCD");
+  expect(
+    order("DCBA", "A-B 3-2, A-C 3-2, D-A 3-0, B-C 3-0, B-D 3-0, C-D 3-2"),
+  ).toBe("ABCD");
 });
 
 test("three who are level are split by games ratio, then points ratio, then seed", () => {
@@ -56,7 +64,9 @@ test("a win is 2 points, a played loss 1 and a walkover loss 0", () => {
 });
 
 test("any table lists everyone once, by points, and a tied pair by their match", () => {
-  const scores = fc.infiniteStream(fc.constantFrom([2, 0], [2, 1], [1, 2], [0, 2]));
+  const scores = fc.infiniteStream(
+    fc.constantFrom([2, 0], [2, 1], [1, 2], [0, 2]),
+  );
   fc.assert(
     fc.property(fc.integer({ min: 3, max: 64 }), scores, (size, stream) => {
       const fixtures = drawFixtures("round_robin", size).map(({ a, b }) =>
@@ -68,8 +78,12 @@ test("any table lists everyone once, by points, and a tied pair by their match",
       expect(new Set(table.map(({ seed }) => seed)).size).toBe(size);
       expect(points).toEqual(points.toSorted((x, y) => y - x));
       for (const level of new Set(points)) {
-        const tied = table.filter((row) => row.points === level).map(({ seed }) => seed);
-        const meeting = fixtures.find(({ a, b }) => tied.includes(a) && tied.includes(b));
+        const tied = table
+          .filter((row) => row.points === level)
+          .map(({ seed }) => seed);
+        const meeting = fixtures.find(
+          ({ a, b }) => tied.includes(a) && tied.includes(b),
+        );
         if (tied.length === 2) expect(meeting.winner).toBe(tied[0]);
       }
     }),

@@ -34,11 +34,21 @@ const mayDecide = (draw, fixture) =>
   !fixtureProblem("score", draw, { ...fixture, result: null }, ORGANISER);
 
 const EVENTS = {
-  report: (fixture) => fixture.outcome ? fixture : { ...fixture, matchId: "match" },
+  report: (fixture) =>
+    fixture.outcome ? fixture : { ...fixture, matchId: "match" },
   firstWins: (fixture) => won(fixture, "a"),
   secondWins: (fixture) => won(fixture, "b"),
-  walkover: (fixture) => ({ ...won(fixture, "b"), outcome: "walkover", matchId: null }),
-  bothAbsent: (fixture) => ({ ...fixture, outcome: "walkover", winner: null, matchId: null }),
+  walkover: (fixture) => ({
+    ...won(fixture, "b"),
+    outcome: "walkover",
+    matchId: null,
+  }),
+  bothAbsent: (fixture) => ({
+    ...fixture,
+    outcome: "walkover",
+    winner: null,
+    matchId: null,
+  }),
 };
 
 function apply(draw, size, [event, pick]) {
@@ -49,23 +59,33 @@ function apply(draw, size, [event, pick]) {
   // Within the first rounds of a large round robin, so that events meet on one fixture.
   const allowed = draw.fixtures
     .slice(0, 63)
-    .filter((fixture) => event === "void" ? fixture.matchId : mayDecide(draw, fixture));
+    .filter((fixture) =>
+      event === "void" ? fixture.matchId : mayDecide(draw, fixture),
+    );
   const fixture = allowed[pick % allowed.length];
   if (fixture)
-    save(draw, event === "void" ? afterVoid(draw, fixture) : EVENTS[event](fixture));
+    save(
+      draw,
+      event === "void" ? afterVoid(draw, fixture) : EVENTS[event](fixture),
+    );
 }
 
 function isSound(draw, fixture) {
   const { a, b, outcome, winner, slot } = fixture;
-  const next = draw.format === "knockout" && fixtureAt(draw.fixtures, spotAfter(fixture));
+  const next =
+    draw.format === "knockout" && fixtureAt(draw.fixtures, spotAfter(fixture));
   if (next && next[slot % 2 ? "b" : "a"] !== winner) return false;
   if (outcome) return winner === null || playsIn(fixture, winner);
-  const waitsOnAbsentee = a && b && draw.absent.some((seed) => playsIn(fixture, seed));
+  const waitsOnAbsentee =
+    a && b && draw.absent.some((seed) => playsIn(fixture, seed));
   return winner === null && !waitsOnAbsentee && !next?.outcome;
 }
 
 const histories = fc.array(
-  fc.tuple(fc.constantFrom("removal", "void", ...Object.keys(EVENTS)), fc.nat(10_000)),
+  fc.tuple(
+    fc.constantFrom("removal", "void", ...Object.keys(EVENTS)),
+    fc.nat(10_000),
+  ),
   { minLength: 10, maxLength: 150, size: "max" },
 );
 
@@ -74,27 +94,34 @@ const sizes = Array.from({ length: 62 }, (_, index) => index + 3);
 test.each([
   ...sizes.slice(1).map((size) => ["knockout", size]),
   ...sizes.map((size) => ["round_robin", size]),
-])("a %s of %i can finish after any results, removals and corrections", (format, size) => {
-  fc.assert(
-    fc.property(histories, (history) => {
-      const draw = tournament(format, size);
-      for (const step of history) {
-        const wasComplete = isComplete(draw);
-        apply(draw, size, step);
-        expect(draw.fixtures.find((each) => !isSound(draw, each))).toBeUndefined();
-        if (wasComplete) expect(isComplete(draw)).toBe(true);
-      }
-      for (let round = 1; round <= 6; round++) {
-        draw.fixtures = draw.fixtures.map((fixture) =>
-          !fixture.outcome && mayDecide(draw, fixture) ? won(fixture, "a") : fixture,
-        );
-        save(draw);
-      }
-      expect(isComplete(draw)).toBe(true);
-    }),
-    { numRuns: size <= 16 ? 12 : 3 },
-  );
-});
+])(
+  "a %s of %i can finish after any results, removals and corrections",
+  (format, size) => {
+    fc.assert(
+      fc.property(histories, (history) => {
+        const draw = tournament(format, size);
+        for (const step of history) {
+          const wasComplete = isComplete(draw);
+          apply(draw, size, step);
+          expect(
+            draw.fixtures.find((each) => !isSound(draw, each)),
+          ).toBeUndefined();
+          if (wasComplete) expect(isComplete(draw)).toBe(true);
+        }
+        for (let round = 1; round <= 6; round++) {
+          draw.fixtures = draw.fixtures.map((fixture) =>
+            !fixture.outcome && mayDecide(draw, fixture)
+              ? won(fixture, "a")
+              : fixture,
+          );
+          save(draw);
+        }
+        expect(isComplete(draw)).toBe(true);
+      }),
+      { numRuns: size <= 16 ? 12 : 3 },
+    );
+  },
+);
 
 test("two absentees send their next opponent through", () => {
   const draw = tournament("knockout", 4);
@@ -107,7 +134,10 @@ test("two absentees send their next opponent through", () => {
 test("a void reopens a fixture, unless the winner's next has a result or all is over", () => {
   const draw = tournament("knockout", 4);
   save(draw, won(draw.fixtures[0], "a"), won(draw.fixtures[1], "b"));
-  expect(afterVoid(draw, draw.fixtures[0])).toMatchObject({ outcome: null, winner: null });
+  expect(afterVoid(draw, draw.fixtures[0])).toMatchObject({
+    outcome: null,
+    winner: null,
+  });
 
   const stands = { outcome: "played", winner: 1, matchId: null };
   save(draw, EVENTS.report(draw.fixtures[2]));

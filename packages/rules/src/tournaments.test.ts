@@ -17,22 +17,24 @@ const open = {
 };
 
 test("now < deadline ≤ start", () => {
-  const fault = (entryDeadline) => scheduleProblem({ ...open, entryDeadline }, now)?.field;
-  expect([0, 1, HOUR, HOUR + 1].map((wait) => fault(after(now, wait)))).toEqual([
-    "entryDeadline", undefined, undefined, "entryDeadline",
-  ]);
+  const fault = (entryDeadline) =>
+    scheduleProblem({ ...open, entryDeadline }, now)?.field;
+  expect([0, 1, HOUR, HOUR + 1].map((wait) => fault(after(now, wait)))).toEqual(
+    ["entryDeadline", undefined, undefined, "entryDeadline"],
+  );
 });
 
 test("the rating range is inclusive, and entries close at the deadline", () => {
-  expect([1099, 1100, 1300, 1301].map((rating) => entryBar(open, rating, now))).toEqual([
-    "out_of_range", null, null, "out_of_range",
-  ]);
+  expect(
+    [1099, 1100, 1300, 1301].map((rating) => entryBar(open, rating, now)),
+  ).toEqual(["out_of_range", null, null, "out_of_range"]);
   expect(entryBar(open, 1200, after(open.entryDeadline, -1))).toBeNull();
   expect(entryBar(open, 1200, open.entryDeadline)).toBe("closed");
 });
 
 test("it starts at or after its time, with 4 for a knockout and 3 for a round robin", () => {
-  const canStart = (facts, at = open.startsAt) => !startProblem({ ...open, ...facts }, at);
+  const canStart = (facts, at = open.startsAt) =>
+    !startProblem({ ...open, ...facts }, at);
   expect(canStart({})).toBe(true);
   expect(canStart({}, after(open.startsAt, -1))).toBe(false);
   expect(canStart({ entrantCount: 3 })).toBe(false);

@@ -138,6 +138,6 @@ export function startProblem(
   if (entrantCount < FEWEST_TO_START[format])
     return `A ${FORMAT_NAMES[format].toLowerCase()} needs ${FEWEST_TO_START[format]} entrants to start.`;
   return millis(startsAt) > now.getTime()
-    ? "You can start the tournament once its start time has come."
+    ? "The draw can be made at the start time."
     : null;
 }

@@ -39,7 +39,7 @@ const PLANS: Plan[] = [
     table: "Park am Gleisdreieck",
     format: "knockout",
     maxPlayers: 8,
-    inDays: -6,
+    inDays: -1,
     entrants: "Lena Roth, Sam Okoro, Alex Kern, Tara Engel, Nam Tran",
     matchesPlayed: 4,
   },

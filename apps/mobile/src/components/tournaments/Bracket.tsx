@@ -77,7 +77,7 @@ function Connector({
     { left: left + half, top: end, width: half, height: 1 },
   ];
   // Two lines share their last stroke, and the marked one lies on top.
-  const zIndex = color === "edge" ? 0 : 1;
+  const zIndex = color === "accent" ? 1 : 0;
   return strokes.map((stroke, index) => (
     <View
       key={index}
@@ -105,7 +105,13 @@ function Tree({
   const fixtures = tournament.fixtures.filter(({ round }) => round >= first);
   const path = pathOf(fixtures, roundCount, seed);
   const isOnPath = (spot: Spot): boolean => Boolean(fixtureAt(path, spot));
-  const focus = cornerOf(latestOf(fixtures, seed) ?? { round: first, slot: 0 });
+  const focus = cornerOf(
+    latestOf(fixtures, seed) ??
+      fixtures.find(({ outcome }) => !outcome) ?? {
+        round: roundCount,
+        slot: 0,
+      },
+  );
 
   return (
     <CentredScroll horizontal centre={GUTTER + focus.left - GAP.x / 2}>
@@ -133,7 +139,7 @@ function Tree({
                 color={
                   isOnPath(fixture) && isOnPath(spotAfter(fixture))
                     ? "accent"
-                    : "edge"
+                    : "outline"
                 }
               />
             ))}

@@ -115,9 +115,7 @@ export function FixtureScoreScreen(params: {
 
   return (
     <DetailScreen title="Match result">
-      <Loaded query={useTournament(params.id, spot.round)}>
-        {renderForm}
-      </Loaded>
+      <Loaded query={useTournament(params.id, spot.round)}>{renderForm}</Loaded>
     </DetailScreen>
   );
 }

@@ -37,7 +37,7 @@ function Cells({
       size={size}
       tone={toneOf(column)}
       medium={toneOf(column) === "accent"}
-      numberOfLines={1}
+      numberOfLines={HEADINGS[column] === "Player" ? 2 : 1}
       maxFontSizeMultiplier={1.15}
       className={COLUMNS[column]}
     >
@@ -67,7 +67,7 @@ function StandingLine({
     <Touch
       label={`${position}. ${name}, ${counted(points, "point")}, won ${won}, lost ${lost}, games ${games}`}
       onPress={() => openScreen("player", entrant.id)}
-      className={`min-h-11 flex-row items-center border-x border-b border-hairline px-3 ${isMe ? "bg-accent-tint" : "bg-card"}`}
+      className={`min-h-11 flex-row items-center border-x border-b border-hairline px-3 py-1 ${isMe ? "bg-accent-tint" : "bg-card"}`}
     >
       <Cells
         size="sm"

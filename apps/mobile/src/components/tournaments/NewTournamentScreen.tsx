@@ -41,8 +41,7 @@ export function NewTournamentScreen(): ReactNode {
       if (table) create.run(tournamentFields({ ...draft, table }, me.rating));
     },
     // The field at fault may be scrolled out of sight.
-    onSubmitInvalid: () =>
-      void toast({ text: "Check the marked fields.", tone: "problem" }),
+    onSubmitInvalid: () => void toast({ text: "Check the marked fields." }),
   });
   const values = useStore(form.store, (state) => state.values);
   const leave = useLeaveGuard(values.name !== "");

@@ -97,7 +97,7 @@ function PlayFooter({ tournament, actions, onOpen }: Props): ReactNode {
   if (!next) return review && <Footer {...review} />;
   return (
     <Footer
-      label={`Enter result ${against(next)}`}
+      label={review ? "Enter your result" : `Enter result ${against(next)}`}
       secondary={review}
       onPress={() => actions.score(next)}
     />

@@ -24,6 +24,8 @@ interface Props {
   tournament: Tournament;
 }
 
+const unbroken = (words: string): string => words.replaceAll(" ", "\u00a0");
+
 function Champion({
   tournament,
   winner,
@@ -65,7 +67,11 @@ export function TournamentHead({ tournament }: Props): ReactNode {
         <Tag {...statusTag(tournament, now)} />
       </View>
       <Text size="sm" tone="muted" numberOfLines={2}>
-        {dotted(location.name, FORMAT_NAMES[format], fieldInWords(tournament))}
+        {dotted(
+          location.name,
+          FORMAT_NAMES[format],
+          unbroken(fieldInWords(tournament)),
+        )}
       </Text>
     </Card>
   );

@@ -76,5 +76,5 @@ export const recruitmentInWords = (
   visibility: Tournament["visibility"],
 ): string =>
   visibility === "private"
-    ? "Invites players in range within 25 km, who can then see it and join."
-    : "Tells players in range within 25 km, once.";
+    ? "Invites players within 25 km whose rating fits. They can then see it."
+    : "Tells players within 25 km whose rating fits.";
