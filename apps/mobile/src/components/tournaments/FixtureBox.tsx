@@ -42,6 +42,7 @@ function Line({
   const won = gamesWon(games)[side];
   const hasWon = seed !== null && seed === winner;
   const isFaded = seed === null || (outcome !== null && !hasWon);
+  const quietTone = outcome ? "muted" : "amber";
   const withoutPlay = hasWon && a && b ? "w/o" : "";
   return (
     <View
@@ -69,7 +70,7 @@ function Line({
       <Text
         size={games.length > 0 ? "sm" : "xs"}
         medium
-        tone={hasWon ? "accent" : outcome ? "muted" : "amber"}
+        tone={hasWon ? "accent" : quietTone}
         maxFontSizeMultiplier={LARGEST_TEXT}
       >
         {games.length > 0 ? won : withoutPlay}
