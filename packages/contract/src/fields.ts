@@ -20,10 +20,15 @@ export const instant = z.iso.datetime({ offset: true }).regex(/^[1-8]/);
 export const ownId = z.string().meta({ format: "uuid" });
 export const ownInstant = z.string().meta({ format: "date-time" });
 
-export const point = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-});
+// PostgreSQL fails on a product that is too small to hold, where JavaScript gives 0.
+const degrees = (limit: number): z.ZodNumber =>
+  z
+    .number()
+    .min(-limit)
+    .max(limit)
+    .overwrite((value) => (Math.abs(value) < 1e-9 ? 0 : value));
+
+export const point = z.object({ lat: degrees(90), lng: degrees(180) });
 
 /** Where distances are measured from. Left out, it is the player's home. */
 export const origin = point

@@ -14,7 +14,9 @@ import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from "@edgeball/contract/fields";
 
 import { callOf } from "./call";
 
-const PHOTO_UPLOAD = /\/photos?$/;
+const isPhotoUpload = (request: IncomingMessage, path: string): boolean =>
+  /\/photos?$/.test(path) &&
+  /^multipart\//i.test(request.headers["content-type"] ?? "");
 
 function explain(error: unknown, log: Logger): ErrorBody {
   const isBadInput = error instanceof ORPCError && error.code === "BAD_REQUEST";
@@ -83,14 +85,11 @@ export function createRestHandler(
   );
 
   return async (request, response, path) => {
-    const { matched } = await (PHOTO_UPLOAD.test(path) ? photo : json).handle(
-      request,
-      response,
-      {
-        prefix: "/api",
-        context: { ...context, call: callOf(request, trustedProxies) },
-      },
-    );
+    const handler = isPhotoUpload(request, path) ? photo : json;
+    const { matched } = await handler.handle(request, response, {
+      prefix: "/api",
+      context: { ...context, call: callOf(request, trustedProxies) },
+    });
     return matched;
   };
 }
