@@ -8,15 +8,23 @@ import {
   ROLES,
 } from "@edgeball/rules/players";
 
-import { line, ownInstant, photoFile } from "./fields";
+import { done, line, ownInstant, photoFile } from "./fields";
 import { playerSchema } from "./profiles";
 import { route } from "./route";
+
+export const DELETED_NAME = "Deleted player";
+
+/** The sections of the text "delete-account" that the app shows before it deletes. */
+export const DELETION_HEADINGS = { goes: "What goes", stays: "What stays" };
 
 export const profileForm = z.object({
   displayName: line(
     NAME_LENGTH.min,
     NAME_LENGTH.max,
     `A name has ${NAME_LENGTH.min} to ${NAME_LENGTH.max} characters.`,
+  ).refine(
+    (name) => name.toLowerCase() !== DELETED_NAME.toLowerCase(),
+    "That name is kept for deleted accounts.",
   ),
   homePlaceId: line(1, 100, "Choose your home area."),
   level: z.enum(LEVELS, "Choose your level."),
@@ -47,6 +55,13 @@ const meSchema = playerSchema.extend({
 });
 export type Me = z.infer<typeof meSchema>;
 
+const deletionSchema = done.extend({
+  isStillLinkedToApple: z
+    .boolean()
+    .describe("Apple's token could not be revoked"),
+});
+export type Deletion = z.infer<typeof deletionSchema>;
+
 export const me = {
   create: route("account", "POST", "/me", "Set up your profile")
     .input(profileForm)
@@ -60,6 +75,9 @@ export const me = {
   )
     .input(profileChanges)
     .output(meSchema),
+  remove: route("account", "DELETE", "/me", "Delete your account").output(
+    deletionSchema,
+  ),
   setPhoto: route("player", "PUT", "/me/photo", "Set your photo")
     .input(z.object({ file: photoFile }))
     .output(meSchema),

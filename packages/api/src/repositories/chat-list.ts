@@ -13,8 +13,8 @@ import { iso, only, param, prepared } from "./sql";
 
 const viewer = param("viewerId");
 
-// The chat's own numbers answer at once, unless a block may hide some of its messages.
-const seesAll = sql`(${chats.kind} = 'direct' or cardinality(${blockedWith(viewer)}) = 0)`;
+// The chat's own numbers answer at once, unless some of its messages are erased or a block may hide them.
+const seesAll = sql`(${chats.kind} = 'direct' or (not ${chats.hasGaps} and cardinality(${blockedWith(viewer)}) = 0))`;
 const shownMessages = sql`from ${messages} where ${messages.chatId} = ${chats.id} and ${isShownToViewer}`;
 
 const unread = sql<number>`case when ${seesAll} then ${chats.lastSeq} - ${chatMembers.readSeq}

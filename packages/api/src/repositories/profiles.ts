@@ -1,4 +1,4 @@
-import { eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import type { Me } from "@edgeball/contract/me";
@@ -57,8 +57,10 @@ const ownProfile = prepared((db) =>
     .prepare("own_profile"),
 );
 
-export const selectMe = (db: Db, id: string): Promise<Me> =>
-  ownProfile(db).execute({ id }).then(only);
+export async function selectMe(db: Db, id: string): Promise<Me | undefined> {
+  const [me] = await ownProfile(db).execute({ id });
+  return me;
+}
 
 /** Undefined if the account has a profile already. */
 export async function insertProfile(
@@ -73,13 +75,17 @@ export async function insertProfile(
   return created?.id;
 }
 
+/** A deleted profile stays as it is. */
 export async function updateProfileRow(
   db: Db,
   id: string,
   changes: Partial<NewProfile>,
 ): Promise<void> {
   if (Object.values(changes).every((value) => value === undefined)) return;
-  await db.update(profiles).set(changes).where(eq(profiles.id, id));
+  await db
+    .update(profiles)
+    .set(changes)
+    .where(and(eq(profiles.id, id), isNull(profiles.deletedAt)));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { deleteAccount } from "../services/deletion/account";
 import {
   changePhoto,
   changeProfile,
@@ -13,6 +14,9 @@ export const meRoutes = {
   get: player.me.get.handler(({ context }) => readMe(context)),
   update: player.me.update.handler(({ context, input }) =>
     changeProfile(context, input),
+  ),
+  remove: account.me.remove.handler(({ context }) =>
+    deleteAccount(context, context.account.authId),
   ),
   setPhoto: player.me.setPhoto.handler(({ context, input }) =>
     changePhoto(context, input.file),

@@ -29,6 +29,8 @@ export const chats = pgTable(
     firstId: profileRef(),
     secondId: profileRef(),
     lastSeq: integer().notNull().default(0),
+    /** A deleted player's messages were taken out, so some numbers have no message. */
+    hasGaps: boolean().notNull().default(false),
     activeAt: instant().notNull(),
   },
   (table) => [

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -37,5 +38,8 @@ export const invitations = pgTable(
   (table) => [
     primaryKey({ columns: [table.eventId, table.profileId] }),
     index("invitations_by_profile").on(table.profileId, table.createdAt),
+    index("invitations_waiting_by_inviter")
+      .on(table.inviterId)
+      .where(sql`${table.isWaiting}`),
   ],
 );

@@ -7,6 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uuid,
   varchar,
 } from "drizzle-orm/pg-core";
 
@@ -23,11 +24,14 @@ export const rememberedAnswers = pgTable(
     key: text().notNull(),
     fingerprint: text().notNull(),
     answer: json(),
+    /** The players whom the answer shows. Deleting one of them erases it. */
+    playerIds: uuid().array().notNull().default([]),
     createdAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.authId, table.key] }),
     index("remembered_answers_by_age").on(table.createdAt),
+    index("remembered_answers_by_player").using("gin", table.playerIds),
   ],
 );
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { router } from "expo-router";
 
 import { palette } from "@edgeball/ui";
 
 import { useMe, useSignOut } from "../../lib/auth/me";
 import { useOverlays } from "../../lib/runtime/hooks";
-import { EnvelopeIcon, SignOutIcon } from "../icons";
+import { EnvelopeIcon, SignOutIcon, TrashIcon } from "../icons";
 import { Row } from "../Row";
 import { Section } from "../Section";
 import { Text } from "../Text";
@@ -37,6 +38,13 @@ export function AccountSection(): ReactNode {
             onConfirm: signOut,
           })
         }
+      />
+      <Row
+        icon={TrashIcon}
+        iconColor="red"
+        tone="red"
+        title="Delete account"
+        onPress={() => router.push("/settings/delete-account")}
       />
     </Section>
   );

@@ -1,13 +1,21 @@
 import type { Article } from "@edgeball/contract/about";
+import { DELETION_HEADINGS } from "@edgeball/contract/me";
 
 import type { Operator } from "../../context";
 import { mailLink } from "./mail-link";
 
-export const WHAT_GOES =
-  "We erase your e-mail address, sign-ins, name, photos, home area, notes, friendships, direct chats and your messages in groups. Your requests and games are cancelled, your open fixtures are forfeited, and you leave the rankings.";
+export const WHAT_GOES = [
+  "Your e-mail address, sign-ins, name, home area, notes and photos are erased, including your photos of tables.",
+  "Your friendships, blocks, direct chats and messages in groups are erased, for the other players too.",
+  "Your requests and games are cancelled, and your open fixtures are forfeited. You leave your leagues and the rankings.",
+];
 
-export const WHAT_STAYS =
-  "Your results stay in your opponents' histories, under “Deleted player”. Tables that you added stay on the map. A league or tournament that you run passes to its earliest other member.";
+export const WHAT_STAYS = [
+  "Your results and rating stay in your opponents' histories, under “Deleted player”.",
+  "Tables that you added or edited stay on the map.",
+  "A league or tournament that you run passes to its earliest other member.",
+  "A message or note that you reported stays with the moderators.",
+];
 
 export const deletionGuide = (operator?: Operator): Article => ({
   lead: "You can delete your Edgeball account at any time. It can't be undone.",
@@ -25,7 +33,7 @@ export const deletionGuide = (operator?: Operator): Article => ({
       ],
       link: mailLink(operator),
     },
-    { heading: "What goes", paragraphs: [WHAT_GOES] },
-    { heading: "What stays", paragraphs: [WHAT_STAYS] },
+    { heading: DELETION_HEADINGS.goes, paragraphs: WHAT_GOES },
+    { heading: DELETION_HEADINGS.stays, paragraphs: WHAT_STAYS },
   ],
 });

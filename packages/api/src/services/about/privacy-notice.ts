@@ -55,7 +55,7 @@ export const privacyNotice = (operator?: Operator): Article => ({
     },
     {
       heading: "When you delete your account",
-      paragraphs: [WHAT_GOES, WHAT_STAYS],
+      paragraphs: [WHAT_GOES.join(" "), WHAT_STAYS.join(" ")],
     },
     {
       heading: "Your rights",

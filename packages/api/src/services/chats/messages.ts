@@ -68,6 +68,8 @@ export async function sendMessage(
   } catch (error) {
     const repeated = await sentBefore(ctx, draft);
     if (repeated) return repeated;
+    // The chat may have just gone with a deleted account.
+    await memberChat(ctx, draft.chatId);
     throw error;
   }
 }

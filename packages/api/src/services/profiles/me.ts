@@ -51,6 +51,13 @@ function homeAt(place: PlaceRow): Partial<NewProfile> {
   };
 }
 
+/** Refuses if the account was deleted during this call, which also undoes the call's changes. */
+async function ownProfile(ctx: Context, id: string): Promise<Me> {
+  const me = await selectMe(ctx.db, id);
+  if (!me) throw new Refusal("UNAUTHORIZED", "Your account is deleted.");
+  return me;
+}
+
 export async function setUpProfile(
   ctx: AccountContext,
   { homePlaceId, ...form }: ProfileForm,
@@ -65,11 +72,11 @@ export async function setUpProfile(
     createdAt: ctx.now(),
   });
   if (!id) throw new Refusal("CONFLICT", "Your profile is set up already.");
-  return selectMe(ctx.db, id);
+  return ownProfile(ctx, id);
 }
 
 export const readMe = (ctx: PlayerContext): Promise<Me> =>
-  selectMe(ctx.db, ctx.viewer.id);
+  ownProfile(ctx, ctx.viewer.id);
 
 export const changeProfile = (
   outer: PlayerContext,
