@@ -181,3 +181,38 @@ test("twenty wrong codes are the limit, and right or malformed ones do not count
   await expectRefusal(join({ code }), "TOO_MANY_REQUESTS", /wrong codes/);
   expect((await ana.api.invites.preview({ code })).isIn).toBe(true);
 });
+
+test("a private tournament takes the same path, and shows to whoever keeps its code", async ({
+  world,
+}) => {
+  const [ana, ben, cem] = await world.players(3);
+  await world.befriend(ana, ben);
+  const { startsAt } = world.window();
+  const { id } = await ana.api.tournaments.create({
+    name: "Club Cup",
+    visibility: "private",
+    locationId: (await world.table()).id,
+    startsAt,
+    entryDeadline: startsAt,
+    format: "knockout",
+    bestOf: 3,
+    maxPlayers: 4,
+    recruit: false,
+  });
+  const event = { kind: "tournament", id };
+  const { code } = await ana.api.invites.send({
+    ...event,
+    profileIds: [ben.id],
+  });
+
+  expect(await questionsOf(ben)).toEqual([
+    { type: "tournament_invitation", id },
+  ]);
+  expect((await ben.api.invites.accept(event)).isIn).toBe(true);
+
+  await expectRefusal(cem.api.tournaments.get({ id }), "NOT_FOUND");
+  expect((await cem.api.invites.keep({ code })).isIn).toBe(false);
+  expect((await cem.api.tournaments.get({ id })).name).toBe("Club Cup");
+  await expectNoInvitation(cem);
+  expect((await cem.api.invites.join({ code })).playerCount).toBe(2);
+});
