@@ -43,9 +43,15 @@ export const PLAYER_NAMES = PLAYERS.map(({ name }) => name);
 export const emailOf = (name: string): string =>
   `${toSearchKey(name).split(" ")[0]}@example.com`;
 
+export const MODERATOR = "Aylin Kaya";
+
+/** They are in no league, tournament or ranking, so suspending them spoils nothing else. */
+export const TROUBLEMAKERS = { rude: "Rocco Stahl", spammer: "Bat Bargains" };
+
 export const TEST_LOGINS = PLAYER_NAMES.slice(0, 4).map((name) => ({
   name,
   email: emailOf(name),
+  isModerator: name === MODERATOR,
 }));
 
 export const hasPlayers = async (ctx: Context): Promise<boolean> =>
@@ -53,7 +59,14 @@ export const hasPlayers = async (ctx: Context): Promise<boolean> =>
 
 export async function addPlayers(ctx: Context): Promise<void> {
   const joinedAt = after(ctx.now(), -200 * DAY);
-  for (const [index, { name, neighbourhood }] of PLAYERS.entries()) {
+  const everyone = [
+    ...PLAYERS,
+    ...Object.values(TROUBLEMAKERS).map((name) => ({
+      name,
+      neighbourhood: "Mitte",
+    })),
+  ];
+  for (const [index, { name, neighbourhood }] of everyone.entries()) {
     const authId = `demo-${index}`;
     await ctx.db.insert(authUsers).values({
       id: authId,

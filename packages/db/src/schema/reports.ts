@@ -24,6 +24,7 @@ export const reports = pgTable(
   },
   (table) => [
     index("reports_by_target").on(table.targetId),
+    index("reports_by_reporter").on(table.reporterId),
     index("reports_open")
       .on(table.targetType, table.createdAt)
       .where(sql`${table.status} = 'open'`),

@@ -1,0 +1,1 @@
+export { ModeratorStack as default } from "../../../components/moderation/ModeratorStack";

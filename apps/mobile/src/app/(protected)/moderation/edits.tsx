@@ -1,0 +1,1 @@
+export { SuggestedEditsScreen as default } from "../../../components/moderation/QueueScreens";

@@ -1,0 +1,1 @@
+export { HiddenEditsScreen as default } from "../../../components/moderation/TakenDownScreens";

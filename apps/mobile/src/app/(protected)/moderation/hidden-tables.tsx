@@ -1,0 +1,1 @@
+export { HiddenTablesScreen as default } from "../../../components/moderation/TakenDownScreens";

@@ -1,0 +1,1 @@
+export { NewTablesScreen as default } from "../../../components/moderation/QueueScreens";

@@ -1,0 +1,1 @@
+export { ReportedPlayersScreen as default } from "../../../components/moderation/QueueScreens";

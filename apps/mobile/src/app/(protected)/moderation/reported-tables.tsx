@@ -1,0 +1,1 @@
+export { ReportedTablesScreen as default } from "../../../components/moderation/QueueScreens";

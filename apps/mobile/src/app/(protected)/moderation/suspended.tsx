@@ -1,0 +1,1 @@
+export { SuspendedPlayersScreen as default } from "../../../components/moderation/TakenDownScreens";

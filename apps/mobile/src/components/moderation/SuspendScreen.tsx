@@ -1,0 +1,113 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useForm, useStore } from "@tanstack/react-form";
+import { useQuery } from "@tanstack/react-query";
+
+import { prose } from "@edgeball/contract/fields";
+import type { Player } from "@edgeball/contract/profiles";
+
+import { useAction } from "../../lib/action";
+import { errorOf, required, textProps } from "../../lib/forms";
+import { useLeaveGuard } from "../../lib/leave-guard";
+import { MODERATED } from "../../lib/moderation/decisions";
+import { useApi, useOverlays } from "../../lib/runtime/hooks";
+import { CheckRow } from "../CheckRow";
+import { WarningCircleIcon } from "../icons";
+import { Note } from "../Note";
+import { Body, DetailScreen, Footer } from "../Screen";
+import { Section } from "../Section";
+import { Loaded } from "../States";
+import { TextField } from "../TextField";
+
+const REASONS = [
+  "Abuse or threats",
+  "Spam or scams",
+  "Not showing up for games",
+  "False results",
+  "An offensive name or photo",
+  "Breaking the community rules",
+];
+
+const details = prose(0, 300, "Keep it to 300 characters.");
+
+function SuspendForm({ player }: { player: Player }): ReactNode {
+  const { toast } = useOverlays();
+  const form = useForm({
+    defaultValues: { reason: "", details: "" },
+    onSubmit: ({ value }): void =>
+      suspend.run({
+        id: player.id,
+        reason: `${value.reason}. ${value.details.trim()}`,
+      }),
+  });
+  const leave = useLeaveGuard(
+    useStore(form.store, ({ values }) => values.details !== ""),
+  );
+  const suspend = useAction(useApi().moderation.suspendPlayer.call, {
+    refresh: MODERATED,
+    retry: form.handleSubmit,
+    onDone() {
+      leave();
+      toast({ text: `${player.displayName} is suspended.` });
+    },
+  });
+
+  return (
+    <>
+      <Body>
+        <Note
+          icon={WarningCircleIcon}
+          color="amber"
+          text={`${player.displayName} is signed out, and leaves Play and the rankings. Their coming games are called off.`}
+        />
+        <form.Field name="reason" validators={required("Choose a reason.")}>
+          {(field) => (
+            <Section label="The reason they are given" error={errorOf(field)}>
+              <View role="radiogroup" aria-label="Reason" className="gap-2">
+                {REASONS.map((reason) => (
+                  <CheckRow
+                    key={reason}
+                    role="radio"
+                    title={reason}
+                    checked={reason === field.state.value}
+                    onPress={() => field.handleChange(reason)}
+                  />
+                ))}
+              </View>
+            </Section>
+          )}
+        </form.Field>
+        <form.Field name="details" validators={{ onChange: details }}>
+          {(field) => (
+            <TextField
+              {...textProps(field)}
+              label="Details (optional)"
+              hint="They read this, so give no clue to who reported them."
+              multiline
+            />
+          )}
+        </form.Field>
+      </Body>
+      <Footer
+        label="Suspend player"
+        variant="destructive"
+        needsServer
+        busy={suspend.isBusy}
+        onPress={form.handleSubmit}
+      />
+    </>
+  );
+}
+
+export function SuspendScreen({ id }: { id: string }): ReactNode {
+  const query = useQuery(
+    useApi().moderation.player.queryOptions({ input: { id } }),
+  );
+  return (
+    <DetailScreen title="Suspend player">
+      <Loaded query={query}>
+        {(player) => <SuspendForm player={player} />}
+      </Loaded>
+    </DetailScreen>
+  );
+}

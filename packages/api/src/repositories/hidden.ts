@@ -1,0 +1,137 @@
+import { and, eq, gt, inArray, sql, type SQL } from "drizzle-orm";
+
+import type { ListedEdit, ListedTable } from "@edgeball/contract/moderation";
+import type { Db } from "@edgeball/db";
+import { games } from "@edgeball/db/schema/games";
+import { locations } from "@edgeball/db/schema/locations";
+import { hiddenEdits, hiddenTables } from "@edgeball/db/schema/moderation";
+import { matchRequests } from "@edgeball/db/schema/requests";
+
+import { latestFirst, type AgeSlice } from "./by-age";
+import type { GameRow } from "./games";
+import { placedTableColumns } from "./moderation-reviews";
+import { isOpen, type RequestRow } from "./requests";
+import { iso } from "./sql";
+
+type HiddenTable = typeof hiddenTables.$inferSelect;
+type HiddenEdit = typeof hiddenEdits.$inferSelect;
+
+const tableIsNamed = (name: string): SQL =>
+  sql`strpos(${locations.searchName}, ${name}) > 0`;
+
+export async function insertHiddenTable(
+  db: Db,
+  table: HiddenTable,
+): Promise<void> {
+  await db.insert(hiddenTables).values(table);
+}
+
+export async function takeHiddenTable(
+  db: Db,
+  id: string,
+): Promise<HiddenTable | undefined> {
+  const [taken] = await db
+    .delete(hiddenTables)
+    .where(eq(hiddenTables.id, id))
+    .returning();
+  return taken;
+}
+
+export function selectHiddenTables(
+  db: Db,
+  name: string,
+  slice: AgeSlice,
+): Promise<ListedTable[]> {
+  const { hiddenAt, id } = hiddenTables;
+  const { onward, order } = latestFirst(hiddenAt, id, slice);
+  return db
+    .select({ ...placedTableColumns, since: iso(hiddenAt) })
+    .from(hiddenTables)
+    .innerJoin(locations, eq(locations.id, id))
+    .where(and(tableIsNamed(name), onward))
+    .orderBy(order)
+    .limit(slice.limit);
+}
+
+export async function insertHiddenEdit(
+  db: Db,
+  edit: HiddenEdit,
+): Promise<void> {
+  await db.insert(hiddenEdits).values(edit);
+}
+
+export async function takeHiddenEdit(
+  db: Db,
+  id: string,
+): Promise<HiddenEdit | undefined> {
+  const [taken] = await db
+    .delete(hiddenEdits)
+    .where(eq(hiddenEdits.id, id))
+    .returning();
+  return taken;
+}
+
+export function selectHiddenEdits(
+  db: Db,
+  tableName: string,
+  slice: AgeSlice,
+): Promise<ListedEdit[]> {
+  const { id, changes, addressUnchecked, hiddenAt } = hiddenEdits;
+  const { onward, order } = latestFirst(hiddenAt, id, slice);
+  return db
+    .select({
+      id,
+      changes,
+      addressUnchecked,
+      table: placedTableColumns,
+      confirmations: sql<number>`0`,
+      since: iso(hiddenAt),
+    })
+    .from(hiddenEdits)
+    .innerJoin(locations, eq(locations.id, hiddenEdits.locationId))
+    .where(and(tableIsNamed(tableName), onward))
+    .orderBy(order)
+    .limit(slice.limit);
+}
+
+export const selectOpenRequestsAt = (
+  db: Db,
+  locationId: string,
+  now: Date,
+): Promise<RequestRow[]> =>
+  db
+    .select()
+    .from(matchRequests)
+    .where(
+      and(
+        eq(matchRequests.locationId, locationId),
+        isOpen,
+        gt(matchRequests.endsAt, now),
+      ),
+    );
+
+export const selectUnfinishedGamesAt = (
+  db: Db,
+  locationId: string,
+  now: Date,
+): Promise<GameRow[]> =>
+  db
+    .select()
+    .from(games)
+    .where(
+      and(
+        eq(games.locationId, locationId),
+        inArray(games.status, ["on", "proposed"]),
+        gt(games.endsAt, now),
+      ),
+    );
+
+export const selectHiddenTablesOnPlay = (
+  db: Db,
+  now: Date,
+): Promise<{ id: string }[]> =>
+  db
+    .selectDistinct({ id: hiddenTables.id })
+    .from(hiddenTables)
+    .innerJoin(matchRequests, eq(matchRequests.locationId, hiddenTables.id))
+    .where(and(isOpen, gt(matchRequests.endsAt, now)));
