@@ -15,7 +15,8 @@ export function TestLogins(): ReactNode {
     (await fetch(`${serverUrl}/dev/${path}`)).json();
   const logins = useQuery({
     queryKey: ["test logins"],
-    queryFn: () => ask<{ name: string; email: string }[]>("logins"),
+    queryFn: () =>
+      ask<{ name: string; email: string; isModerator: boolean }[]>("logins"),
   }).data;
   const signIn = useAction(
     (email: string) => ask<SignedIn>(`sign-in?email=${email}`),
@@ -26,10 +27,10 @@ export function TestLogins(): ReactNode {
   return (
     <Section label="Test logins">
       <View className="flex-row flex-wrap gap-2">
-        {logins.map(({ name, email }) => (
+        {logins.map(({ name, email, isModerator }) => (
           <Button
             key={email}
-            label={name}
+            label={isModerator ? `${name} (moderator)` : name}
             variant="secondary"
             size="card"
             className="grow basis-2/5"
