@@ -1,23 +1,6 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
-
 import { defineConfig } from "@playwright/test";
 
-function findChromium() {
-  const onPath = (process.env.PATH ?? "")
-    .split(delimiter)
-    .flatMap((folder) =>
-      ["chromium", "chromium-browser", "google-chrome"].map((name) =>
-        join(folder, name),
-      ),
-    );
-  const path = process.env.CHROMIUM_PATH || onPath.find(existsSync);
-  if (!path)
-    throw new Error(
-      "Chromium is not on PATH. Install it, or set CHROMIUM_PATH.",
-    );
-  return path;
-}
+import { findChromium } from "@edgeball/dev-server/browser-build";
 
 export default defineConfig({
   testDir: "browser",

@@ -1,35 +1,12 @@
 import { test as base, expect } from "@playwright/test";
-import sirv from "sirv";
 
-import { basemapRoutes } from "@edgeball/dev-server/basemap";
-import { withDevRoutes } from "@edgeball/dev-server/dev-routes";
+import { besideApi } from "@edgeball/dev-server/browser-build";
 
-import { BROWSER_BUILD } from "./browser-build";
 import { createWorld } from "./world";
 
-const SERVER_PATH = /^\/(api|open|about)\//;
-
 /** A world that also serves the browser build of the app. */
-export function createBrowserWorld(overrides = {}, devRoutes = {}) {
-  const serveApp = sirv(BROWSER_BUILD, { single: true });
-  return createWorld({
-    ...overrides,
-    extend: (listener, ctx) =>
-      withDevRoutes(
-        (request, response) =>
-          (SERVER_PATH.test(request.url) ? listener : serveApp)(
-            request,
-            response,
-          ),
-        {
-          "/dev/logins": () => [],
-          "/dev/push": () => [],
-          ...basemapRoutes(ctx, process.env.DATA_DIR),
-          ...devRoutes,
-        },
-      ),
-  });
-}
+export const createBrowserWorld = (overrides = {}, devRoutes = {}) =>
+  createWorld({ ...overrides, extend: besideApi(devRoutes) });
 
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

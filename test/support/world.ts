@@ -3,6 +3,8 @@ import { io } from "socket.io-client";
 
 import { sweeps } from "@edgeball/api";
 import { toSearchKey } from "@edgeball/api/lib/search-key";
+import { rooms } from "@edgeball/api/ports/realtime";
+import { authenticate } from "@edgeball/api/services/auth/sessions";
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
 import { createApiClient } from "@edgeball/contract/client";
 import { locations } from "@edgeball/db/schema/locations";
@@ -64,15 +66,19 @@ export async function createWorld(overrides = {}) {
     });
     const events = [];
     sockets.push(connection);
-    connection.onAny((event, payload) => events.push({ event, payload }));
+    connection.onAny(
+      (event, payload) => event !== "marker" && events.push({ event, payload }),
+    );
     await new Promise((resolve, reject) =>
       connection.once("connect", resolve).once("connect_error", reject),
     );
     return Object.assign(connection, {
       events,
       async heard(name) {
-        // Whatever was emitted before this round trip arrives before its answer.
-        await connection.emitWithAck("message:send", null);
+        // Events keep their order, so whatever was emitted before this marker arrives before it.
+        const { sessionId } = await authenticate(ctx, token);
+        ctx.realtime.emit([rooms.session(sessionId)], "marker", {});
+        await new Promise((resolve) => connection.once("marker", resolve));
         return events
           .filter(({ event }) => event === name)
           .map(({ payload }) => payload);

@@ -5,7 +5,14 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { CommandError } from "@edgeball/server/command";
 
-const BROWSER_ENTRY = new URL("../../browser/", import.meta.url);
+export const BROWSER_ENTRY = new URL("../../browser/", import.meta.url);
+
+/** The browser entry needs nothing of Expo's services. */
+export const EXPO_SETTINGS = {
+  EXPO_OFFLINE: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+  EXPO_NO_TELEMETRY: "1",
+};
 
 /** Asks for the bundle once, so that the first visit does not wait for it. */
 async function warmUp(appUrl: string): Promise<void> {
@@ -29,9 +36,7 @@ export async function startBrowserApp(
       env: {
         ...process.env,
         EXPO_PUBLIC_SERVER_URL: serverUrl,
-        EXPO_OFFLINE: "1",
-        EXPO_UNSTABLE_HEADLESS: "1",
-        EXPO_NO_TELEMETRY: "1",
+        ...EXPO_SETTINGS,
       },
     },
   );

@@ -1,0 +1,66 @@
+import { execSync } from "node:child_process";
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+import sirv from "sirv";
+
+import type { ServerOptions } from "@edgeball/server";
+import { CommandError } from "@edgeball/server/command";
+
+import { basemapRoutes } from "./basemap";
+import { BROWSER_ENTRY, EXPO_SETTINGS } from "./browser-app";
+import { withDevRoutes, type DevRoutes } from "./dev-routes";
+
+const SERVER_PATH = /^\/(api|open|about)\//;
+
+export function findChromium(): string {
+  const onPath = (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap((folder) =>
+      ["chromium", "chromium-browser", "google-chrome"].map((name) =>
+        join(folder, name),
+      ),
+    );
+  const path = process.env.CHROMIUM_PATH || onPath.find(existsSync);
+  if (!path)
+    throw new CommandError(
+      "Chromium is not on PATH. Install it, or set CHROMIUM_PATH.",
+    );
+  return path;
+}
+
+/** The browser entry as static files, for tests and the benchmark. With KEEP_BUILD set, the last build serves again. */
+export function buildBrowserApp(): void {
+  if (process.env.KEEP_BUILD) return;
+  execSync("npx expo export --platform web --no-minify", {
+    cwd: BROWSER_ENTRY,
+    stdio: ["ignore", "ignore", "inherit"],
+    env: {
+      ...process.env,
+      ...EXPO_SETTINGS,
+      EXPO_PUBLIC_SERVER_URL: undefined,
+    },
+  });
+}
+
+/** Serves that build beside the API. */
+export function besideApi(devRoutes: DevRoutes = {}): ServerOptions["extend"] {
+  const serveApp = sirv(fileURLToPath(new URL("dist", BROWSER_ENTRY)), {
+    single: true,
+  });
+  return (listener, ctx) =>
+    withDevRoutes(
+      (request, response) =>
+        (SERVER_PATH.test(request.url ?? "") ? listener : serveApp)(
+          request,
+          response,
+        ),
+      {
+        "/dev/logins": () => [],
+        "/dev/push": () => [],
+        ...basemapRoutes(ctx, process.env.DATA_DIR),
+        ...devRoutes,
+      },
+    );
+}
