@@ -1,35 +1,29 @@
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { FixtureResult } from "@edgeball/contract/tournaments";
 import type { Db } from "@edgeball/db";
 import { matches } from "@edgeball/db/schema/matches";
-import { fixtures } from "@edgeball/db/schema/tournaments";
 import type { Fixture } from "@edgeball/rules/draws";
 
-import { iso, param, prepared } from "./sql";
+import { iso, only, param, prepared } from "./sql";
+
+// Fixtures travel as one JSON value both ways, since a round robin of 64 has 2,016 of them.
 
 const ofTournament = prepared((db) =>
   db
     .select({
-      round: fixtures.round,
-      slot: fixtures.slot,
-      a: fixtures.a,
-      b: fixtures.b,
-      outcome: fixtures.outcome,
-      winner: fixtures.winner,
-      games: fixtures.games,
-      matchId: fixtures.matchId,
+      all: sql<Fixture[] | null>`json_agg(fixture order by round, slot)`,
     })
-    .from(fixtures)
-    .where(eq(fixtures.tournamentId, param("id")))
-    .orderBy(fixtures.round, fixtures.slot)
+    .from(
+      sql`(select round, slot, a, b, outcome, winner, games, match_id as "matchId"
+        from fixtures where tournament_id = ${param("id")}) fixture`,
+    )
     .prepare("tournament_fixtures"),
 );
 
-export const selectFixtures = (db: Db, id: string): Promise<Fixture[]> =>
-  ofTournament(db).execute({ id });
+export const selectFixtures = async (db: Db, id: string): Promise<Fixture[]> =>
+  only(await ofTournament(db).execute({ id })).all ?? [];
 
-/** They travel as one JSON value, since a round robin of 64 has 2,016 of them. */
 export async function upsertFixtures(
   db: Db,
   tournamentId: string,
