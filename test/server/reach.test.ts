@@ -227,6 +227,28 @@ describe("a friends-only player", () => {
     await expectRefusal(stranger.api.requests.join({ id }), "NOT_FOUND");
   });
 
+  test("lets no stranger in by turning them down", async ({ world }) => {
+    const [shy, stranger] = await world.players(2);
+    const [first, second] = [await world.post(shy), await world.post(shy)];
+    await stranger.api.requests.join({ id: first.id });
+    const { chatId } = await stranger.api.requests.join({ id: second.id });
+    const socket = await stranger.socket();
+    const { refId } = await socket.emitWithAck("match:propose", {
+      chatId,
+      locationId: first.locationId,
+      ...world.window(),
+    });
+    await shy.api.me.update({ contactPref: "friends_only" });
+
+    await shy.api.games.decline({ id: refId });
+    await shy.api.requests.release({ id: first.id });
+    await shy.api.requests.cancel({ id: second.id });
+
+    expect(
+      await socket.emitWithAck("message:send", { chatId, text: "Why not?" }),
+    ).toMatchObject({ error: { code: "FRIENDS_ONLY" } });
+  });
+
   test("can join others and be answered", async ({ world }) => {
     const [shy, stranger] = await Promise.all([
       world.player({ contactPref: "friends_only" }),

@@ -32,6 +32,9 @@ export const MESSAGE_KINDS = [
 ] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
+/** These turn the other player down, so they invite no answer. */
+export const REBUFFS: LineKind[] = ["declined", "released", "called_off"];
+
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_GROUP_NAME_LENGTH = 40;
 export const MAX_GROUP_MEMBERS = 50;
@@ -41,7 +44,7 @@ export interface Addressee {
   isActive: boolean;
   isFriend: boolean;
   isBlocked: boolean;
-  /** They have written or acted in the pair's direct chat. */
+  /** They have written or acted in the pair's direct chat, other than by a rebuff. */
   hasSpoken: boolean;
 }
 

@@ -13,6 +13,7 @@ import {
 import type { Message } from "@edgeball/contract/chats";
 import type { Db } from "@edgeball/db";
 import { chatMembers, chats, messages } from "@edgeball/db/schema/chats";
+import { REBUFFS } from "@edgeball/rules/chat";
 
 import { blockedWith, isBlockedWith } from "./relations";
 import { iso, only, param, prepared } from "./sql";
@@ -58,7 +59,7 @@ const appendMessage = prepared((db) => {
     db
       .update(chatMembers)
       .set({
-        hasSpoken: true,
+        hasSpoken: sql`${chatMembers.hasSpoken} or ${param("kind")}::text <> all(${sql.param(REBUFFS)})`,
         readSeq: sql`case when ${hasReadAll} then ${seq} else ${chatMembers.readSeq} end`,
       })
       .where(
