@@ -38,12 +38,15 @@ test("a decline is silent, and asking again does not ask twice", async ({
   const [ana, ben] = await world.players(2);
   await ana.api.friends.add({ profileId: ben.id });
   expect(await friendshipsOf(ben)).toEqual(["received"]);
-  const socket = await ana.socket();
+  const [socket, ownSocket] = [await ana.socket(), await ben.socket()];
 
   await ben.api.friends.remove({ profileId: ana.id });
   await ana.api.friends.add({ profileId: ben.id });
 
   expect(await socket.heard("stale")).toEqual([]);
+  expect(await ownSocket.heard("stale")).toContainEqual({
+    resources: ["friends", "profiles"],
+  });
   expect([await friendshipsOf(ana), await friendshipsOf(ben)]).toEqual([
     ["sent"],
     [],

@@ -239,6 +239,18 @@ test("an alert is off until chosen, and keeps its filters around home", async ({
   expect(await inboxOf(ben)).toHaveLength(1);
 });
 
+test("turning the alert on also turns its kind back on", async ({ world }) => {
+  const [ana, ben] = await world.players(2);
+  await ben.api.me.update({ mutedKinds: ["alerts", "games"] });
+
+  await ben.api.alerts.set({ radiusKm: 5 });
+  await world.post(ana);
+  await world.runJobs();
+
+  expect(await inboxOf(ben)).toMatchObject([{ kind: "alerts" }]);
+  expect(await ben.api.me.get()).toMatchObject({ mutedKinds: ["games"] });
+});
+
 test("an alert sends at most three a day, even when it is toggled", async ({
   world,
 }) => {

@@ -22,7 +22,7 @@ export function usePlayAlert(): AlertSwitch {
       isOn
         ? alerts.set.call({ ...criteria, radiusKm: filters.radiusKm })
         : alerts.remove.call(),
-    { refresh: ["alerts"] },
+    { refresh: ["alerts", "me"] },
   );
   return { alert: data?.alert ?? null, set: run };
 }

@@ -111,5 +111,6 @@ export const unfriend = (
       { type: "friend_request", id: otherId },
       viewerId,
     );
+    markStale(ctx, [viewerId], "friends", "profiles");
     return readProfile(ctx, otherId);
   });

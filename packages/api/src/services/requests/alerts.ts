@@ -13,7 +13,7 @@ import {
   selectViewedRequest,
 } from "../../repositories/requests";
 import { notify } from "../notifications/notify";
-import { originOf } from "../profiles/me";
+import { changeProfile, originOf, readMe } from "../profiles/me";
 import { inTransaction } from "../transaction";
 
 export const readAlert = async (ctx: PlayerContext): Promise<AlertState> => ({
@@ -25,6 +25,12 @@ export async function turnAlertOn(
   form: AlertForm,
 ): Promise<AlertState> {
   const { radiusKm, types = [], minRating = null, maxRating = null } = form;
+  // With its kind switched off, the alert would never be heard.
+  const { mutedKinds } = await readMe(ctx);
+  if (mutedKinds.includes("alerts"))
+    await changeProfile(ctx, {
+      mutedKinds: mutedKinds.filter((kind) => kind !== "alerts"),
+    });
   await upsertAlert(ctx.db, {
     ...originOf(ctx),
     profileId: ctx.viewer.id,
