@@ -7,7 +7,7 @@ import type {
 import type { FakeData } from "./data";
 
 /** The socket in process, with the same event names. A test plays the server's side. */
-export function createChatEmitter(data: FakeData) {
+export function createChatEmitter(data: FakeData, connects = true) {
   let listener: ChatListener;
   let losesNextEvent = false;
 
@@ -34,7 +34,7 @@ export function createChatEmitter(data: FakeData) {
 
   const connect: ConnectChat = (_token, connecting) => {
     listener = connecting;
-    listener.onConnectionChange(true);
+    if (connects) listener.onConnectionChange(true);
     return {
       close() {},
       async emit(event, payload) {

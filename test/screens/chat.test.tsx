@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { aChat, aPlayer, someData } from "../fakes/data";
@@ -5,10 +6,10 @@ import { press, renderApp, see, type } from "../support/render-app";
 
 const mara = aPlayer("Mara Vogt");
 
-async function openChat() {
+async function openChat(options) {
   const data = someData({ chats: [aChat(mara)] });
   const chatId = data.chats[0].id;
-  const app = renderApp(data, { path: `/chat/${chatId}` });
+  const app = renderApp(data, { path: `/chat/${chatId}`, ...options });
   await see(/First time meeting/);
   return { ...app, data, chatId };
 }
@@ -35,6 +36,45 @@ test("while disconnected, the text stays in the box", async () => {
   await see("Reconnecting…");
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("Are you there?");
   expect(data.messages).toEqual([]);
+
+  await act(async () => chat.setConnected(true));
+  await press("Send");
+  await see(/· Sent$/);
+  expect(screen.queryByText(/^Not connected/)).toBeNull();
+});
+
+test("a message sent before the first handshake ends waits for it", async () => {
+  const { chat, data } = await openChat({ connects: false });
+
+  await type("Message", "On my way");
+  await press("Send");
+  await see("Sending…");
+  expect(screen.queryByText("Reconnecting…")).toBeNull();
+  expect(data.messages).toEqual([]);
+
+  await act(async () => chat.setConnected(true));
+  await see(/· Sent$/);
+});
+
+test("a first handshake that never ends counts as a lost connection", async () => {
+  await openChat({ connects: false });
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await see("Reconnecting…");
+});
+
+test("a read receipt does not hide what changed while the chat was closed", async () => {
+  const { chat, chatId, data } = await openChat();
+  await press("Back");
+  await see("1216 ELO");
+
+  data.chats[0].contactBar = "unavailable";
+  await act(async () => {
+    chat.emit("stale", { resources: ["chats"] });
+    chat.emit("chat:read", { chatId, seq: 1 });
+  });
+  await act(async () => router.push(`/chat/${chatId}`));
+
+  await see("You can't message this player.");
 });
 
 test("a message that was lost on its way can be retried", async () => {

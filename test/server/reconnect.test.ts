@@ -110,6 +110,49 @@ test("a failed handshake does not end reconnection", async ({ world }) => {
   expect(onSessionEnded).not.toHaveBeenCalled();
 });
 
+test("a session that runs out under an open socket ends at the next message", async ({
+  world,
+}) => {
+  const [ana, ben] = await world.players(2);
+  const { id } = await ana.api.chats.open({ profileId: ben.id });
+  const onSessionEnded = vi.fn();
+  const client = chatClient(world.url, ana, onSessionEnded);
+  const conversation = client.conversations.of(id);
+  conversation.send("first", "Sent before the handshake");
+  await expect
+    .poll(() => conversation.store.getState().messages)
+    .toMatchObject([{ clientId: "first" }]);
+
+  await world.sql("update auth_sessions set expires_at = '2020-01-01'");
+  conversation.send("second", "Too late");
+
+  await expect
+    .poll(() => onSessionEnded.mock.calls)
+    .toMatchObject([[{ code: "UNAUTHORIZED" }]]);
+});
+
+test("older messages that failed to load can be asked for again", async ({
+  world,
+}) => {
+  const [ana, ben] = await world.players(2);
+  const { id: chatId } = await ana.api.chats.open({ profileId: ben.id });
+  const socket = await ben.socket();
+  for (let count = 0; count < 41; count++)
+    await socket.emitWithAck("message:send", { chatId, text: "Hello" });
+  const conversation = chatClient(world.url, ana).conversations.of(chatId);
+  await conversation.sync();
+
+  await world.sql("alter table messages rename to out_of_order");
+  await conversation.loadOlder();
+  await world.sql("alter table out_of_order rename to messages");
+  await conversation.sync();
+  expect(conversation.store.getState().olderFailed).toBe(true);
+
+  await conversation.loadOlder();
+  expect(conversation.store.getState().olderFailed).toBe(false);
+  expect(conversation.store.getState().messages).toHaveLength(41);
+});
+
 test("a token that goes bad ends the session", async ({ world }) => {
   const ana = await world.player();
   const onSessionEnded = vi.fn();

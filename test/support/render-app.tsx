@@ -18,9 +18,9 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 /** The whole app with its phone adapters, on the in-memory API. `routes` adds a feature's part of that API. */
 export function renderApp(
   data,
-  { path = "/", token = "token", routes = {}, device = {} } = {},
+  { path = "/", token = "token", routes = {}, device = {}, connects } = {},
 ) {
-  const chat = createChatEmitter(data);
+  const chat = createChatEmitter(data, connects);
   const stored = new Map();
   const runtime = createRuntime({
     ...phone("https://edgeball.test"),

@@ -9,7 +9,7 @@ import { after, hasEnded, millis, SECOND } from "@edgeball/rules/time";
 
 import { useChat, useConversation } from "../../lib/chat/hooks";
 import { useNow } from "../../lib/clock";
-import { useIsLive, useLiveEvent } from "../../lib/runtime/hooks";
+import { useIsCutOff, useLiveEvent } from "../../lib/runtime/hooks";
 import { PinnedGame } from "../games/PinnedGame";
 import { ArrowClockwiseIcon } from "../icons";
 import { FinishedGame } from "../matches/FinishedGame";
@@ -34,17 +34,17 @@ const lastGame = ({ games }: Chat, now: Date): Game | undefined =>
   );
 
 function Reconnecting(): ReactNode {
-  const isLive = useIsLive();
-  const [wasLive] = useDebounce(isLive, SECOND);
-  return isLive || wasLive ? null : (
+  const isCutOff = useIsCutOff();
+  const [wasCutOff] = useDebounce(isCutOff, SECOND);
+  return isCutOff && wasCutOff ? (
     <StatusStrip icon={ArrowClockwiseIcon} text="Reconnecting…" />
-  );
+  ) : null;
 }
 
 export function ChatScreen({ id }: { id: string }): ReactNode {
   const now = useNow();
   const query = useChat(id);
-  const [{ messages, outbox, olderCursor, error }, conversation] =
+  const [{ messages, outbox, olderCursor, olderFailed, error }, conversation] =
     useConversation(id);
   useLiveEvent(
     "chat:blocked",
@@ -89,6 +89,7 @@ export function ChatScreen({ id }: { id: string }): ReactNode {
                   messages={loaded}
                   outbox={outbox}
                   hasOlder={olderCursor !== null}
+                  olderFailed={olderFailed}
                   conversation={conversation}
                 />
               )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { View, type TextInputKeyPressEvent } from "react-native";
 import { randomUUID } from "expo-crypto";
 import { selectionAsync } from "expo-haptics";
@@ -12,8 +12,9 @@ import { HOUR, millis } from "@edgeball/rules/time";
 import type { Conversation } from "../../lib/chat/conversation";
 import { useDraft } from "../../lib/chat/hooks";
 import { useNow } from "../../lib/clock";
+import type { Toast } from "../../lib/overlays";
 import { useIsOnline } from "../../lib/runtime/connectivity";
-import { useIsLive, useOverlays } from "../../lib/runtime/hooks";
+import { useIsCutOff, useOverlays } from "../../lib/runtime/hooks";
 import { Chip, ChipStrip } from "../Chip";
 import { IconButton } from "../IconButton";
 import { CalendarPlusIcon, PaperPlaneRightIcon } from "../icons";
@@ -31,10 +32,11 @@ export function Composer({
   game?: Game;
   conversation: Conversation;
 }): ReactNode {
-  const { toast } = useOverlays();
+  const { toast, dismiss } = useOverlays();
+  const complaint = useRef<Toast>(undefined);
   const now = useNow();
-  const isLive = useIsLive();
-  const canSend = useIsOnline() && isLive;
+  const isCutOff = useIsCutOff();
+  const canSend = useIsOnline() && !isCutOff;
   const [draft, setDraft] = useDraft(chat.id);
   const hasText = draft.trim() !== "";
 
@@ -42,7 +44,7 @@ export function Composer({
   function send(typed: string): boolean {
     const { data: text, error } = messageText.safeParse(typed);
     if (!text || !canSend) {
-      toast({
+      complaint.current = toast({
         text:
           error?.issues[0]?.message ??
           "Not connected. Send it again in a moment.",
@@ -50,6 +52,7 @@ export function Composer({
       });
       return false;
     }
+    dismiss(complaint.current);
     conversation.send(randomUUID(), text);
     void selectionAsync();
     return true;

@@ -9,6 +9,7 @@ import type { Conversation, Outgoing } from "../../lib/chat/conversation";
 import { inOneLine } from "../../lib/chat/lines";
 import { chatRows, type ChatRow } from "../../lib/chat/rows";
 import { dayName } from "../../lib/words/time";
+import { LinkButton } from "../Button";
 import { ProposalCard } from "../games/ProposalCard";
 import { ShieldCheckIcon } from "../icons";
 import { ResultCard } from "../matches/ResultCard";
@@ -81,6 +82,7 @@ interface Props {
   messages: Message[];
   outbox: Outgoing[];
   hasOlder: boolean;
+  olderFailed: boolean;
   conversation: Conversation;
 }
 
@@ -89,6 +91,7 @@ export function MessageList({
   messages,
   outbox,
   hasOlder,
+  olderFailed,
   conversation,
 }: Props): ReactNode {
   const rows = useMemo(() => chatRows(messages, outbox), [messages, outbox]);
@@ -117,21 +120,23 @@ export function MessageList({
     );
   }
 
+  const older = olderFailed ? (
+    <LinkButton label="Load older messages" onPress={conversation.loadOlder} />
+  ) : (
+    <ActivityIndicator
+      aria-label="Loading older messages"
+      color={palette.muted}
+    />
+  );
+
   return (
     <FlatList
       inverted
       data={rows}
       renderItem={({ item }) => <View className="py-1">{renderRow(item)}</View>}
-      onEndReached={() => hasOlder && conversation.loadOlder()}
+      onEndReached={() => hasOlder && !olderFailed && conversation.loadOlder()}
       ListFooterComponent={
-        hasOlder ? (
-          <ActivityIndicator
-            aria-label="Loading older messages"
-            color={palette.muted}
-          />
-        ) : (
-          <Beginning chat={chat} isEmpty={rows.length === 0} />
-        )
+        hasOlder ? older : <Beginning chat={chat} isEmpty={rows.length === 0} />
       }
       maintainVisibleContentPosition={{
         minIndexForVisible: 0,

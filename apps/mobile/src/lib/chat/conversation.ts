@@ -21,6 +21,7 @@ export interface ConversationState {
   /** Oldest first, with none missing in between. Undefined until loaded. */
   messages?: Message[];
   olderCursor: string | null;
+  olderFailed: boolean;
   outbox: Outgoing[];
   error: Error | null;
 }
@@ -47,6 +48,7 @@ export function createConversation(
   const outbox = unsent.map((item): Outgoing => ({ ...item, state: "failed" }));
   const store = createStore<ConversationState>(() => ({
     olderCursor: null,
+    olderFailed: false,
     outbox,
     error: null,
   }));
@@ -134,10 +136,12 @@ export function createConversation(
     sync,
     receive,
     reload: () => inTurn(loadLatest),
-    loadOlder() {
+    async loadOlder() {
       const cursor = store.getState().olderCursor;
-      return inTurn(async () => {
-        if (!cursor || cursor !== store.getState().olderCursor) return;
+      if (!cursor) return;
+      store.setState({ olderFailed: false });
+      await inTurn(async () => {
+        if (cursor !== store.getState().olderCursor) return;
         const { items, nextCursor } = await api.chats.messages({
           id,
           cursor,
@@ -148,6 +152,9 @@ export function createConversation(
           olderCursor: nextCursor,
         }));
       });
+      store.setState(({ olderCursor }) => ({
+        olderFailed: olderCursor === cursor,
+      }));
     },
     send(clientId, text) {
       store.setState(({ outbox }) => ({

@@ -17,8 +17,9 @@ import { useApi, usePreference, useRuntime } from "../runtime/hooks";
 import type { Conversation, ConversationState } from "./conversation";
 import { refreshUnread } from "./unread";
 
+// A read receipt is written into the held chat, which would make an outdated one pass for fresh.
 export const useChat = (id: string): UseQueryResult<Chat> =>
-  useQuery(useApi().chats.get.queryOptions({ input: { id } }));
+  useQuery(useApi().chats.get.queryOptions({ input: { id }, staleTime: 0 }));
 
 /** Keeps a conversation current, and marks it read while the player is looking at it. */
 export function useConversation(

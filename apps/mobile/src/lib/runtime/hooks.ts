@@ -27,6 +27,12 @@ export const useDevice = (): Device => useRuntime().device;
 export const useOverlays = (): Overlays => useRuntime().overlays;
 export const useIsLive = (): boolean => useStore(useRuntime().live.isConnected);
 
+/** Whether the socket is down, which it is not while the app is still starting. */
+export function useIsCutOff(): boolean {
+  const isStarting = useStore(useRuntime().live.isStarting);
+  return !useIsLive() && !isStarting;
+}
+
 export function useLiveEvent<Event extends ServerEvent>(
   event: Event,
   listener: (payload: ServerPayloads[Event]) => void,
