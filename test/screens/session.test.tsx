@@ -50,6 +50,56 @@ test("a token that the API refuses leads to sign-in", async () => {
   await see("Send code");
 });
 
+test("a session that ends at a form's save gives its reason once, and asks nothing", async () => {
+  const create = refuse("UNAUTHORIZED", "Please sign in again.");
+  renderApp(someData(), {
+    path: `/report?targetType=profile&targetId=${crypto.randomUUID()}`,
+    routes: { reports: { create } },
+  });
+  await press("Spam or scam", "radio");
+  await type("Details (optional)", "Sells rubbers");
+
+  await press("Send report");
+
+  await see("Send code");
+  expect(screen.getAllByText("Please sign in again.")).toHaveLength(1);
+  expect(screen.queryByText("Leave without saving?")).toBeNull();
+});
+
+test("a save that is answered after sign-out leaves nothing stored", async () => {
+  const data = someData();
+  const update = () => {
+    chat.endSession({ code: "UNAUTHORIZED", message: "Please sign in again." });
+    return data.me;
+  };
+  const { chat, stored } = renderApp(data, {
+    path: "/settings/notifications",
+    routes: { me: { update } },
+  });
+
+  await press(/^Reminders/, "switch");
+
+  await see("Send code");
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect([...stored.values()].join()).not.toContain("alex@example.com");
+});
+
+test("a profile that fails to load after the code was accepted can be retried", async () => {
+  const data = someData();
+  const get = jest
+    .fn(() => data.me)
+    .mockImplementationOnce(refuse("INTERNAL_SERVER_ERROR", "Our fault."));
+  renderApp(data, { token: null, routes: { me: { get } } });
+  await type("E-mail", "alex@example.com");
+  await press("Send code");
+  await type("Code", "123456");
+  await press("Sign in");
+
+  await press("Retry");
+
+  await see("1216 ELO");
+});
+
 test("a token that the socket refuses leads to sign-in with the reason, and nothing stays stored", async () => {
   const { chat, stored } = renderApp(someData());
   await see("1216 ELO");

@@ -40,7 +40,7 @@ export function useAction<Input, Result>(
   write: Write<Input, Result>,
   options: ActionOptions<Input, Result> = {},
 ): Action<Input> {
-  const { overlays, refresh } = useRuntime();
+  const { overlays, refresh, session } = useRuntime();
   // The same input keeps its key until it succeeds, so a retry after a lost answer makes nothing twice.
   const attempt = useRef<{
     input?: string;
@@ -53,17 +53,23 @@ export function useAction<Input, Result>(
     [overlays],
   );
 
+  // An answer that outlives its session must not reach the sign-in screen, or the next player.
+  const currentToken = (): string | null => session.store.getState().token;
+
   const mutation = useMutation({
     mutationFn: (input: Input) =>
       write(input, { context: { idempotencyKey: attempt.current.key } }),
-    async onSuccess(result, input) {
+    onMutate: currentToken,
+    async onSuccess(result, input, token) {
+      if (token !== currentToken()) return;
       void notificationAsync(NotificationFeedbackType.Success);
       void refresh(options.refresh ?? []);
       await options.onDone?.(result, input);
       attempt.current = {};
     },
-    onError(error, input) {
+    onError(error, input, token) {
       attempt.current.isRunning = false;
+      if (token !== currentToken()) return;
       void notificationAsync(NotificationFeedbackType.Error);
       const toast: Toast = { text: causeOf(error), tone: "problem" };
       if (error instanceof Refusal && ERROR_STATUS[error.code] < 500) {

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { openArticle } from "../../lib/about";
+import { useProfile } from "../../lib/auth/me";
 import { useIsOnline } from "../../lib/runtime/connectivity";
 import { useRuntime } from "../../lib/runtime/hooks";
 import { LinkButton } from "../Button";
@@ -10,6 +11,7 @@ import { InfoIcon, WifiSlashIcon } from "../icons";
 import { Logo } from "../Logo";
 import { Note } from "../Note";
 import { Body, Frame } from "../Screen";
+import { Loaded } from "../States";
 import { Text } from "../Text";
 import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";
@@ -23,6 +25,15 @@ export function SignInScreen(): ReactNode {
   const notice = useStore(session.store, (state) => state.notice);
   const isOnline = useIsOnline();
   const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
+  const profile = useProfile();
+
+  // The code is spent, so only the profile is left to wait for or retry.
+  if (profile.isEnabled)
+    return (
+      <Frame>
+        <Loaded query={profile}>{() => null}</Loaded>
+      </Frame>
+    );
 
   return (
     <Frame>

@@ -6,8 +6,9 @@ import type { Player } from "@edgeball/contract/profiles";
 
 import { useAction } from "../../lib/action";
 import { refreshUnread } from "../../lib/chat/unread";
+import { useLeave } from "../../lib/leave-guard";
 import { openRecordMatch } from "../../lib/matches/actions";
-import { goBack, openScreen } from "../../lib/navigation";
+import { openScreen } from "../../lib/navigation";
 import { usePeopleActions } from "../../lib/people/actions";
 import { useOverlays, useRuntime } from "../../lib/runtime/hooks";
 import { MenuButton } from "../Header";
@@ -60,9 +61,10 @@ export function GroupChatMenu({
 }): ReactNode {
   const runtime = useRuntime();
   const { menu, confirm } = runtime.overlays;
+  const closeChat = useLeave();
   const leave = useAction(runtime.api.chats.leave.call, {
     onDone() {
-      goBack();
+      closeChat();
       runtime.conversations.forget(id);
       refreshUnread(runtime);
     },

@@ -8,7 +8,7 @@ import { lengthOf, millis } from "@edgeball/rules/time";
 import { useAction } from "../../lib/action";
 import { useChat } from "../../lib/chat/hooks";
 import { errorOf, required } from "../../lib/forms";
-import { goBack } from "../../lib/navigation";
+import { useLeave } from "../../lib/leave-guard";
 import type { RequestDraft } from "../../lib/requests/draft";
 import {
   suggestedStart,
@@ -34,6 +34,7 @@ function ProposalForm({
   replacesId?: string;
 }): ReactNode {
   const { live } = useRuntime();
+  const leave = useLeave();
   const replaced = chat.games.find(({ id }) => id === replacesId);
   const [defaultValues] = useState((): Pick<RequestDraft, "table" | "when"> => {
     const model = replaced ?? chat.games[0];
@@ -63,7 +64,7 @@ function ProposalForm({
         replacesId,
         clientId: context.idempotencyKey,
       }),
-    { refresh: ["chats"], retry: form.handleSubmit, onDone: goBack },
+    { refresh: ["chats"], retry: form.handleSubmit, onDone: () => leave() },
   );
 
   return (

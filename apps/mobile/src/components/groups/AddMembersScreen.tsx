@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import { useAction } from "../../lib/action";
 import { useChat } from "../../lib/chat/hooks";
-import { goBack } from "../../lib/navigation";
+import { useLeave } from "../../lib/leave-guard";
 import { useApi } from "../../lib/runtime/hooks";
 import { FriendChecklist } from "../people/FriendChecklist";
 import { DetailScreen, Footer } from "../Screen";
@@ -10,9 +10,10 @@ import { Loaded } from "../States";
 
 export function AddMembersScreen({ id }: { id: string }): ReactNode {
   const [memberIds, setMemberIds] = useState<string[]>([]);
+  const leave = useLeave();
   const add = useAction(useApi().chats.addMembers.call, {
     refresh: ["chats"],
-    onDone: goBack,
+    onDone: () => leave(),
   });
   return (
     <DetailScreen title="Add friends">

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { useForm } from "@tanstack/react-form";
+import { useForm, useStore } from "@tanstack/react-form";
 
 import { groupForm, type Chat } from "@edgeball/contract/chats";
 
 import { useAction } from "../../lib/action";
 import { useChat } from "../../lib/chat/hooks";
 import { textProps } from "../../lib/forms";
-import { goBack } from "../../lib/navigation";
+import { useLeaveGuard } from "../../lib/leave-guard";
 import { useApi } from "../../lib/runtime/hooks";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Loaded } from "../States";
@@ -17,10 +17,13 @@ function NameForm({ chat: { id, name } }: { chat: Chat }): ReactNode {
     defaultValues: { name },
     onSubmit: ({ value }): void => rename.run({ id, ...value }),
   });
+  const leave = useLeaveGuard(
+    useStore(form.store, ({ values }) => values.name !== name),
+  );
   const rename = useAction(useApi().chats.rename.call, {
     refresh: ["chats"],
     retry: form.handleSubmit,
-    onDone: goBack,
+    onDone: () => leave(),
   });
   return (
     <>

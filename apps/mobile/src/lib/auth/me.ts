@@ -26,22 +26,27 @@ function noProfileYet(error: unknown): null {
   throw error;
 }
 
+/** The signed-in player's profile, or null before setup. */
+export function useProfile(): UseQueryResult<Me | null> {
+  const { api, session } = useRuntime();
+  return useQuery({
+    ...KEPT_OFFLINE,
+    queryKey: api.me.get.key(),
+    queryFn: () => api.me.get.call().catch(noProfileYet),
+    enabled: useStore(session.store, ({ token }) => token !== null),
+    staleTime: ({ state }) => (state.data === null ? Infinity : 0),
+  });
+}
+
 /** How far the player has come, which decides the screens that exist. */
 export function useStage(): {
   stage: Stage;
   profile: UseQueryResult<Me | null>;
 } {
-  const { api, session } = useRuntime();
+  const { session } = useRuntime();
   const { isRestored, token } = useStore(session.store);
+  const profile = useProfile();
   useEffect(() => void session.restore(), [session]);
-
-  const profile = useQuery({
-    ...KEPT_OFFLINE,
-    queryKey: api.me.get.key(),
-    queryFn: () => api.me.get.call().catch(noProfileYet),
-    enabled: token !== null,
-    staleTime: ({ state }) => (state.data === null ? Infinity : 0),
-  });
 
   if (!token) return { stage: isRestored ? "signedOut" : "starting", profile };
   if (profile.data === undefined) return { stage: "loadingProfile", profile };
