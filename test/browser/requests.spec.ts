@@ -81,6 +81,40 @@ test("Retry after a lost answer posts once", async ({ world, open }) => {
   ]);
 });
 
+test("a save that is answered after the player has moved on closes no other screen", async ({
+  world,
+  open,
+}) => {
+  const page = await fillRequest(world, open);
+  const held = [];
+  await page.route("**/api/match-requests", (route) => held.push(route));
+  await tap(page, "Post request");
+  await tap(page, "Back");
+  await tap(sheet(page), "Discard");
+  await tap(page, "Chats");
+
+  await held[0].continue();
+
+  await see(page, "Posted.");
+  await page.waitForTimeout(300);
+  await expect(page).toHaveURL(/chats$/);
+});
+
+test("an error that is scrolled out of sight is brought into view", async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.player(), {
+    path: "/request/new",
+    viewport: { width: 320, height: 400 },
+  });
+  await page.getByLabel("Note (optional)").click();
+
+  await tap(page, "Post request");
+
+  await expect(text(page, "Choose a table.")).toBeInViewport();
+});
+
 test("leaving a form asks before typed text is lost", async ({
   world,
   open,

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { aPlayer, aRequest, aTable, someData } from "../fakes/data";
@@ -56,6 +57,28 @@ test("an empty list offers the nearest radius that has requests, and a new reque
   data.requests.push(aRequest(aPlayer("Tomek Lis"), park));
   act(() => chat.emit("play:changed", {}));
   await see("Tomek Lis");
+});
+
+test("a sheet closes when a link opens another screen, where a game that is over cannot be cancelled", async () => {
+  const data = someData();
+  const played = aRequest(data.me, park, {
+    status: "matched",
+    joinedBy: mara.id,
+    startsAt: "2026-10-01T16:00:00.000Z",
+    endsAt: "2026-10-01T17:00:00.000Z",
+  });
+  data.requests.push(played);
+  renderApp(data);
+  await press("Filters");
+  await see("Sort by");
+
+  await act(async () => router.push(`/request/${played.id}`));
+
+  await see("This request has ended.");
+  expect(screen.queryByText("Cancel request")).toBeNull();
+  expect(
+    screen.queryByText("Sort by", { includeHiddenElements: true }),
+  ).toBeNull();
 });
 
 test("a returning player posts in two taps, with the last table, type and range", async () => {

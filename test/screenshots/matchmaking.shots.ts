@@ -125,3 +125,22 @@ test("empty and unloaded states", async ({ world, open }) => {
     await capture(page, `${path}-empty`);
   }
 });
+
+test("unloaded chats, people and requests", async ({ world, open }) => {
+  const [ana, ben] = await world.players(2);
+  const { id } = await world.post(ben);
+  const { chatId } = await ana.api.requests.join({ id });
+  const page = await open(ana, { failingCalls: true });
+  for (const [name, path, api] of [
+    ["chats", "chats", /api\/chats/],
+    ["chat", `chat/${chatId}`, /api\/chats\/.*messages/],
+    ["inbox", "inbox", /api\/notifications/],
+    ["friends", "friends", /api\/friends/],
+    ["request", `request/${id}`, /api\/match-requests/],
+  ]) {
+    // The list of chats is kept once it has loaded.
+    await page.route(api, () => {});
+    await page.goto(path);
+    await captureUnloaded(page, name, api);
+  }
+});

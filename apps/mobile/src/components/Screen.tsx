@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -79,9 +80,16 @@ export function DetailScreen({
 }
 
 /** The scrolling part of a screen. It keeps the focused field above the keyboard and the footer. */
-export function Body({ children }: { children: ReactNode }): ReactNode {
+export function Body({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}): ReactNode {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1 }}
       bottomOffset={FOOTER_CLEARANCE}

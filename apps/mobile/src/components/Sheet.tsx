@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import {
   BackHandler,
   Keyboard,
@@ -13,6 +13,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
+import { usePathname } from "expo-router";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette } from "@edgeball/ui";
@@ -74,6 +75,13 @@ export function Sheet({
     });
     return () => back.remove();
   }, []);
+
+  // A notification or a link can open another screen underneath.
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+  useEffect(() => {
+    if (pathname !== openedOn) sheet.current?.dismiss();
+  }, [pathname, openedOn]);
 
   function closeThen(step?: () => void): void {
     nextStep.current = step;

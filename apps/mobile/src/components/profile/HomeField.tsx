@@ -10,7 +10,7 @@ import { homeArea, placeContext } from "../../lib/words/places";
 import { HouseIcon, MagnifyingGlassIcon, MapPinIcon } from "../icons";
 import { Note } from "../Note";
 import { Row } from "../Row";
-import { Section } from "../Section";
+import { FieldError, Section } from "../Section";
 import { Unloaded } from "../States";
 import { SearchBox } from "../TextField";
 
@@ -65,7 +65,6 @@ export function HomeField({ value, error, onChange }: Props): ReactNode {
   return (
     <Section
       label="Home area"
-      error={error}
       hint="Your profile shows only your city. Choosing a neighbourhood puts you in its ranking, where others can see it."
     >
       <SearchBox
@@ -73,6 +72,7 @@ export function HomeField({ value, error, onChange }: Props): ReactNode {
         search={search}
         autoFocus={!value}
       />
+      {error ? <FieldError message={error} /> : null}
       {search.q ? (
         <Matches q={search.q} onChoose={choose} />
       ) : (

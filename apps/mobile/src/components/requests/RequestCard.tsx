@@ -104,7 +104,7 @@ export function RequestCard({
             No longer open
           </Text>
         ) : (
-          <Terms request={request} />
+          <Terms key={request.id} request={request} />
         )}
       </View>
     </Card>

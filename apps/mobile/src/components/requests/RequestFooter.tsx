@@ -3,8 +3,10 @@ import { router } from "expo-router";
 
 import type { MatchRequest } from "@edgeball/contract/requests";
 import { isListed } from "@edgeball/rules/eligibility";
+import { hasEnded } from "@edgeball/rules/time";
 
 import { useOpenChat } from "../../lib/chat/hooks";
+import { useNow } from "../../lib/clock";
 import { useRequestActions } from "../../lib/requests/actions";
 import { useAnswer } from "../../lib/requests/answer";
 import { Footer } from "../Screen";
@@ -18,11 +20,13 @@ export function RequestFooter({
   const actions = useRequestActions();
   const openChat = useOpenChat();
   const isOwn = request.eligibility === "own";
-  const cancel = isOwn && {
-    label: "Cancel request",
-    needsServer: true,
-    onPress: () => actions.cancel(request),
-  };
+  const isOver = hasEnded(request, useNow());
+  const cancel = isOwn &&
+    !isOver && {
+      label: "Cancel request",
+      needsServer: true,
+      onPress: () => actions.cancel(request),
+    };
 
   if (isListed(request.eligibility)) return <Footer {...answer} />;
   if (request.joinedBy) {

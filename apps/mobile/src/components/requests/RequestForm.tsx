@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
 import { useForm, useStore } from "@tanstack/react-form";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import {
   requestNote,
@@ -37,11 +39,18 @@ export function RequestForm({
   const { requests } = useApi();
   const { toast } = useOverlays();
   const [defaultValues] = useState(draft);
+  const body = useRef<KeyboardAwareScrollViewRef>(null);
 
   const form = useForm({
     defaultValues,
     onSubmit({ value }): void {
       if (value.table) save.run(formOf(value, value.table, me.rating));
+    },
+    // From the note, the table's and the time's errors are out of sight.
+    onSubmitInvalid({ value }): void {
+      Keyboard.dismiss();
+      if (requestNote.safeParse(value.note).error) body.current?.scrollToEnd();
+      else body.current?.scrollTo({ y: 0 });
     },
   });
   const values = useStore(form.store, (state) => state.values);
@@ -67,7 +76,7 @@ export function RequestForm({
 
   return (
     <>
-      <Body>
+      <Body ref={body}>
         <form.Field name="type">
           {(field) => (
             <Section label="Type">

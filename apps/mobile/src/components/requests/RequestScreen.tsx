@@ -4,9 +4,10 @@ import { useQuery } from "@tanstack/react-query";
 import type { RequestDetail } from "@edgeball/contract/requests";
 import { WHY_NOT_JOINABLE } from "@edgeball/rules/eligibility";
 import { winChance } from "@edgeball/rules/rating";
-import { lengthOf } from "@edgeball/rules/time";
+import { hasEnded, lengthOf } from "@edgeball/rules/time";
 
 import { useMe } from "../../lib/auth/me";
+import { useNow } from "../../lib/clock";
 import { openScreen } from "../../lib/navigation";
 import { openReport } from "../../lib/people/actions";
 import { useDistanceTo } from "../../lib/position";
@@ -36,7 +37,10 @@ import { Text } from "../Text";
 import { RequestFooter } from "./RequestFooter";
 import { RequestHead } from "./RequestHead";
 
-function stateInWords({ eligibility, status }: RequestDetail): string | null {
+function stateInWords(request: RequestDetail, now: Date): string | null {
+  const { eligibility, status } = request;
+  if (status === "matched" && hasEnded(request, now))
+    return WHY_NOT_JOINABLE.expired;
   if (eligibility === "eligible") return null;
   if (eligibility === "joined") return "You joined this request. Game on.";
   if (eligibility !== "own") return WHY_NOT_JOINABLE[eligibility];
@@ -50,7 +54,7 @@ function Details({ request }: { request: RequestDetail }): ReactNode {
   const me = useMe();
   const { location, creator, note } = request;
   const km = useDistanceTo(location);
-  const state = stateInWords(request);
+  const state = stateInWords(request, useNow());
   const chance =
     creator.id !== me.id
       ? `${Math.round(100 * winChance(me.rating, creator.rating))}%`
