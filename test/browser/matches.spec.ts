@@ -172,6 +172,43 @@ test("a finished game leads to Record match, to the partner's same result, and o
   ]);
 });
 
+test("a stranger's answer opens the form, and Retry after a lost answer records another match once", async ({
+  world,
+  open,
+}) => {
+  const alex = await world.player();
+  const mara = await world.player({ displayName: "Mara Vogt" });
+  const { chatId } = await alex.api.requests.join(await world.post(mara));
+  const page = await open(alex, {
+    path: `/match/new?opponent=${mara.id}`,
+    failingCalls: true,
+  });
+  await tap(page, "Message");
+  const socket = await mara.socket();
+  await socket.emitWithAck("message:send", { chatId, text: "Good game!" });
+  await see(page, "Good game!");
+  await tap(page, "Back");
+
+  await cell(page, 1, "You").click();
+  await page.keyboard.type("511" + "711", { delay: 40 });
+  await record(mara, alex);
+  await tap(page, "Send for confirmation");
+  await see(page, /Mara recorded the same scores at/);
+  await page.route(
+    /\/matches$/,
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await tap(page, "Another match: send mine");
+  await tap(page, "Retry");
+
+  await see(page, "72 hours left");
+  expect(await world.sql("select from matches")).toHaveLength(2);
+  await expect(button(page, "Rematch")).toBeVisible();
+  await mara.api.blocks.add({ profileId: alex.id });
+  await notSee(page, "Rematch");
+});
+
 test("a result typed offline is kept, sent once by Retry, and can be withdrawn", async ({
   world,
   open,

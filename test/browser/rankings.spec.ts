@@ -30,7 +30,7 @@ test("acceptance check 10: a player is listed in City after the third confirmed 
   await see(page, "3 – 0");
 });
 
-test("a long ranking loads as it scrolls, pins the true position, and is there offline after a restart", async ({
+test("a long ranking loads as it scrolls, reopens with one call, pins the true position, and is there offline after a restart", async ({
   world,
   open,
 }) => {
@@ -47,6 +47,14 @@ test("a long ranking loads as it scrolls, pins the true position, and is there o
     });
   }).toPass({ intervals: [100] });
   expect(await button(page, /^Position/).count()).toBeLessThan(50);
+
+  await openTab(page, "Friends");
+  const calls = [];
+  page.on("request", (request) => calls.push(request.url()));
+  await world.sql("update profiles set city = 'Spree'");
+  await openTab(page, "City");
+  await see(page, "Spree");
+  expect(calls.filter((url) => url.includes("rankings/city"))).toHaveLength(1);
 
   await page.waitForFunction(() =>
     sessionStorage.getItem("edgeball.cache")?.includes('"position":1501'),

@@ -102,7 +102,13 @@ test("rankings that are empty, long or not loaded", async ({ world, open }) => {
   await page.reload();
   await see(page, "ranked players");
   await capture(page, "rankings-far-down");
-  await page.route(/\/api\/rankings/, () => {});
-  await openTab(page, "Country");
+  // A kept list would show in place of each of these states.
+  await page.addInitScript(() => {
+    const cache = JSON.parse(sessionStorage.getItem("edgeball.cache"));
+    cache.clientState.queries = cache.clientState.queries.filter(
+      ({ queryHash }) => !queryHash.includes("rankings"),
+    );
+    sessionStorage.setItem("edgeball.cache", JSON.stringify(cache));
+  });
   await captureUnloaded(page, "rankings", /\/api\/rankings/);
 });

@@ -2,51 +2,43 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { MatchSummary } from "@edgeball/contract/matches";
-import { gamesWon, seenFrom } from "@edgeball/rules/scores";
+import { gamesWon } from "@edgeball/rules/scores";
 
 import { useMe } from "../../lib/auth/me";
-import { shortName } from "../../lib/matches/words";
+import { bothSides, shortName } from "../../lib/matches/words";
 import { Text } from "../Text";
 
 /** A line for each player, as on a score card: the points of each game, then the games won. */
 export function GameTable({ match }: { match: MatchSummary }): ReactNode {
   const me = useMe();
-  const lines = [
-    [match.playerA, seenFrom("a", match.games)],
-    [match.playerB, seenFrom("b", match.games)],
-  ] as const;
-
   return (
     <View className="gap-1">
-      {lines.map(([player, games]) => {
-        const won = player.id === match.winnerId;
-        return (
-          <View key={player.id} className="flex-row items-center">
-            <Text medium={won} numberOfLines={1} className="flex-1">
-              {shortName(player, me.id)}
-            </Text>
-            {games.map(({ a, b }, index) => (
-              <Text
-                key={index}
-                size="sm"
-                medium={a > b}
-                tone={a > b ? "ink" : "muted"}
-                className="min-w-7 text-center"
-              >
-                {a}
-              </Text>
-            ))}
+      {bothSides(match, me.id).map(({ player, games, won }) => (
+        <View key={player.id} className="flex-row items-center">
+          <Text medium={won} numberOfLines={1} className="flex-1">
+            {shortName(player, me.id)}
+          </Text>
+          {games.map(({ a, b }, index) => (
             <Text
-              size="lg"
-              medium
-              tone={won ? "accent" : "muted"}
-              className="min-w-8 text-right"
+              key={index}
+              size="sm"
+              medium={a > b}
+              tone={a > b ? "ink" : "muted"}
+              className="min-w-7 text-center"
             >
-              {gamesWon(games).a}
+              {a}
             </Text>
-          </View>
-        );
-      })}
+          ))}
+          <Text
+            size="lg"
+            medium
+            tone={won ? "accent" : "muted"}
+            className="min-w-8 text-right"
+          >
+            {gamesWon(games).a}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }

@@ -23,11 +23,10 @@ interface Props {
 
 export function MatchRow({ match, seenBy }: Props): ReactNode {
   const me = useMe();
-  const { opponent, won, games, ratingDelta } = outcomeFor(
+  const { player, opponent, won, games, ratingDelta } = outcomeFor(
     match,
     seenBy ?? match.winnerId,
   );
-  const winner = outcomeFor(match, opponent.id).opponent;
   const score = scoreText(gamesWon(games));
   const title = seenBy
     ? opponent.displayName
@@ -56,7 +55,7 @@ export function MatchRow({ match, seenBy }: Props): ReactNode {
           {won ? "W" : "L"}
         </Text>
       ) : null}
-      <Avatar player={seenBy ? opponent : winner} size={36} />
+      <Avatar player={seenBy ? opponent : player} size={36} />
       <View className="flex-1">
         <Text numberOfLines={1}>{title}</Text>
         <Text size="xs" tone="muted">

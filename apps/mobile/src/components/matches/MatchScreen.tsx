@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useQuery } from "@tanstack/react-query";
 
 import type { Match } from "@edgeball/contract/matches";
 import {
@@ -21,6 +22,7 @@ import {
   timeLeft,
 } from "../../lib/matches/words";
 import { openScreen } from "../../lib/navigation";
+import { useApi } from "../../lib/runtime/hooks";
 import { capitalised } from "../../lib/words/text";
 import { clockTime, dayName } from "../../lib/words/time";
 import { Button } from "../Button";
@@ -82,10 +84,26 @@ function Countdown({ match }: { match: Match }): ReactNode {
   );
 }
 
+/** Left out where the opponent cannot be written to: blocked, deleted, or for friends only. */
+function RematchFooter({ id }: { id: string }): ReactNode {
+  const { profiles } = useApi();
+  const opponent = useQuery(profiles.get.queryOptions({ input: { id } })).data;
+  const rematch = useRematch();
+  if (opponent?.contactBar) return null;
+  return (
+    <Footer
+      label="Rematch"
+      icon={RepeatIcon}
+      needsServer
+      busy={rematch.isBusy}
+      onPress={() => rematch.run({ profileId: id })}
+    />
+  );
+}
+
 function MatchDetail({ match }: { match: Match }): ReactNode {
   const me = useMe();
   const actions = useMatchActions(match);
-  const rematch = useRematch();
   const { status, context, contextId, contextName } = match;
   const button = { needsServer: true, disabled: actions.isBusy };
 
@@ -105,17 +123,7 @@ function MatchDetail({ match }: { match: Match }): ReactNode {
       status === "disputed"
     )
       return null;
-    return (
-      <Footer
-        label="Rematch"
-        icon={RepeatIcon}
-        needsServer
-        busy={rematch.isBusy}
-        onPress={() =>
-          rematch.run({ profileId: outcomeFor(match, me.id).opponent.id })
-        }
-      />
-    );
+    return <RematchFooter id={outcomeFor(match, me.id).opponent.id} />;
   }
 
   return (

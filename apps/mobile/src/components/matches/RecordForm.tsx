@@ -27,6 +27,8 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
   const [opponent, setOpponent] = useState(given);
   const [isChoosing, setIsChoosing] = useState(!given);
   const [doubted, setDoubted] = useState<NewResult>();
+  // Remembered, so that Retry sends the same call and cannot record the match twice.
+  const isAnotherMatch = useRef(false);
 
   const leaveFor = (matchId: string): void =>
     form.current?.leave(() => router.replace(`/match/${matchId}`));
@@ -50,6 +52,7 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
   const choice = {
     chosenId: opponent?.id,
     onChoose(player: Player): void {
+      if (player.id !== opponent?.id) isAnotherMatch.current = false;
       setOpponent(player);
       setIsChoosing(false);
     },
@@ -84,6 +87,7 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
                 ...score,
                 opponentId: opponent.id,
                 leagueId: league?.id,
+                isAnotherMatch: isAnotherMatch.current,
               })
             }
           />
@@ -94,7 +98,10 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
           opponent={opponent}
           result={doubted}
           onSame={leaveFor}
-          onAnother={() => save.run({ ...doubted, isAnotherMatch: true })}
+          onAnother={() => {
+            isAnotherMatch.current = true;
+            form.current?.submit();
+          }}
           onClose={() => setDoubted(undefined)}
         />
       )}

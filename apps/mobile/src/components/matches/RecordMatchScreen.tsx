@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { WHY_NO_OPPONENT } from "@edgeball/rules/matches";
 
+import { useOpponentBar } from "../../lib/matches/queries";
 import { useApi } from "../../lib/runtime/hooks";
 import { firstName } from "../../lib/words/players";
 import { LockIcon } from "../icons";
@@ -12,12 +13,9 @@ import { Empty, Loaded } from "../States";
 import { RecordForm } from "./RecordForm";
 
 function AgainstPlayer({ id }: { id: string }): ReactNode {
-  const { profiles, matches } = useApi();
+  const { profiles } = useApi();
   const profile = useQuery(profiles.get.queryOptions({ input: { id } }));
-  // Read afresh, since one message from them lifts the bar.
-  const bar = useQuery(
-    matches.career.queryOptions({ input: { id }, staleTime: 0 }),
-  ).data?.opponentBar;
+  const bar = useOpponentBar(id);
 
   return (
     <Loaded query={profile}>

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useState, type ReactNode, type Ref } from "react";
 import { useForm, useStore } from "@tanstack/react-form";
+import { useIsFocused } from "expo-router";
 
 import { scoreSchema, type Score } from "@edgeball/contract/matches";
 import {
@@ -67,6 +68,7 @@ export function ScoreForm({
   onSubmit,
 }: Props): ReactNode {
   const [usualFormat, setUsualFormat] = usePreference(USUAL_FORMAT);
+  const isInFront = useIsFocused();
   const [showsMissing, setShowsMissing] = useState(false);
   const [defaultValues] = useState({
     bestOf: fixedFormat ?? initial?.bestOf ?? usualFormat,
@@ -115,7 +117,7 @@ export function ScoreForm({
           names={names}
           sheet={sheet}
           showsMissing={showsMissing}
-          autoFocus={!initial?.games?.length}
+          autoFocus={isInFront && !initial?.games?.length}
           onChange={(index, game) => {
             setShowsMissing(false);
             form.setFieldValue(`games[${index}]`, game);

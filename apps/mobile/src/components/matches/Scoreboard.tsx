@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Match } from "@edgeball/contract/matches";
-import type { Player } from "@edgeball/contract/profiles";
-import { gamesWon } from "@edgeball/rules/scores";
+import { gamesWon, scoreText } from "@edgeball/rules/scores";
 
 import { useMe } from "../../lib/auth/me";
-import { actorName } from "../../lib/matches/words";
+import { actorName, bothSides, type Outcome } from "../../lib/matches/words";
 import { openScreen } from "../../lib/navigation";
 import { Avatar } from "../Avatar";
 import { Card } from "../Card";
@@ -16,13 +15,7 @@ import { GameTable } from "./GameTable";
 import { RatingDelta } from "./RatingDelta";
 import { StatusTag } from "./StatusTag";
 
-function Corner({
-  player,
-  ratingDelta,
-}: {
-  player: Player;
-  ratingDelta: number | null;
-}): ReactNode {
+function Corner({ player, ratingDelta }: Outcome): ReactNode {
   return (
     <View className="flex-1 items-center">
       <Touch
@@ -48,7 +41,7 @@ function Corner({
 
 export function Scoreboard({ match }: { match: Match }): ReactNode {
   const me = useMe();
-  const won = gamesWon(match.games);
+  const [left, right] = bothSides(match, me.id);
   const isVoid = match.status === "void";
   return (
     <Card className="gap-4">
@@ -61,7 +54,7 @@ export function Scoreboard({ match }: { match: Match }): ReactNode {
         <StatusTag match={match} />
       </View>
       <View className="flex-row items-start gap-1">
-        <Corner player={match.playerA} ratingDelta={match.ratingDeltaA} />
+        <Corner {...left} />
         <Text
           size="display"
           medium
@@ -69,9 +62,9 @@ export function Scoreboard({ match }: { match: Match }): ReactNode {
           maxFontSizeMultiplier={1.2}
           className="pt-2.5"
         >
-          {won.a}–{won.b}
+          {scoreText(gamesWon(left.games))}
         </Text>
-        <Corner player={match.playerB} ratingDelta={match.ratingDeltaB} />
+        <Corner {...right} />
       </View>
       <View className="border-t border-hairline pt-3">
         <GameTable match={match} />

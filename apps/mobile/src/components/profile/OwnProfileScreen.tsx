@@ -8,7 +8,7 @@ import { MAX_PAGE_SIZE } from "@edgeball/contract/fields";
 import { useMe } from "../../lib/auth/me";
 import { openRecordMatch } from "../../lib/matches/actions";
 import { usePages } from "../../lib/pages";
-import { useRanking } from "../../lib/rankings/queries";
+import { useCityPosition } from "../../lib/rankings/queries";
 import { useApi } from "../../lib/runtime/hooks";
 import { homeArea } from "../../lib/words/places";
 import { isNewPlayer } from "../../lib/words/players";
@@ -60,7 +60,7 @@ function UnconfirmedMatches(): ReactNode {
 
 export function OwnProfileScreen(): ReactNode {
   const me = useMe();
-  const position = useRanking("city").data?.me.position;
+  const position = useCityPosition();
   return (
     <TabScreen
       title="Profile"

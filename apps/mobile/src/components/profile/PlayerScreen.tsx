@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useMe } from "../../lib/auth/me";
 import { openRecordMatch } from "../../lib/matches/actions";
-import { useCareer } from "../../lib/matches/queries";
+import { useOpponentBar } from "../../lib/matches/queries";
 import { useApi } from "../../lib/runtime/hooks";
 import { ContactButtons, PlayerMenu } from "../people/PlayerActions";
 import { Body, DetailScreen, Footer } from "../Screen";
@@ -14,9 +14,8 @@ import { IdentityCard } from "./IdentityCard";
 
 export function PlayerScreen({ id }: { id: string }): ReactNode {
   const query = useQuery(useApi().profiles.get.queryOptions({ input: { id } }));
-  const career = useCareer(id).data;
   const isOther = useMe().id !== id && !query.data?.isDeleted;
-  const isOpponent = career?.opponentBar === null;
+  const isOpponent = useOpponentBar(id) === null;
 
   return (
     <DetailScreen

@@ -39,13 +39,13 @@ export function NobodyRanked({ scope, areaName, onScope }: Props): ReactNode {
       <Empty
         icon={HouseIcon}
         title="No neighbourhood chosen"
-        text="If your town has neighbourhoods, make one your home area in Settings to join its ranking."
+        text="If your town has neighbourhoods, make one your home area to join its ranking."
       >
         <Button label="Show my city" onPress={() => onScope("city")} />
         <Button
-          label="Open Settings"
+          label="Change home area"
           variant="secondary"
-          onPress={() => router.push("/settings")}
+          onPress={() => router.push("/settings/profile")}
         />
       </Empty>
     );

@@ -66,7 +66,7 @@ export function RankingsScreen(): ReactNode {
           />
         }
       />
-      {ranking && (
+      {ranking && (scope === "friends" || ranking.areaName !== null) && (
         <View
           role="group"
           aria-label="Your position"

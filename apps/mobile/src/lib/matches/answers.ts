@@ -4,13 +4,13 @@ export const RESULT_ANSWERS: { result: [Answer, Answer] } = {
   result: [
     {
       label: "Confirm",
-      send: (api, id, asOf?: string) => api.matches.confirm.call({ id, asOf }),
+      send: (api, id, asOf) => api.matches.confirm.call({ id, asOf }),
     },
     {
       label: "Dispute",
       warning:
         "The result goes back to be corrected or withdrawn. A second dispute makes the match void.",
-      send: (api, id, asOf?: string) => api.matches.dispute.call({ id, asOf }),
+      send: (api, id, asOf) => api.matches.dispute.call({ id, asOf }),
     },
   ],
 };

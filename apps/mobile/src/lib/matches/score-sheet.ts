@@ -25,6 +25,8 @@ export const typedGames = (games: GameScore[] = []): TypedGame[] =>
     return game ? { a: `${game.a}`, b: `${game.b}` } : BLANK_GAME;
   });
 
+const isBlank = ({ a, b }: TypedGame): boolean => a + b === "";
+
 export const scoreOf = ({ a, b }: TypedGame): GameScore | null =>
   a && b ? { a: Number(a), b: Number(b) } : null;
 
@@ -59,13 +61,14 @@ export function readSheet(bestOf: BestOf, typed: TypedGame[]): ScoreSheet {
   const winner = winningSide(bestOf, games);
   const won = gamesWon(games);
   const needed = games.length + gamesToWin(bestOf) - Math.max(won.a, won.b);
-  const used = typed.map(({ a, b }) => a + b !== "").lastIndexOf(true) + 1;
+  const used = typed.map(isBlank).lastIndexOf(false) + 1;
 
   const rows = typed
     .slice(0, Math.max(needed, used))
     .map((game, index): SheetRow => {
       const score = scoreOf(game);
-      const isSurplus = winner !== null && index >= games.length;
+      const isSurplus =
+        winner !== null && index >= games.length && !isBlank(game);
       const fault = isSurplus ? SURPLUS_GAME : score && gameFault(score);
       const leader = score && (score.a > score.b ? "a" : "b");
       return { game, fault, isSurplus, winner: fault ? null : leader };

@@ -8,6 +8,7 @@ import { HOUR, MINUTE } from "@edgeball/rules/time";
 import { firstName } from "../words/players";
 
 export interface Outcome {
+  player: Player;
   opponent: Player;
   won: boolean;
   /** The player's own points first. */
@@ -15,16 +16,26 @@ export interface Outcome {
   ratingDelta: number | null;
 }
 
-/** The match from one player's side. */
+/** The match from one player's side. An onlooker gets side a. */
 export function outcomeFor(match: MatchSummary, profileId: string): Outcome {
   const side = sideOf(match, profileId);
   const opponent = side === "a" ? match.playerB : match.playerA;
   return {
+    player: side === "a" ? match.playerA : match.playerB,
     opponent,
     won: match.winnerId !== opponent.id,
     games: seenFrom(side, match.games),
     ratingDelta: side === "a" ? match.ratingDeltaA : match.ratingDeltaB,
   };
+}
+
+/** The viewer's side first, whoever recorded, so that a win never reads "1–2". */
+export function bothSides(
+  match: MatchSummary,
+  viewerId: string,
+): [Outcome, Outcome] {
+  const first = outcomeFor(match, viewerId);
+  return [first, outcomeFor(match, first.opponent.id)];
 }
 
 /** "You", or the first name. */

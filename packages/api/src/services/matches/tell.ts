@@ -47,7 +47,7 @@ export const stopAsking = (ctx: Context, { id }: MatchRow): Promise<void> =>
 const ASKING = {
   recorded: "recorded your",
   corrected: "sent the result again as your",
-  reminded: "still waits for your answer, with a day left, on your",
+  reminded: "still waits. You have under a day to confirm or dispute your",
 };
 
 /** Puts the result at the top of its confirmer's inbox. */
@@ -102,15 +102,21 @@ export const tellConfirmed = (
     return `${news} Rating ${signed(delta ?? 0)}.`;
   });
 
-export const tellVoided = (
+export async function tellVoided(
   ctx: Context,
   match: MatchRow,
   reason: VoidReason,
   causedBy?: string,
-): Promise<void> =>
-  tellPlayers(
-    ctx,
-    match,
-    causedBy,
-    () => `and you: the result is void, since ${WHY_VOID[reason]}.`,
-  );
+): Promise<void> {
+  const news = `is void, since ${WHY_VOID[reason]}.`;
+  await tellPlayers(ctx, match, causedBy, () => `and you: the result ${news}`);
+
+  // An organiser who recorded it must know that the fixture may be open again.
+  const knows = [...playersOf(match), causedBy].includes(match.recordedBy);
+  if (!knows && reason !== "overruled")
+    await tell(ctx, match, {
+      to: match.recordedBy,
+      about: match.confirmerId,
+      text: `and their opponent: the result that you recorded ${news}`,
+    });
+}
