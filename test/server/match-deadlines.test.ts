@@ -5,6 +5,7 @@ import { DAY, HOUR, MINUTE } from "@edgeball/rules/time";
 
 import { friends, LOSS, questionsOf, record } from "../support/results";
 import { expectRefusal, inboxOf, race, test } from "../support/server-test";
+import { underWay } from "../support/tournaments";
 
 async function statusAfter(world, wait, { id }) {
   world.advance(wait);
@@ -122,6 +123,19 @@ test("withdrawing makes a result void, and takes its question away", async ({
 
   expect(await questionsOf(ben)).toEqual([]);
   await expectRefusal(ben.api.matches.confirm(waiting), "CONFLICT", /void/);
+});
+
+test("an organiser hears when a result that they recorded becomes void", async ({
+  world,
+}) => {
+  const { organiser, seed, enter } = await underWay(world, 4);
+
+  for (let time = 0; time < 2; time++)
+    await seed(4).api.matches.dispute(await enter(1, 4));
+
+  expect((await inboxOf(organiser))[0].text).toMatch(
+    /you recorded is void, since it was disputed twice/,
+  );
 });
 
 test.for(["deleted_at", "suspended_at"])(

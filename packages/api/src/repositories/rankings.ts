@@ -3,12 +3,10 @@ import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Player } from "@edgeball/contract/profiles";
 import type { Db } from "@edgeball/db";
 import { profiles } from "@edgeball/db/schema/profiles";
-import {
-  MATCHES_TO_BE_RANKED,
-  type RankingScope,
-} from "@edgeball/rules/rating";
+import { isRanked, rankOrder } from "@edgeball/db/schema/rankings";
+import type { RankingScope } from "@edgeball/rules/rating";
 
-import { isActive, playerColumns } from "./profiles";
+import { playerColumns } from "./profiles";
 import { friendsOf } from "./relations";
 import { iso, only, param, prepared } from "./sql";
 
@@ -38,10 +36,6 @@ const IS_IN: Record<RankingScope, SQL> = {
   country: eq(profiles.countryCode, area),
 };
 
-// These two are spelled as in the `profiles_ranked_in_…` indexes.
-const isRanked = sql`${profiles.ratedMatches} >= ${sql.raw(`${MATCHES_TO_BE_RANKED}`)} and ${isActive}`;
-const rankOrder = sql`-${profiles.rating}, -${profiles.ratedMatches}, ${profiles.ratingReachedAt}, ${profiles.id}`;
-
 const givenKey = sql`-${rating}, -${param("ratedMatches")}::int, ${param("reachedAt")}::timestamptz, ${param("id")}::uuid`;
 
 const contenderColumns = {
@@ -63,13 +57,13 @@ const pages = (name: string, start?: SQL) =>
     db
       .select(contenderColumns)
       .from(profiles)
-      .where(and(IS_IN[scope], isRanked, start))
-      .orderBy(rankOrder)
+      .where(and(IS_IN[scope], isRanked(profiles), start))
+      .orderBy(rankOrder(profiles))
       .limit(param("limit"))
       .prepare(`${scope}_ranking_${name}`),
   );
 const firstPage = pages("top");
-const laterPage = pages("page", sql`(${rankOrder}) > (${givenKey})`);
+const laterPage = pages("page", sql`(${rankOrder(profiles)}) > (${givenKey})`);
 
 export const selectContenders = (
   db: Db,
@@ -81,7 +75,7 @@ export const selectContenders = (
 
 // An area's count walks only the players who share the rating. The rest comes from `ranking_counts`.
 const placing = forEachScope((db, scope) => {
-  const ahead = sql`count(*) filter (where (${rankOrder}) < (${givenKey}))`;
+  const ahead = sql`count(*) filter (where (${rankOrder(profiles)}) < (${givenKey}))`;
   const counted = (condition: SQL): SQL =>
     sql`(select coalesce(sum(players), 0) from ranking_counts counts
       where counts.scope = ${scope} and counts.area = ${area} and ${condition})`;
@@ -98,7 +92,7 @@ const placing = forEachScope((db, scope) => {
     .where(
       and(
         IS_IN[scope],
-        isRanked,
+        isRanked(profiles),
         isArea ? sql`-${profiles.rating} = -${rating}` : undefined,
       ),
     )

@@ -17,6 +17,7 @@ import { CONTACT_PREFS, LEVELS, ROLES } from "@edgeball/rules/players";
 import { instant, primaryId, searchKey } from "../columns";
 import { authUsers } from "./auth";
 import { photos } from "./photos";
+import { rankingIndexes } from "./rankings";
 
 export const playerLevel = pgEnum("player_level", LEVELS);
 export const contactPref = pgEnum("contact_pref", CONTACT_PREFS);
@@ -66,6 +67,7 @@ export const profiles = pgTable(
     index("profiles_by_photo")
       .on(table.photoId)
       .where(sql`${table.photoId} is not null`),
+    ...rankingIndexes(table),
     check("profiles_rating_floor", sql`${table.rating} >= 100`),
     check(
       "profiles_have_a_home_until_deleted",
