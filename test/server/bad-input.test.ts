@@ -6,8 +6,8 @@ import { ERROR_STATUS } from "@edgeball/contract/errors";
 import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from "@edgeball/contract/fields";
 
 import { badInputs } from "../support/bad-values";
-import { attempt, OPERATIONS } from "../support/operations";
-import { createClubWorld } from "../support/valid-calls";
+import { createClubWorld } from "../support/club-world";
+import { OPERATIONS, startAttempts } from "../support/operations";
 
 const BAD_BODIES = [
   "",
@@ -19,11 +19,15 @@ const BAD_BODIES = [
 ];
 const BAD_PAYLOADS = [undefined, null, 7, [], Buffer.of(0)];
 
-let world, club, logged, validCall;
+let world, club, trial, logged, validCall;
 beforeAll(async () => {
   ({ world, club, logged, validCall } = await createClubWorld());
+  trial = await startAttempts(world);
 });
-afterAll(() => world.stop());
+afterAll(() => {
+  trial.release();
+  return world.stop();
+});
 
 const isServersFault = (outcome) =>
   ERROR_STATUS[outcome] >= 500 || outcome.startsWith("HTTP 5");
@@ -33,8 +37,7 @@ test.for(OPERATIONS)("$name never fails on bad input", async (operation) => {
   const { caller, input } = await validCall(name);
   const faults = [];
   async function send(given, rawBody) {
-    const { outcome } = await attempt(
-      world,
+    const { outcome } = await trial.attempt(
       operation,
       caller.token,
       given,
@@ -67,7 +70,7 @@ test.for(OPERATIONS)("$name refuses what is too large", async (operation) => {
   const excess = input.file
     ? { file: new File([new Uint8Array(MAX_PHOTO_BYTES + 1)], "photo.jpg") }
     : { padding: "x".repeat(MAX_JSON_BYTES) };
-  const { outcome } = await attempt(world, operation, caller.token, {
+  const { outcome } = await trial.attempt(operation, caller.token, {
     ...input,
     ...excess,
   });

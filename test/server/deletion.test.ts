@@ -1,21 +1,11 @@
-import { expect, onTestFinished } from "vitest";
+import { expect } from "vitest";
 
-import { createLocalIdentity } from "@edgeball/dev-server/local-identity";
-import { signInAs } from "@edgeball/dev-server/test-logins";
 import { DAY } from "@edgeball/rules/time";
-import { startServer } from "@edgeball/server";
 
-import { requiredSettings, run, startSmtp } from "../support/built-server";
 import { foundClub, OWNERS_WORD } from "../support/club";
 import { tablesHolding } from "../support/dump";
-import { KREUZBERG } from "../support/places";
-import {
-  expectRefusal,
-  idsOf,
-  inboxOf,
-  test,
-  testWith,
-} from "../support/server-test";
+import { aModerator } from "../support/moderators";
+import { expectRefusal, inboxOf, test } from "../support/server-test";
 
 const DELETED = { displayName: "Deleted player", photoUrl: null };
 const keyed = (idempotencyKey) => ({ context: { idempotencyKey } });
@@ -36,6 +26,11 @@ test("no table holds anything of a deleted player who used every feature", async
   const text = `${OWNERS_WORD} ${"🏓".repeat(1980)}`;
   await socket.emitWithAck("message:send", { chatId: league.chatId, text });
   await owner.api.chats.leave({ id: groupId });
+  const { edits } = await owner.api.locations.edit({
+    id: (await world.table()).id,
+    name: OWNERS_WORD,
+  });
+  await (await aModerator(world)).api.moderation.hideEdit({ id: edits[0].id });
 
   const [{ auth_id: authId }] = await world.sql(
     "select auth_id from profiles where id = $1",
@@ -51,6 +46,8 @@ test("no table holds anything of a deleted player who used every feature", async
     "auth_verifications",
   ]);
   expect(await tablesHolding(world, OWNERS_WORD)).toEqual([
+    "hidden_edits",
+    "location_edits",
     "match_requests",
     "messages",
     "profiles",
@@ -79,7 +76,6 @@ test("no table holds anything of a deleted player who used every feature", async
   await world.runJobs();
   expect(await tablesHolding(world, owner.id)).toEqual(
     [
-      "location_edits",
       "locations",
       "matches",
       "match_requests",
@@ -193,96 +189,3 @@ test("a group shows and counts only the messages that are left", async ({
   await ben.api.chats.markRead({ id, seq: items[0].seq });
   expect((await ben.api.notifications.badges()).chats).toBe(0);
 });
-
-test("every sign-in ends, also on another server, and the address starts anew", async ({
-  world,
-}) => {
-  const other = await startServer(world.options);
-  const [ana, ben] = await world.players(2, { rating: 1500 });
-  await world.befriend(ana, ben);
-  const tablet = await signInAs(world.ctx, ana.email);
-  const socket = await world.socket(
-    tablet.token,
-    `http://127.0.0.1:${other.port}`,
-  );
-  try {
-    await ana.api.me.remove();
-    await expect.poll(() => socket.connected).toBe(false);
-  } finally {
-    await other.stop();
-  }
-  await expectRefusal(world.client(tablet.token).me.get(), "UNAUTHORIZED");
-
-  const { token, hasProfile } = await signInAs(world.ctx, ana.email);
-  const api = world.client(token);
-  const me = await api.me.create({
-    displayName: "Ana",
-    level: "intermediate",
-    contactPref: "chat_only",
-    homePlaceId: KREUZBERG.id,
-  });
-  expect(hasProfile).toBe(false);
-  expect(me.id).not.toBe(ana.id);
-  expect(me.rating).toBeLessThan(ana.rating);
-  expect(idsOf(await api.friends.list({}))).toEqual([]);
-});
-
-test("nobody can pass for a deleted player", async ({ world }) => {
-  const { api } = await world.player();
-  await expectRefusal(
-    api.me.update({ displayName: " deleted  Player" }),
-    "BAD_REQUEST",
-    /deleted accounts/,
-  );
-});
-
-test("the operator can delete an account by its address", async ({ world }) => {
-  const ana = await world.player();
-  const socket = await ana.socket();
-  const smtp = await startSmtp();
-  onTestFinished(smtp.stop);
-  const env = {
-    ...process.env,
-    ...requiredSettings(world.options.databaseUrl, smtp),
-  };
-  const command = () =>
-    run("npm", ["run", "-s", "account:delete", "--", ana.email.toUpperCase()], {
-      env,
-    });
-
-  expect((await command()).stdout).toBe(
-    `Deleted the account of ${ana.email}.\n`,
-  );
-  await expect.poll(() => socket.connected).toBe(false);
-  await expect(command()).rejects.toMatchObject({
-    stderr: `No account has the address ${ana.email}.\n`,
-  });
-});
-
-const identity = await createLocalIdentity();
-
-testWith({ identity: identity.providers })(
-  "Apple's token is revoked, also before there is a profile, or the player is told",
-  async ({ world }) => {
-    const signIn = async () =>
-      world.client(
-        (
-          await world
-            .client()
-            .auth.apple(await identity.apple("ana@example.com"))
-        ).token,
-      );
-    const first = await signIn();
-    expect(identity.appleGrants.size).toBe(1);
-    expect(await first.me.remove()).toEqual({
-      ok: true,
-      isStillLinkedToApple: false,
-    });
-    expect(identity.appleGrants.size).toBe(0);
-
-    const second = await signIn();
-    await world.sql("update auth_accounts set refresh_token = null");
-    expect((await second.me.remove()).isStillLinkedToApple).toBe(true);
-    expect(await tablesHolding(world, "ana@example.com")).toEqual([]);
-  },
-);

@@ -29,6 +29,7 @@ const INSIDERS = players("NOT_FOUND");
 /** Everyone sees it, except across a block, and its owner changes it. */
 const OWNER = players("FORBIDDEN", "NOT_FOUND");
 const FRIENDS = players("FORBIDDEN");
+const MODERATORS = players("FORBIDDEN");
 
 export const ACCESS_RULES = {
   "system.health": ANYONE,
@@ -149,4 +150,26 @@ export const ACCESS_RULES = {
   "tournaments.walkover": OWNER,
   "tournament:watch": INSIDERS,
   "tournament:unwatch": ANY_PLAYER,
+
+  "moderation.counts": MODERATORS,
+  "moderation.pendingTables": MODERATORS,
+  "moderation.pendingEdits": MODERATORS,
+  "moderation.reportedTables": MODERATORS,
+  "moderation.reportedPlayers": MODERATORS,
+  "moderation.hiddenTables": MODERATORS,
+  "moderation.hiddenEdits": MODERATORS,
+  "moderation.suspendedPlayers": MODERATORS,
+  "moderation.log": MODERATORS,
+  "moderation.table": MODERATORS,
+  "moderation.player": MODERATORS,
+  "moderation.approveTable": MODERATORS,
+  "moderation.hideTable": MODERATORS,
+  "moderation.restoreTable": MODERATORS,
+  "moderation.approveEdit": MODERATORS,
+  "moderation.hideEdit": MODERATORS,
+  "moderation.restoreEdit": MODERATORS,
+  "moderation.suspendPlayer": MODERATORS,
+  "moderation.restorePlayer": MODERATORS,
+  "moderation.resolveReports": MODERATORS,
+  "moderation.removePhoto": MODERATORS,
 };

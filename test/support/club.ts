@@ -27,7 +27,10 @@ async function gather(world) {
 async function addTables(world, { owner }, file) {
   const address = await anAddress(world, owner);
   const { id } = await world.table();
-  await owner.api.locations.edit({ id, lit: true });
+  await owner.api.locations.edit({
+    id,
+    accessNote: `${OWNERS_WORD} has the key`,
+  });
   const { edits, photos } = await owner.api.locations.addPhoto({ id, file });
   return {
     address,

@@ -1,5 +1,6 @@
 import { contract } from "@edgeball/contract";
 import { clientEvents } from "@edgeball/contract/socket";
+import { asDb } from "@edgeball/db";
 
 const routes = Object.entries(contract).flatMap(([resource, procedures]) =>
   Object.entries(procedures).map(([verb, procedure]) => {
@@ -63,31 +64,43 @@ async function overHttp(world, { method, path }, token, input, rawBody) {
   return { outcome: response.ok ? "OK" : code, text };
 }
 
-async function overSocket(world, { name }, token, input) {
-  const socket = await world.socket(token).catch((refusal) => refusal);
-  if (socket instanceof Error) return { outcome: socket.data.code, text: "" };
-  const answer = await socket
-    .emitWithAck(name, input)
-    .catch(() => ({ error: { code: "DISCONNECTED" } }));
-  socket.close();
-  return { outcome: answer.error?.code ?? "OK", text: JSON.stringify(answer) };
-}
-
 /**
- * Gives the answer's `text`, and its `outcome`: "OK" or the error's code. The server works in a
- * transaction that is then undone, so every attempt meets the same data. Make one at a time.
+ * From here on the server works in one transaction, which is undone after each `attempt`, so all
+ * of them meet the same data. Make one at a time, and `release` before the world stops.
  */
-export async function attempt(world, operation, token, input, rawBody) {
-  const send = operation.isEvent ? overSocket : overHttp;
-  const { db } = world.ctx;
-  let answer;
-  await db
-    .transaction(async (transaction) => {
-      world.ctx.db = transaction;
-      answer = await send(world, operation, token, input, rawBody);
-      transaction.rollback();
-    })
-    .catch((error) => answer ?? Promise.reject(error))
-    .finally(() => (world.ctx.db = db));
-  return answer;
+export async function startAttempts(world) {
+  const connection = await world.ctx.db.$client.connect();
+  await connection.query("begin; savepoint untouched");
+  const db = Object.assign(asDb(connection), {
+    transaction: (work) => work(db),
+  });
+  world.ctx.db = db;
+
+  const sockets = new Map();
+  async function socketOf(token) {
+    if (!sockets.get(token)?.connected)
+      sockets.set(token, await world.socket(token));
+    return sockets.get(token);
+  }
+
+  async function overSocket({ name }, token, input) {
+    const answer = await socketOf(token)
+      .then((socket) => socket.emitWithAck(name, input))
+      .catch(({ data }) => ({ error: data ?? { code: "DISCONNECTED" } }));
+    return {
+      outcome: answer.error?.code ?? "OK",
+      text: JSON.stringify(answer),
+    };
+  }
+
+  return {
+    socketOf,
+    /** Gives the answer's `text`, and its `outcome`: "OK" or the error's code. */
+    attempt: (operation, ...call) =>
+      (operation.isEvent
+        ? overSocket(operation, ...call)
+        : overHttp(world, operation, ...call)
+      ).finally(() => connection.query("rollback to untouched")),
+    release: () => connection.release(true),
+  };
 }

@@ -1,13 +1,6 @@
-import { createLocalIdentity } from "@edgeball/dev-server/local-identity";
-import { signInAs } from "@edgeball/dev-server/test-logins";
-import { DAY } from "@edgeball/rules/time";
-import { createLog } from "@edgeball/server/log";
-
-import { foundClub } from "./club";
+import { leagueCalls, resultCalls, tournamentCalls } from "./competition-calls";
 import { POTSDAM } from "./places";
-import { LOSS, WIN } from "./results";
 import { pinNorthOf } from "./tables";
-import { createWorld } from "./world";
 
 const HERE = { lat: 52.5, lng: 13.41 };
 const VISITOR = {};
@@ -137,77 +130,36 @@ function tableCalls({ owner, friend, file, editId, photoId, ...club }) {
   };
 }
 
-function resultCalls({ owner, friend, third, waitingMatchId: id }) {
-  return {
-    "matches.create": [third, { opponentId: owner.id, bestOf: 3, games: WIN }],
-    "matches.get": [friend, { id }],
-    "matches.confirm": [friend, { id }],
-    "matches.dispute": [friend, { id }],
-    "matches.correct": [owner, { id, bestOf: 3, games: LOSS }],
-    "matches.withdraw": [owner, { id }],
-    "matches.unconfirmed": [friend],
-    "matches.against": [friend, { profileId: owner.id }],
-    "matches.opponents": [friend],
-    "matches.career": [friend, { id: owner.id }],
-    "rankings.list": [friend, { scope: "city" }],
+function moderationCalls({ moderator, takenDown, ...club }) {
+  const inputs = {
+    counts: {},
+    pendingTables: {},
+    pendingEdits: {},
+    reportedTables: {},
+    reportedPlayers: {},
+    hiddenTables: {},
+    hiddenEdits: {},
+    suspendedPlayers: {},
+    log: {},
+    table: { id: club.tableId },
+    player: { id: club.owner.id },
+    approveTable: { id: club.pendingTableId },
+    hideTable: { id: club.tableId },
+    restoreTable: { id: takenDown.tableId },
+    approveEdit: { id: club.editId },
+    hideEdit: { id: club.editId },
+    restoreEdit: { id: takenDown.editId },
+    suspendPlayer: { id: club.owner.id, reason: "Insults" },
+    restorePlayer: { id: takenDown.player.id },
+    resolveReports: { ids: [club.reportId] },
+    removePhoto: { id: club.photoId },
   };
-}
-
-function leagueCalls({ owner, friend, third, invitee, league, tournaments }) {
-  const { id, inviteCode: code } = league;
-  const event = { kind: "league", id };
-  return {
-    "leagues.mine": [friend],
-    "leagues.create": [friend, { name: "Office", inviteeIds: [owner.id] }],
-    "leagues.get": [friend, { id }],
-    "leagues.results": [friend, { id }],
-    "leagues.update": [owner, { id, name: "Yard league" }],
-    "leagues.leave": [owner, { id }],
-    "leagues.removeMember": [owner, { id, profileId: friend.id }],
-    "invites.preview": [third, { code }],
-    "invites.join": [third, { code }],
-    "invites.keep": [third, { code: tournaments.secret.inviteCode }],
-    "invites.received": [invitee],
-    "invites.accept": [invitee, event],
-    "invites.decline": [invitee, event],
-    "invites.guestList": [owner, event],
-    "invites.send": [owner, { ...event, profileIds: [third.id] }],
-    "invites.renew": [owner, event],
-  };
-}
-
-function tournamentCalls({ owner, friend, invitee, ...club }, world) {
-  const { ready, running, secret } = club.tournaments;
-  const { startsAt } = world.window(8 * DAY);
-  const schedule = { startsAt, entryDeadline: startsAt };
-  const form = {
-    name: "Open",
-    visibility: "public",
-    format: "knockout",
-    maxPlayers: 4,
-  };
-  const fixture = (slot) => ({ id: running.id, round: 1, slot });
-  return {
-    "tournaments.mine": [friend],
-    "tournaments.nearby": [invitee, HERE],
-    "tournaments.create": [
-      owner,
-      { ...form, ...schedule, locationId: club.tableId },
-    ],
-    "tournaments.get": [friend, { id: secret.id }],
-    "tournaments.update": [owner, { id: ready.id, recruit: false }],
-    "tournaments.join": [invitee, { id: secret.id }],
-    "tournaments.leave": [friend, { id: secret.id }],
-    "tournaments.start": [owner, { id: ready.id }],
-    "tournaments.postpone": [owner, { id: ready.id, ...schedule }],
-    "tournaments.cancel": [owner, { id: running.id }],
-    "tournaments.remove": [owner, { id: running.id, profileId: friend.id }],
-    "tournaments.score": [owner, { ...fixture(0), games: WIN }],
-    "tournaments.accept": [owner, fixture(1)],
-    "tournaments.walkover": [owner, { ...fixture(1), winnerId: friend.id }],
-    "tournament:watch": [friend, { id: secret.id }],
-    "tournament:unwatch": [friend, { id: secret.id }],
-  };
+  return Object.fromEntries(
+    Object.entries(inputs).map(([verb, input]) => [
+      `moderation.${verb}`,
+      [moderator, input],
+    ]),
+  );
 }
 
 const FEATURES = [
@@ -218,38 +170,9 @@ const FEATURES = [
   resultCalls,
   leagueCalls,
   tournamentCalls,
+  moderationCalls,
 ];
 
-/** A club on a server of its own. `validCall(name)` gives a caller and an input with which that operation succeeds. */
-export async function createClubWorld() {
-  const identity = await createLocalIdentity();
-  const logged = [];
-  const world = await createWorld({
-    identity: identity.providers,
-    rates: new Proxy({}, { get: () => 1e6 }),
-    log: createLog("error", { write: (line) => logged.push(JSON.parse(line)) }),
-  });
-  const club = {
-    ...(await foundClub(world)),
-    newcomer: await signInAs(world.ctx, "newcomer@example.com"),
-    moderator: await world.player({ home: POTSDAM }),
-  };
-  await world.sql(
-    "update profiles set role = 'moderator' where id = $1",
-    club.moderator.id,
-  );
-  const calls = Object.assign(
-    ...FEATURES.map((feature) => feature(club, world, identity)),
-  );
-
-  async function validCall(name) {
-    if (!calls[name]) throw new Error(`Add ${name} to valid-calls.ts`);
-    const [caller, input = {}] = calls[name];
-    // What works only once is made anew.
-    return {
-      caller,
-      input: typeof input === "function" ? await input() : input,
-    };
-  }
-  return { world, club, logged, validCall };
-}
+/** For each route and socket event, a caller and an input with which it succeeds. */
+export const validCalls = (club, world, identity) =>
+  Object.assign(...FEATURES.map((feature) => feature(club, world, identity)));

@@ -4,7 +4,8 @@ import type { EventRef } from "@edgeball/contract/invites";
 import type { Db } from "@edgeball/db";
 import { chatMembers, chats, messages } from "@edgeball/db/schema/chats";
 import { invitations } from "@edgeball/db/schema/invites";
-import { locationPhotos } from "@edgeball/db/schema/locations";
+import { locationEdits, locationPhotos } from "@edgeball/db/schema/locations";
+import { hiddenEdits } from "@edgeball/db/schema/moderation";
 import { notifications } from "@edgeball/db/schema/notifications";
 import { blocks, friendships } from "@edgeball/db/schema/people";
 import { photos } from "@edgeball/db/schema/photos";
@@ -139,6 +140,8 @@ export async function eraseBelongings(db: Db, id: string): Promise<void> {
     .from(locationPhotos)
     .where(eq(locationPhotos.uploadedBy, id));
   await db.delete(photos).where(inArray(photos.id, tablePhotos));
+  await db.delete(locationEdits).where(eq(locationEdits.proposedBy, id));
+  await db.delete(hiddenEdits).where(eq(hiddenEdits.proposedBy, id));
   await db.delete(playAlerts).where(eq(playAlerts.profileId, id));
   await db
     .update(matchRequests)

@@ -17,6 +17,7 @@ import {
   ProhibitIcon,
   UsersIcon,
 } from "../icons";
+import { ModerationRow } from "../moderation/ModerationRow";
 import { Row } from "../Row";
 import { Body, DetailScreen } from "../Screen";
 import { Section } from "../Section";
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
           subtitle="Edit profile"
           onPress={() => router.push("/settings/profile")}
         />
+        <ModerationRow />
         <Section label="Playing">
           <Row
             icon={UsersIcon}

@@ -7,13 +7,12 @@ const UNLINK_APPLE =
 
 export function useDeleteAccount(): Action<void> {
   const { api, session } = useRuntime();
-  return useAction(() => api.me.remove.call(), {
-    onDone({ isStillLinkedToApple }) {
-      session.end();
-      // The closed socket may have ended the session first, with a notice of its own.
-      session.store.setState({
-        notice: isStillLinkedToApple ? `${DELETED} ${UNLINK_APPLE}` : DELETED,
-      });
-    },
+  // Not in `onDone`, since the closed socket may end the session before the answer comes.
+  return useAction(async () => {
+    const { isStillLinkedToApple } = await api.me.remove.call();
+    session.end();
+    session.store.setState({
+      notice: isStillLinkedToApple ? `${DELETED} ${UNLINK_APPLE}` : DELETED,
+    });
   });
 }

@@ -12,7 +12,7 @@ export const WHAT_GOES = [
 
 export const WHAT_STAYS = [
   "Your results and rating stay in your opponents' histories, under “Deleted player”.",
-  "Tables that you added or edited stay on the map.",
+  "Tables that you added, and your approved edits, stay on the map.",
   "A league or tournament that you run passes to its earliest other member.",
   "A message or note that you reported stays with the moderators.",
 ];
