@@ -6,6 +6,7 @@ import { useMe } from "../../lib/auth/me";
 import { openRecordMatch } from "../../lib/matches/actions";
 import { useOpponentBar } from "../../lib/matches/queries";
 import { useApi } from "../../lib/runtime/hooks";
+import { ReviewRow } from "../moderation/ReviewRow";
 import { ContactButtons, PlayerMenu } from "../people/PlayerActions";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Loaded } from "../States";
@@ -33,6 +34,7 @@ export function PlayerScreen({ id }: { id: string }): ReactNode {
                   figure={["Rating", player.rating]}
                 />
                 {isOther && <ContactButtons player={player} />}
+                {isOther && <ReviewRow type="profile" id={id} />}
               </View>
               {!player.isDeleted && <CareerSections player={player} />}
             </Body>
