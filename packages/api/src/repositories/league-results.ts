@@ -15,28 +15,24 @@ export const countsIn = (leagueId: Operand<string>): SQL =>
   sql`(${matches.contextId} = ${leagueId} and ${matches.status} in ('awaiting_confirmation', 'confirmed'))`;
 
 // A stored match is whole, so its length gives both players' games.
-const winnerGames = sql<number>`((${matches.bestOf} + 1) / 2)`;
+const winnerGames = sql`((best_of + 1) / 2)`;
 
-const countedResults = prepared((db) =>
-  db
-    .select({
-      winnerGames,
-      winnerId: matches.winnerId,
-      loserId: sql<string>`case ${matches.winnerId} when ${matches.playerAId} then ${matches.playerBId} else ${matches.playerAId} end`,
-      loserGames: sql<number>`jsonb_array_length(${matches.games}) - ${winnerGames}`,
-      isProvisional: sql<boolean>`${matches.status} <> 'confirmed'`,
-    })
-    .from(matches)
-    .where(countsIn(param("id")))
-    .orderBy(matches.playedAt, matches.id)
-    .prepare("league_counted_results"),
-);
-
-/** In the order played. */
-export const selectCountedResults = (
+/** In the order played. Plain SQL, since Drizzle takes as long to map 5,000 rows as to fetch them. */
+export async function selectCountedResults(
   db: Db,
   id: string,
-): Promise<LeagueResult[]> => countedResults(db).execute({ id });
+): Promise<LeagueResult[]> {
+  const { rows } = await db.execute<Readonly<LeagueResult>>(sql`
+    select winner_id as "winnerId",
+      case winner_id when player_a_id then player_b_id else player_a_id end as "loserId",
+      ${winnerGames} as "winnerGames",
+      jsonb_array_length(games) - ${winnerGames} as "loserGames",
+      status <> 'confirmed' as "isProvisional"
+    from matches
+    where ${countsIn(id)}
+    order by played_at, id`);
+  return rows;
+}
 
 const latest = prepared((db) =>
   matchSummaries(db)
