@@ -163,4 +163,9 @@ test("the organiser edits, renews the code, removes a member and leaves", async 
   await tap(sheet(page), "Leave league");
   await see(page, "Start one");
   expect((await cem.api.leagues.get({ id })).ownerId).toBe(cem.id);
+
+  const alone = await open(cem, { path: `/league/${id}` });
+  await see(alone, /^Waiting for players/);
+  await expect(standings(alone)).toHaveCount(2);
+  await notSee(alone, "Record league match");
 });

@@ -12,11 +12,34 @@ import { openScreen } from "../../lib/navigation";
 import { Button } from "../Button";
 import { ChatCircleTextIcon, HourglassIcon, QrCodeIcon } from "../icons";
 import { InvitationScreen } from "../invites/InvitationScreen";
+import { Note } from "../Note";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Empty, Loaded } from "../States";
 import { Text } from "../Text";
 import { LeagueMenu } from "./LeagueMenu";
 import { Season } from "./Season";
+
+/** A league of one. If the others have left, what they played still shows. */
+function Waiting({ league }: { league: League }): ReactNode {
+  if (league.recent.length === 0)
+    return (
+      <Empty
+        icon={HourglassIcon}
+        title="Waiting for players"
+        text="The league starts once a second player accepts an invitation or joins with the code."
+      />
+    );
+  return (
+    <>
+      <Note
+        icon={HourglassIcon}
+        color="amber"
+        text="Waiting for players. The season goes on once someone joins."
+      />
+      <Season league={league} />
+    </>
+  );
+}
 
 function LeagueBody({ league }: { league: League }): ReactNode {
   const { id, description, chatId, members } = league;
@@ -48,15 +71,7 @@ function LeagueBody({ league }: { league: League }): ReactNode {
             onPress={() => openScreen("chat", chatId)}
           />
         </View>
-        {isWaiting ? (
-          <Empty
-            icon={HourglassIcon}
-            title="Waiting for players"
-            text="The league starts once a second player accepts an invitation or joins with the code."
-          />
-        ) : (
-          <Season league={league} />
-        )}
+        {isWaiting ? <Waiting league={league} /> : <Season league={league} />}
       </Body>
       {isWaiting ? (
         <Footer label="Invite players" onPress={invite} />
