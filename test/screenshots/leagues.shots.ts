@@ -1,6 +1,9 @@
+import { expect } from "@playwright/test";
+
 import { see, tap, text } from "../support/browser-test";
 import { leagueOf } from "../support/leagues";
 import { capture, captureUnloaded, test } from "../support/screenshot-test";
+import { announce } from "../support/tournaments";
 
 test("events and a league in mid-season", async ({ demo, open }) => {
   const page = await open(await demo("Alex Kern"), {
@@ -9,6 +12,8 @@ test("events and a league in mid-season", async ({ demo, open }) => {
   });
   await see(page, "My leagues");
   await capture(page, "events", { gallery: true });
+  await text(page, "Canal Cup").last().scrollIntoViewIfNeeded();
+  await capture(page, "events-tournaments");
   await tap(page, /^Lunch Break League/);
   await capture(page, "invitation");
   await tap(page, "Back");
@@ -59,6 +64,29 @@ test("no events, and a wrong code", async ({ world, open }) => {
   await captureUnloaded(page, "events", /api\/leagues/);
 });
 
+test("a private tournament's invitation and code", async ({ world, open }) => {
+  const olga = await world.player({ displayName: "Olga Brandt" });
+  const guest = await world.player();
+  await world.befriend(olga, guest);
+  async function invite(fields) {
+    const { id } = await announce(world, olga, {
+      visibility: "private",
+      ...fields,
+    });
+    const profileIds = [guest.id];
+    return olga.api.invites.send({ kind: "tournament", id, profileIds });
+  }
+  await invite({ name: "Masters Night", minRating: 1600 });
+  const { code } = await invite({ maxPlayers: 16 });
+
+  const page = await open(guest, { path: "/events" });
+  await see(page, "Masters Night");
+  await capture(page, "events-invited");
+  await page.goto(`/invite/${code}`);
+  await see(page, "0 of 16");
+  await capture(page, "invite-tournament");
+});
+
 test("a full league after 5,000 matches", async ({ world, open }) => {
   const members = [
     await world.player({ displayName: "Maximiliane von Hohenberg-Roth" }),
@@ -88,5 +116,9 @@ test("a full league after 5,000 matches", async ({ world, open }) => {
   });
   await see(page, "Standings");
   await capture(page, "league-large");
+  const size = page.viewportSize();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByText(/^Pts$/)).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(size);
   await captureUnloaded(page, "league", /api\/leagues\//);
 });

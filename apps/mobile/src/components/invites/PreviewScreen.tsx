@@ -33,7 +33,7 @@ function WayIn({
     return <Footer label={`Open ${event.kind}`} onPress={() => goTo(event)} />;
   return (
     <Footer
-      label={`Join ${event.kind}`}
+      label={event.kind === "league" ? "Join league" : "Join"}
       needsServer
       disabled={event.whyNot !== null}
       busy={join.isBusy}

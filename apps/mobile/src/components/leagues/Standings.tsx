@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { LeagueLine } from "@edgeball/contract/leagues";
 import { GUTTER } from "@edgeball/ui";
@@ -19,21 +19,20 @@ const FIGURES: Record<string, (line: LeagueLine) => string | number> = {
 };
 
 const DIGIT_WIDTH = 8.5;
+/** Any larger, and a long season's figures would not fit on one line of a small phone. */
+const MAX_FIGURE_SCALE = 1.3;
 const ROOMY_SCREEN = 375;
-const NARROWEST_NAME = 88;
-const BORDERS = 2;
-const ROW = "flex-row items-center pr-1.5 pl-3";
+const NARROWEST_NAME = 72;
+const BORDERS_AND_PADDING = 20;
 
-/** Each column is as wide as its figures. Only when they leave no room for a name does the table scroll sideways. */
+/** Each column is as wide as its figures. When they leave no room for a name, they go under it. */
 export function Standings({ lines }: { lines: LeagueLine[] }): ReactNode {
   const me = useMe();
   const screen = useWindowDimensions();
+  const digit = DIGIT_WIDTH * Math.min(screen.fontScale, MAX_FIGURE_SCALE);
   const padding = screen.width / screen.fontScale < ROOMY_SCREEN ? 7 : 11;
   const widthOf = (texts: (string | number)[]): number =>
-    Math.max(2, ...texts.map((text) => String(text).length)) *
-      DIGIT_WIDTH *
-      screen.fontScale +
-    padding;
+    Math.max(2, ...texts.map((text) => String(text).length)) * digit + padding;
 
   const rank = { width: widthOf([lines.length]) };
   const columns = Object.entries(FIGURES).map(([heading, figureOf]) => ({
@@ -41,84 +40,97 @@ export function Standings({ lines }: { lines: LeagueLine[] }): ReactNode {
     figureOf,
     width: widthOf([heading, ...lines.map(figureOf)]),
   }));
-  const width = Math.max(
-    screen.width - 2 * GUTTER - BORDERS,
-    columns.reduce(
-      (sum, column) => sum + column.width,
-      rank.width + NARROWEST_NAME * screen.fontScale,
-    ),
+  const roomForName = columns.reduce(
+    (room, { width }) => room - width,
+    screen.width - 2 * GUTTER - BORDERS_AND_PADDING - rank.width,
   );
+  const isStacked = roomForName < NARROWEST_NAME * screen.fontScale;
+  const row = `pr-1.5 pl-3 ${isStacked ? "gap-0.5 py-2" : "flex-row items-center py-1"}`;
+  const who = `flex-row items-center ${isStacked ? "" : "flex-1"}`;
+  const figures = "flex-row items-center justify-end";
 
   const renderLine = (line: LeagueLine): ReactNode => (
     <Touch
       key={line.id}
       label={spokenLine(line, me.id)}
       onPress={() => openScreen("player", line.id)}
-      className={`${ROW} min-h-11 border-t border-hairline py-1 ${line.id === me.id ? "bg-accent-tint" : ""}`}
+      className={`${row} min-h-11 border-t border-hairline ${line.id === me.id ? "bg-accent-tint" : ""}`}
     >
-      <Text size="sm" tone="muted" style={rank}>
-        {line.position}
-      </Text>
-      <View className="flex-1">
+      <View className={who}>
         <Text
           size="sm"
-          tone={line.isMember ? "ink" : "muted"}
-          numberOfLines={1}
+          tone="muted"
+          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+          style={rank}
         >
-          {nameOrYou(line, me.id)}
+          {line.position}
         </Text>
-        {!line.isMember && (
-          <Text size="xs" tone="muted">
-            Has left
+        <View className="flex-1">
+          <Text
+            size="sm"
+            medium={isStacked}
+            tone={line.isMember ? "ink" : "muted"}
+            numberOfLines={1}
+          >
+            {nameOrYou(line, me.id)}
+          </Text>
+          {!line.isMember && (
+            <Text size="xs" tone="muted">
+              Has left
+            </Text>
+          )}
+        </View>
+      </View>
+      <View className={figures}>
+        {columns.map(({ heading, figureOf, width }) => (
+          <Text
+            key={heading}
+            size="sm"
+            medium={heading === "Pts"}
+            tone={heading === "Pts" ? "accent" : "ink"}
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+            className="text-center"
+            style={{ width }}
+          >
+            {figureOf(line)}
+          </Text>
+        ))}
+        {line.isProvisional && (
+          <Text size="sm" tone="amber" className="absolute -right-0.5">
+            *
           </Text>
         )}
       </View>
-      {columns.map(({ heading, figureOf, width }) => (
-        <Text
-          key={heading}
-          size="sm"
-          medium={heading === "Pts"}
-          tone={heading === "Pts" ? "accent" : "ink"}
-          className="text-center"
-          style={{ width }}
-        >
-          {figureOf(line)}
-        </Text>
-      ))}
-      {line.isProvisional && (
-        <Text size="sm" tone="amber" className="absolute right-1">
-          *
-        </Text>
-      )}
     </Touch>
   );
 
   return (
     <View className="border border-hairline bg-card">
-      <ScrollView horizontal bounces={false}>
-        <View style={{ width }}>
-          <View aria-hidden className={`${ROW} min-h-10`}>
-            <Text size="xs" tone="muted" style={rank}>
-              #
-            </Text>
-            <Text size="xs" tone="muted" className="flex-1">
-              Player
-            </Text>
-            {columns.map(({ heading, width }) => (
-              <Text
-                key={heading}
-                size="xs"
-                tone="muted"
-                className="text-center"
-                style={{ width }}
-              >
-                {heading}
-              </Text>
-            ))}
-          </View>
-          {lines.map(renderLine)}
+      <View aria-hidden className={`${row} min-h-10`}>
+        <View className={who}>
+          <Text size="xs" tone="muted" style={rank}>
+            #
+          </Text>
+          <Text size="xs" tone="muted">
+            Player
+          </Text>
         </View>
-      </ScrollView>
+        <View className={figures}>
+          {columns.map(({ heading, width }) => (
+            <Text
+              key={heading}
+              size="xs"
+              tone="muted"
+              maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+              className="text-center"
+              style={{ width }}
+            >
+              {heading}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {lines.map(renderLine)}
     </View>
   );
 }
