@@ -72,7 +72,7 @@ export function leagueRoutes(
     startsAt: null,
     tableName: null,
     isIn: own().includes(league),
-    whyNot: null,
+    whyNot: league.members.length < MAX_LEAGUE_MEMBERS ? null : "It is full.",
   });
 
   function withCode(code: string): StoredLeague {

@@ -1,6 +1,8 @@
 import { Share } from "react-native";
 import { setStringAsync } from "expo-clipboard";
-import { screen } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
+
+import { Refusal } from "@edgeball/contract/errors";
 
 import { page } from "../fakes/api";
 import { aPlayer, someData } from "../fakes/data";
@@ -11,12 +13,13 @@ jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 const lena = aPlayer("Lena Roth");
 
-const render = (data, leagues, path) =>
+const render = (data, leagues, path, routes = {}) =>
   renderApp(data, {
     path,
     routes: {
       ...leagueRoutes(data, leagues),
       friends: { list: () => page([]) },
+      ...routes,
     },
   });
 
@@ -88,6 +91,44 @@ test("an accepted invitation moves to My leagues", async () => {
 
   await see("2 members");
   expect(screen.queryByText("Invitations")).toBeNull();
+});
+
+test("an invitation to a full league can be accepted on a later visit, once a place is free", async () => {
+  const members = Array.from({ length: 50 }, (_, n) => aPlayer(`Member ${n}`));
+  render(someData(), [aLeague(members, { invitesMe: true })], "/events");
+  await see("It is full.");
+
+  await press("Enter code");
+  members.pop();
+  await press("Back");
+
+  await screen.findByRole("button", {
+    name: "Join Tuesday Loopers",
+    disabled: false,
+  });
+});
+
+test("a player's own events show when the nearby tournaments fail to load", async () => {
+  const data = someData();
+  render(data, [aLeague([data.me, lena])], "/events", {
+    tournaments: {
+      mine: () => page([]),
+      nearby() {
+        throw new Refusal("INTERNAL_SERVER_ERROR", "Something went wrong.");
+      },
+    },
+  });
+
+  await see("Something went wrong.");
+  await see("Tuesday Loopers");
+});
+
+test("a new league with no name says so beside the field and above the button", async () => {
+  render(someData(), [], "/league/new");
+  await press("Create league");
+  await waitFor(() =>
+    expect(screen.getAllByText(/name has 2 to 40/)).toHaveLength(2),
+  );
 });
 
 test("a new league that cannot be sent keeps its form, and Retry creates it", async () => {

@@ -72,7 +72,7 @@ export function EventsScreen(): ReactNode {
     enabled: useIsFocused(),
   });
 
-  const unloaded = [invitations, leagues, tournaments, nearby].find(
+  const unloaded = [invitations, leagues, tournaments].find(
     ({ data }) => !data,
   );
   const refetch: typeof nearby.refetch = () =>
@@ -119,16 +119,16 @@ export function EventsScreen(): ReactNode {
       <Loaded
         query={{
           refetch,
-          data: unloaded ? undefined : nearby.data,
+          data: unloaded ? undefined : ownEvents,
           error: unloaded?.error ?? null,
         }}
         skeleton={{}}
       >
-        {({ items }) => (
+        {(header) => (
           <PagedList
             pages={{ ...nearby, refetch }}
-            items={items}
-            header={ownEvents}
+            items={nearby.data?.items}
+            header={header}
             renderItem={(tournament) => (
               <TournamentRow tournament={tournament} />
             )}

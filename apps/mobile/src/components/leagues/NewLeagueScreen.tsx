@@ -7,7 +7,7 @@ import { leagueForm, type LeagueForm } from "@edgeball/contract/leagues";
 
 import { useAction } from "../../lib/action";
 import { useLeaveGuard } from "../../lib/leave-guard";
-import { useApi } from "../../lib/runtime/hooks";
+import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { FriendChecklist } from "../people/FriendChecklist";
 import { DetailScreen, Footer } from "../Screen";
 import { Section } from "../Section";
@@ -16,11 +16,17 @@ import { LeagueFields } from "./LeagueFields";
 const BLANK: LeagueForm = { name: "", description: "" };
 
 export function NewLeagueScreen(): ReactNode {
+  const { toast } = useOverlays();
   const [inviteeIds, setInviteeIds] = useState<string[]>([]);
   const form = useForm({
     defaultValues: BLANK,
     validators: { onSubmit: leagueForm },
     onSubmit: ({ value }): void => create.run({ ...value, inviteeIds }),
+    // Further down the list of friends, the field and its error are out of sight.
+    onSubmitInvalid({ value }) {
+      const [fault] = leagueForm.safeParse(value).error?.issues ?? [];
+      if (fault) toast({ text: fault.message, tone: "problem" });
+    },
   });
   const leave = useLeaveGuard(
     useStore(form.store, (state) => !state.isDefaultValue),

@@ -1,3 +1,6 @@
+import { useCallback } from "react";
+import { useFocusEffect } from "expo-router";
+
 import type { Resource } from "@edgeball/contract";
 import { MAX_PAGE_SIZE, type Page } from "@edgeball/contract/fields";
 import type { EventRef, Invitation } from "@edgeball/contract/invites";
@@ -12,8 +15,15 @@ export const EVENT_RESOURCES: Resource[] = [
   "tournaments",
 ];
 
-export const useInvitations = (): Pages<Page<Invitation>> =>
-  usePages(useApi().invites.received, { limit: MAX_PAGE_SIZE });
+/** Read again on each visit, since an invitee is not told of a free place or a new time. */
+export function useInvitations(): Pages<Page<Invitation>> {
+  const pages = usePages(useApi().invites.received, { limit: MAX_PAGE_SIZE });
+  const { refetch } = pages;
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
+  );
+  return pages;
+}
 
 /** The props of an invitation's two buttons. */
 export function useInvitationAnswers(
