@@ -3,6 +3,7 @@ import { remindOfGames } from "../services/games/reminders";
 import { sendAlerts } from "../services/requests/alerts";
 import { expireRequests } from "../services/requests/post";
 import { matchSweeps } from "./matches";
+import { moderationSweeps } from "./moderation";
 import { tournamentJobs } from "./tournaments";
 import { upkeepSweeps } from "./upkeep";
 
@@ -20,4 +21,5 @@ export const sweeps = {
   remindOfGames,
   ...upkeepSweeps,
   ...matchSweeps,
+  ...moderationSweeps,
 } satisfies Record<string, (ctx: Context) => Promise<void>>;

@@ -41,6 +41,7 @@ export const games = pgTable(
     index("games_by_chat").on(table.chatId, table.endsAt),
     index("games_by_host").on(table.hostId, table.endsAt),
     index("games_by_guest").on(table.guestId, table.endsAt),
+    index("games_by_location").on(table.locationId, table.endsAt),
     index("games_to_remind")
       .on(table.startsAt)
       .where(sql`${table.status} = 'on' and not ${table.reminded}`),

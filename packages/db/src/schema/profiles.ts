@@ -68,6 +68,9 @@ export const profiles = pgTable(
       .on(table.photoId)
       .where(sql`${table.photoId} is not null`),
     ...rankingIndexes(table),
+    index("profiles_suspended")
+      .on(table.suspendedAt, table.id)
+      .where(sql`${table.suspendedAt} is not null`),
     check("profiles_rating_floor", sql`${table.rating} >= 100`),
     check(
       "profiles_have_a_home_until_deleted",

@@ -113,7 +113,11 @@ export function ModerationScreen(): ReactNode {
             </Section>
             <Section label="Taken down">
               {TAKEN_DOWN.map(({ path, ...row }) => (
-                <Row key={path} {...row} onPress={() => router.push(path)} />
+                <Row
+                  key={row.title}
+                  {...row}
+                  onPress={() => router.push(path)}
+                />
               ))}
             </Section>
             <Section
