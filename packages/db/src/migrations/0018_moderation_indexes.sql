@@ -1,0 +1,2 @@
+CREATE INDEX "games_by_location" ON "games" USING btree ("location_id","ends_at");--> statement-breakpoint
+CREATE INDEX "profiles_suspended" ON "profiles" USING btree ("suspended_at","id") WHERE "profiles"."suspended_at" is not null;
