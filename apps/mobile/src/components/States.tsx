@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { Icon } from "phosphor-react-native";
 
 import { Refusal } from "@edgeball/contract/errors";
@@ -134,9 +134,18 @@ export function Loaded<Data>({
   const isWithdrawn =
     query.error instanceof Refusal && query.error.code === "NOT_FOUND";
   if (query.data !== undefined && !isWithdrawn) return children(query.data);
-  return (
-    <View className="flex-1 overflow-hidden px-5 pt-3">
-      <Unloaded query={query} skeleton={skeleton} />
-    </View>
+
+  const standIn = <Unloaded query={query} skeleton={skeleton} />;
+  // A shape may be cut off, but not an error's button.
+  return query.error ? (
+    <ScrollView
+      className="flex-1"
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="px-5 pt-3"
+    >
+      {standIn}
+    </ScrollView>
+  ) : (
+    <View className="flex-1 overflow-hidden px-5 pt-3">{standIn}</View>
   );
 }
