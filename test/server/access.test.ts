@@ -35,6 +35,9 @@ afterAll(() => {
   return world.stop();
 });
 
+const endOf = (socket) =>
+  new Promise((resolve) => socket.once("disconnect", resolve));
+
 const leaksTo = (reader, text) =>
   secrets.filter(({ id, secret }) => id !== reader.id && text.includes(secret));
 
@@ -75,7 +78,7 @@ test.for(OPERATIONS)(
     });
 
     for (const [index, socket] of sockets.entries()) {
-      if (socket.connected) await socket.heard();
+      if (socket.connected) await Promise.race([socket.heard(), endOf(socket)]);
       expect(
         leaksTo(listeners[index], JSON.stringify(socket.events.splice(0))),
       ).toEqual([]);
