@@ -53,6 +53,46 @@ test("addresses, streets and parks are found as people type them", async ({
   expect(await search("wiener str 10 münchen")).toEqual([]);
 });
 
+test("a house number means the street, and not a green that is filed under it", async ({
+  world,
+  file,
+  load,
+}) => {
+  const green = (name) => spot(KREUZBERG, { leisure: "park", name });
+  await load(
+    await file([
+      house("Netzweg", "10", KREUZBERG),
+      green("Netzweg 47-48"),
+      green("Netzweg"),
+    ]),
+  );
+  const { search } = await searcher(world);
+  const park = { kind: "park", name: "Netzweg" };
+
+  expect(await search("netzweg 10")).toMatchObject([{ kind: "address" }, park]);
+  expect(await search("netzweg 5")).toMatchObject([{ kind: "street" }, park]);
+  expect(await search("netzweg 47")).toHaveLength(3);
+});
+
+test("a few letters find the streets nearby, and a whole name finds them anywhere", async ({
+  world,
+  file,
+  load,
+}) => {
+  await load(
+    await file([
+      house("Xqzweg", "1", POTSDAM),
+      house("Xqzweg", "1", MUNICH),
+      house("Qxz", "1", MUNICH),
+    ]),
+  );
+  const { search } = await searcher(world);
+
+  expect(await search("xqz")).toMatchObject([{ city: "Potsdam" }]);
+  expect(await search("xqzwe")).toHaveLength(2);
+  expect(await search("qxz")).toMatchObject([{ city: "Munich" }]);
+});
+
 test("the nearer of two namesakes comes first, unless a town is named", async ({
   world,
   file,

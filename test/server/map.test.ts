@@ -96,6 +96,23 @@ test.for([5, 14])(
   },
 );
 
+test("a table is found by its name as people type it", async ({ world }) => {
+  const { api } = await world.player();
+  const typed = {
+    Böcklerpark: ["boeckler", "Böckler Park", "BOCKLERP"],
+    "Wiener Straße 10": ["Wienerstraße", "wiener str. 10", "10 wiener stras"],
+    "Goerli, Blaue Halle": ["görli", "blaue", "halle goerli"],
+  };
+  for (const name of Object.keys(typed)) await world.table({ name });
+
+  for (const [name, queries] of Object.entries(typed)) {
+    for (const q of queries)
+      expect((await api.locations.list({ q })).items, q).toMatchObject([
+        { name },
+      ]);
+  }
+});
+
 test("clusters follow whoever moves, hides or deletes tables", async ({
   world,
 }) => {

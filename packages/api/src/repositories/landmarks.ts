@@ -42,7 +42,8 @@ export interface LandmarkHit extends AreaHit {
 }
 
 const CANDIDATES = sql.raw("100");
-const HOUSE_BONUS = sql.raw("4");
+const HOUSE_BONUS = sql.raw("3");
+const NUMBERED_STREET_BONUS = sql.raw("1");
 const TOWN_EDGE_PENALTY = sql.raw("4");
 const DEGREE_KM = sql.raw(`${KM_PER_DEGREE}`);
 
@@ -70,6 +71,10 @@ const houseNumbered = (numberKey: SQLWrapper): SQL => sql`lateral (
   order by length(number), lat, lng limit 1
 ) house`;
 
+/** Thousands of names begin with the same few letters, so only those within about 50 km are ranked. */
+const isWorthRanking = sql`(length(reading.name) > 4 or spelling.key = reading.name
+  or abs(spelling.lat - ${param("lat")}::float8) < 0.5 and abs(spelling.lng - ${param("lng")}::float8) < 0.75) is not false`;
+
 const bestLandmarks = prepared((db) => {
   // Borders are unknown, so a named town stands for a circle that grows with its population.
   const towns = sql`
@@ -91,12 +96,15 @@ const bestLandmarks = prepared((db) => {
         - ${remoteness({ lat: sql`spelling.lat`, lng: sql`spelling.lng` })} as score
       from landmark_names spelling
       where ${matchesReading} and spelling.lat between town.lat - town.reach and town.lat + town.reach
-        and ${shareOfReach} <= 1
+        and ${isWorthRanking} and ${shareOfReach} <= 1
       order by score desc limit ${CANDIDATES}
     ) named
     group by named.landmark_id order by score desc, named.landmark_id limit ${CANDIDATES}
   ) hit`;
-  const score = sql<number>`hit.score + (house.number is not null)::int * ${HOUSE_BONUS}`;
+  const score = sql<number>`hit.score + (house.number is not null)::int * ${HOUSE_BONUS}
+    + (hit.number <> '' and ${landmarks.kind} = 'street')::int * ${NUMBERED_STREET_BONUS}`;
+  // "wiener str 10" does not mean the playground that is filed as "Wiener Str. 47".
+  const isParkAtOtherNumber = sql`hit.number <> '' and ${landmarks.kind} = 'park' and ${landmarks.key} ~ '[0-9]'`;
   return db
     .select({
       landmark: landmarkColumns,
@@ -108,6 +116,7 @@ const bestLandmarks = prepared((db) => {
     .innerJoin(hits, eq(landmarks.id, sql`hit.landmark_id`))
     .innerJoin(places, eq(places.id, landmarks.areaId))
     .leftJoin(houseNumbered(sql`hit.number`), sql`true`)
+    .where(sql`not (${isParkAtOtherNumber})`)
     .orderBy(desc(score), landmarks.id)
     .limit(param("limit"))
     .prepare("best_landmarks");

@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Table, TableFacts } from "@edgeball/contract/locations";
 import type { Db } from "@edgeball/db";
@@ -28,6 +28,13 @@ export const tableFactColumns = {
   openingHours: locations.openingHours,
 };
 
+const withoutUmlauts = (key: SQLWrapper): SQL =>
+  sql`replace(replace(replace(${key}, 'ae', 'a'), 'oe', 'o'), 'ue', 'u')`;
+
+/** Each typed word is somewhere in the name, so "Wienerstraße" and "boeckler park" find their tables. */
+const hasTypedName = sql`(${param("name")} = '' or replace(${withoutUmlauts(locations.searchName)}, ' ', '') like all (array(
+  select '%' || word || '%' from unnest(string_to_array(${withoutUmlauts(param("name"))}, ' ')) word)))`;
+
 const nearestTables = prepared((db) => {
   const km = kmFromCentre(locations);
   return db
@@ -38,7 +45,7 @@ const nearestTables = prepared((db) => {
         inCircle(locations),
         sql`(${locations.status} = 'approved' or ${locations.status} = 'pending' and ${locations.createdBy} = ${param("viewerId")})`,
         sql`${locations.kind} = any(${param("kinds")})`,
-        sql`strpos(${locations.searchName}, ${param("name")}) > 0`,
+        hasTypedName,
         sql`(${param("afterId")}::uuid is null or (${km}, ${locations.id}) > (${param("afterKm")}, ${param("afterId")}))`,
       ),
     )
