@@ -139,6 +139,27 @@ test("edits apply side by side, and a moved table takes its requests along", asy
   expect(idsOf(await ben.api.requests.list({}))).toEqual([request.id]);
 });
 
+test("what an approved edit has changed leaves the edits that still wait", async ({
+  world,
+}) => {
+  const [ana, ben, cleo] = await world.players(3);
+  const { id } = await world.table();
+  const { editId } = await suggest(ana, id, { lit: true });
+  await suggest(ben, id, { lit: true });
+  await ben.api.locations.confirmEdit(
+    await suggest(cleo, id, { lit: true, tableCount: 5 }),
+  );
+
+  await applyEdit(world.ctx, editId);
+
+  const { edits } = await ana.api.locations.get({ id });
+  expect(edits).toMatchObject([{ confirmations: 1 }]);
+  expect(edits[0].changes).toEqual({ tableCount: 5 });
+  expect(await inboxOf(ben)).toMatchObject([
+    { text: 'Your edit to "Böcklerpark" is approved.' },
+  ]);
+});
+
 test("an edit is settled once", async ({ world }) => {
   const ana = await world.player();
   const { id, editId } = await suggest(ana, (await world.table()).id, {

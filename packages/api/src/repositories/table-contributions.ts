@@ -71,6 +71,20 @@ export async function selectEditBy(
   return edit;
 }
 
+export const selectEditsOf = (db: Db, locationId: string): Promise<EditRow[]> =>
+  db
+    .select()
+    .from(locationEdits)
+    .where(eq(locationEdits.locationId, locationId));
+
+export async function updateEdit(
+  db: Db,
+  id: string,
+  fields: Partial<EditRow>,
+): Promise<void> {
+  await db.update(locationEdits).set(fields).where(eq(locationEdits.id, id));
+}
+
 export async function deleteEdit(db: Db, id: string): Promise<void> {
   await db.delete(locationEdits).where(eq(locationEdits.id, id));
 }

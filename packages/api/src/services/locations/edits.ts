@@ -21,6 +21,8 @@ import {
   insertEdit,
   selectEdit,
   selectEditBy,
+  selectEditsOf,
+  updateEdit,
   type EditRow,
 } from "../../repositories/table-contributions";
 import { refreshPlayAround } from "../live";
@@ -42,6 +44,34 @@ async function checked(
   return { changes, ...(await acceptPin(ctx, placeId, pin)) };
 }
 
+const tellApproved = (
+  ctx: Context,
+  table: LocationRow,
+  edit: EditRow,
+): Promise<void> =>
+  tellContributor(
+    ctx,
+    edit.proposedBy,
+    table.id,
+    `Your edit to "${table.name}" is approved.`,
+  );
+
+/** Players often suggest the same thing. What has come true leaves the edits that still wait. */
+async function trimWaitingEdits(
+  ctx: Context,
+  table: LocationRow,
+  applied: TableChanges,
+): Promise<void> {
+  for (const edit of await selectEditsOf(ctx.db, table.id)) {
+    const changes = changesTo({ ...table, ...applied }, edit.changes);
+    if (Object.keys(changes).length === 0) {
+      await deleteEdit(ctx.db, edit.id);
+      await tellApproved(ctx, table, edit);
+    } else if (!isDeepStrictEqual(changes, edit.changes))
+      await updateEdit(ctx.db, edit.id, { changes });
+  }
+}
+
 async function changeTable(
   ctx: Context,
   table: LocationRow,
@@ -58,6 +88,7 @@ async function changeTable(
     updatedAt: ctx.now(),
     editedAt: ctx.now(),
   });
+  await trimWaitingEdits(ctx, table, changes);
   refreshPlayAround(ctx, table);
   if (pin) refreshPlayAround(ctx, pin);
 }
@@ -107,12 +138,7 @@ async function settleEdit(
 export const applyEdit = (outer: Context, editId: string): Promise<void> =>
   settleEdit(outer, editId, async (ctx, table, edit) => {
     await changeTable(ctx, table, edit);
-    await tellContributor(
-      ctx,
-      edit.proposedBy,
-      table.id,
-      `Your edit to "${table.name}" is approved.`,
-    );
+    await tellApproved(ctx, table, edit);
   });
 
 export const discardEdit = (outer: Context, editId: string): Promise<void> =>
