@@ -141,7 +141,7 @@ test("a re-import updates tables, but not those that people have touched", async
   ]);
 });
 
-test("a table that closes is hidden once no play is planned there", async ({
+test("a table that closes is hidden once no play is planned there, until it opens again", async ({
   world,
   file,
   load,
@@ -155,6 +155,13 @@ test("a table that closes is hidden once no play is planned there", async ({
   world.advance(DAY);
   expect(await load(closed)).toMatchObject({ hidden: 1 });
   expect(await tablesOf(world)).toEqual([]);
+
+  const open = await file([mappedTable(1, at(0), { access: "yes" })]);
+  expect(await load(open)).toMatchObject({ added: 0, updated: 1 });
+  expect(await tablesOf(world)).toMatchObject([{ id }]);
+
+  await world.sql("update locations set status = 'hidden'");
+  expect(await load(open)).toMatchObject({ updated: 0, leftAlone: 1 });
 });
 
 test("a new table between two locations makes them one", async ({

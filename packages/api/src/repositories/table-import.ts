@@ -105,6 +105,17 @@ export async function retireImported(
   return hidden;
 }
 
+export async function reopenImported(
+  db: Db,
+  ids: string[],
+  now: Date,
+): Promise<void> {
+  await db
+    .update(locations)
+    .set({ status: "approved", updatedAt: now })
+    .where(sql`id = any(${sql.param(ids)})`);
+}
+
 export type Surroundings = {
   house: Pick<AddressRow, "name" | "number"> | null;
   parks: Pick<ParkPiece, "name" | "isPlayground" | "outline">[];

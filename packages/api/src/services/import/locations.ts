@@ -7,6 +7,7 @@ import { toSearchKey } from "../../lib/search-key";
 import type { LocationRow } from "../../repositories/locations";
 import {
   IMPORTED_FIELDS,
+  reopenImported,
   retireImported,
   selectEveryLocation,
   selectLinks,
@@ -53,6 +54,24 @@ function sitesCoveredBy(
   );
 }
 
+const idAfter = (objectId = ""): string => idFrom(`table ${objectId}`);
+
+/** The locations of these sites that an import hid. One that a moderator hid has kept its link. */
+function retiredLocations(
+  sites: NamedSite[],
+  existing: Map<string, LocationRow>,
+  linkedIds: Set<string>,
+): Map<NamedSite, string> {
+  const isRetired = (id: string): boolean =>
+    existing.get(id)?.status === "hidden" && !linkedIds.has(id);
+  return new Map(
+    sites.flatMap((site) => {
+      const id = site.objectIds.map(idAfter).find(isRetired);
+      return id ? [[site, id] as const] : [];
+    }),
+  );
+}
+
 interface Plan {
   /** The location to write for each site that has one. */
   idOf: Map<NamedSite, string>;
@@ -66,8 +85,12 @@ function plan(
   links: Map<string, string>,
 ): Plan {
   const surplus = new Set(links.values());
-  const peoples = [...existing.values()].filter(
-    (location) => !surplus.has(location.id) || isTouched(location),
+  const retired = retiredLocations(sites, existing, surplus);
+  const retiredIds = new Set(retired.values());
+  const peoples = [...existing.values()].filter((location) =>
+    surplus.has(location.id)
+      ? isTouched(location)
+      : !retiredIds.has(location.id),
   );
   for (const { id } of peoples) surplus.delete(id);
   const covered = sitesCoveredBy(peoples, sites);
@@ -82,8 +105,11 @@ function plan(
       surplus.delete(own.id);
       idOf.set(site, own.id);
     } else if (!linked.some(isTouched) && !covered.has(site)) {
-      const id = idFrom(`table ${site.objectIds[0]}`);
-      idOf.set(site, existing.has(id) ? randomUUID() : id);
+      const id = idAfter(site.objectIds[0]);
+      idOf.set(
+        site,
+        retired.get(site) ?? (existing.has(id) ? randomUUID() : id),
+      );
     }
   }
   return { idOf, surplus };
@@ -113,6 +139,9 @@ export async function updateLocations(
   const { idOf, surplus } = plan(sites, existing, links);
   const ownIds = new Set(idOf.values());
   const hidden = new Set(await retireImported(db, [...surplus], now));
+  const wasHidden = (id: string): boolean =>
+    existing.get(id)?.status === "hidden";
+  await reopenImported(db, [...ownIds].filter(wasHidden), now);
 
   const settled = [...existing.values()].filter(
     ({ id, status }) =>
@@ -121,10 +150,12 @@ export async function updateLocations(
   tellApart([...idOf.keys()], settled);
   const changed = [...idOf]
     .map(([site, id]) => toLocation(site, id))
-    .filter((row) =>
-      IMPORTED_FIELDS.some(
-        (field) => row[field] !== existing.get(row.id)?.[field],
-      ),
+    .filter(
+      (row) =>
+        wasHidden(row.id) ||
+        IMPORTED_FIELDS.some(
+          (field) => row[field] !== existing.get(row.id)?.[field],
+        ),
     );
   for (const rows of batches(changed)) await upsertImported(db, rows, now);
 
