@@ -1,7 +1,8 @@
-import { Linking, Platform } from "react-native";
-import { fireEventAsync, waitFor } from "@testing-library/react-native";
+import { BackHandler, Linking, Platform } from "react-native";
+import { act, fireEventAsync, waitFor } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 
+import { page } from "../fakes/api";
 import { aTable, someData } from "../fakes/data";
 import { tableRoutes, WIENER_STRASSE } from "../fakes/tables";
 import { northOf } from "../support/places";
@@ -48,6 +49,19 @@ test("a pin opens its table, where unknown is not no, and Directions opens the p
   );
 });
 
+test("a searched address is marked on the map", async () => {
+  start("/map");
+  await onMap("mapReady");
+
+  await type("Search a place", "wiener");
+  await press(/^Wiener Straße 10/);
+
+  expect(await screen.findByLabelText("Wiener Straße 10")).toHaveProp(
+    "coordinate",
+    { latitude: WIENER_STRASSE.lat, longitude: WIENER_STRASSE.lng },
+  );
+});
+
 test("the distance follows the pin, and only a pin within reach goes on", async () => {
   const data = start("/table/new");
   const dragNorth = (km) => {
@@ -75,6 +89,32 @@ test("the distance follows the pin, and only a pin within reach goes on", async 
       lit: null,
     },
   ]);
+});
+
+test("back goes one step at a time, and the suggested name follows another address", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const back = () =>
+    Platform.OS === "android"
+      ? act(async () => void listen.mock.lastCall[1]())
+      : press("Back");
+  async function placePinAt(name) {
+    await press(name);
+    await see("The pin is 0 m away.");
+    await press("The table is here");
+  }
+  const data = someData({ tables: [] });
+  const routes = tableRoutes(data);
+  const park = { ...WIENER_STRASSE, id: "park", kind: "park", name: "Görli" };
+  routes.places.search = () => page([WIENER_STRASSE, park]);
+  renderApp(data, { path: "/table/new", routes });
+  await type("Address, street or park", "kreuzberg");
+  await placePinAt(/^Wiener Straße 10/);
+
+  await back();
+  await back();
+  await placePinAt(/^Görli/);
+
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Görli");
 });
 
 test("at most 1,000 tables are kept for offline", async () => {

@@ -22,6 +22,8 @@ test("map", async ({ demo, open }) => {
   await capture(page, "map-list");
   await page.getByLabel("Search a place").fill("gorl");
   await capture(page, "map-search");
+  await tap(page, /^Görlitzer Straße/);
+  await capture(page, "map-searched");
   await captureUnloaded(page, "map", /\/api\/locations/);
 });
 

@@ -3,6 +3,7 @@ import { Dimensions, Keyboard, View } from "react-native";
 import { router } from "expo-router";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { Place } from "@edgeball/contract/places";
 import { boxInView, type Size } from "@edgeball/rules/map";
 
 import { MAP_COLORS } from "../../device/map-style";
@@ -11,6 +12,7 @@ import { openScreen } from "../../lib/navigation";
 import { useWhereabouts } from "../../lib/position";
 import { useDevice, usePreference } from "../../lib/runtime/hooks";
 import { useSearch } from "../../lib/search";
+import { useSystemBack } from "../../lib/system-back";
 import { MAP_LAYERS, useMapArea } from "../../lib/tables/area";
 import {
   cameraAt,
@@ -29,7 +31,7 @@ import { MapList } from "./MapList";
 import { MapNotices, MapOfflineStrip } from "./MapNotices";
 import { NearestTableCard } from "./NearestTableCard";
 import { Overlay } from "./Overlay";
-import { clusterMarker, ownMarker, tableMarker } from "./Pins";
+import { clusterMarker, ownMarker, placeMarker, tableMarker } from "./Pins";
 import { PlaceMatches } from "./PlaceMatches";
 
 /** Pins are loaded a little past the edges, so that a short pan finds them there. */
@@ -46,6 +48,7 @@ export function MapScreen(): ReactNode {
   const [dockHeight, setDockHeight] = useState(0);
   const [hasTiles, setHasTiles] = useState(true);
   const [showsList, setShowsList] = useState(false);
+  const [searched, setSearched] = useState<Place>();
 
   const box = useMemo(
     () =>
@@ -70,8 +73,16 @@ export function MapScreen(): ReactNode {
   }, [index, box, view, moveTo]);
 
   const isCovered = showsList || search.q !== "";
-  const markers = isHome ? pins : [ownMarker(point), ...pins];
+  const markers = [
+    ...(isHome ? [] : [ownMarker(point)]),
+    ...(searched && searched.kind !== "area" ? [placeMarker(searched)] : []),
+    ...pins,
+  ];
   const add = (): void => router.push("/table/new");
+  useSystemBack(
+    () => (search.q ? search.setText("") : setShowsList(false)),
+    isCovered,
+  );
 
   async function showPosition(): Promise<void> {
     const position = await locate();
@@ -111,6 +122,7 @@ export function MapScreen(): ReactNode {
             near={view}
             onChoose={(place) => {
               search.setText("");
+              setSearched(place);
               moveTo(cameraOver(place));
             }}
           />

@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Table } from "@edgeball/contract/locations";
+import type { Place } from "@edgeball/contract/places";
 import type { Point } from "@edgeball/rules/geo";
 import { palette } from "@edgeball/ui";
 
 import { MARKER_SIZE, type MapMarker } from "../../device/map-view";
 import type { Pin } from "../../lib/tables/pins";
 import { shortCount } from "../../lib/tables/words";
+import { MapPinIcon } from "../icons";
 import { KIND_LOOKS } from "../tables/kind-looks";
 import { Text } from "../Text";
 
@@ -65,6 +67,20 @@ export const clusterMarker = ({ lat, lng, count }: Pin): MapMarker => ({
         <Text size={count < 1000 ? "sm" : "xs"} medium allowFontScaling={false}>
           {shortCount(count)}
         </Text>
+      </View>
+    </TouchArea>
+  ),
+});
+
+export const placeMarker = ({ id, name, lat, lng }: Place): MapMarker => ({
+  key: id,
+  lat,
+  lng,
+  label: name,
+  view: (
+    <TouchArea>
+      <View className="size-8 items-center justify-center rounded-full border-2 border-page bg-ink">
+        <MapPinIcon size={18} weight="fill" color={palette.page} />
       </View>
     </TouchArea>
   ),

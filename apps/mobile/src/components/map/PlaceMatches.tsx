@@ -61,7 +61,7 @@ export function PlaceMatches({ q, near, onChoose }: Props): ReactNode {
           key={place.id}
           icon={ICONS[place.kind]}
           title={place.name}
-          subtitle={placeContext(place)}
+          subtitle={placeContext(place, places)}
           trailing={null}
           onPress={() => {
             Keyboard.dismiss();

@@ -12,6 +12,7 @@ import { goBack } from "../../lib/navigation";
 import { useWhereabouts } from "../../lib/position";
 import { useOverlays } from "../../lib/runtime/hooks";
 import { useSearch } from "../../lib/search";
+import { useSystemBack } from "../../lib/system-back";
 import {
   BLANK_TABLE,
   tableDraftOf,
@@ -112,7 +113,11 @@ export function TableForm({
   });
 
   function takeSpot(placed: Spot, { kind, name }: Place): void {
-    if (kind !== "area" && !form.state.values.name)
+    // The name follows the place until the player has typed their own.
+    const isSuggested = ["", spot?.place?.name].includes(
+      form.state.values.name,
+    );
+    if (kind !== "area" && !editing && isSuggested)
       form.setFieldValue("name", name);
     setSpot(placed);
     setStep({ name: "Details" });
@@ -124,6 +129,8 @@ export function TableForm({
     else if (step.name === "Details" && !editing) movePin();
     else goBack();
   }
+
+  useSystemBack(stepBack);
 
   function movePin(): void {
     setStep(

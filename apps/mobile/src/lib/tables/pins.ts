@@ -37,7 +37,7 @@ export function indexPins({ tables, clusters }: MapArea): PinIndex {
   );
 }
 
-/** Leaves room for one more marker: the player's own. */
+/** Leaves room for two more markers: the player's own, and the searched place. */
 export const pinsIn = (index: PinIndex, box: Box, camera: Camera): Pin[] =>
   index
     .getClusters([box.west, box.south, box.east, box.north], camera.zoom + 0.25)
@@ -48,4 +48,4 @@ export const pinsIn = (index: PinIndex, box: Box, camera: Camera): Pin[] =>
         : properties;
     })
     .sort((a, b) => distanceKm(camera, a) - distanceKm(camera, b))
-    .slice(0, MAX_MARKERS - 1);
+    .slice(0, MAX_MARKERS - 2);

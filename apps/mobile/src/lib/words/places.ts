@@ -19,18 +19,21 @@ export const tableLine = (table: Table, km: number): string =>
     distanceInWords(km),
   );
 
-/** What tells a place from its namesakes: "Bavaria, Germany", "Park in Berlin, near Kreuzberg". */
-export function placeContext({
-  kind,
-  neighbourhood,
-  city,
-  region,
-  country,
-}: Place): string {
+/** "Hauptstraße 5" in one part of a city, and "Hauptstraße" in another. */
+const areNamesakes = (a: Place, b: Place): boolean =>
+  a.city === b.city &&
+  a.neighbourhood !== b.neighbourhood &&
+  (a.name.startsWith(b.name) || b.name.startsWith(a.name));
+
+/** What tells a place from its namesakes: "Bavaria, Germany", "Street in Berlin, near Pankow". */
+export function placeContext(place: Place, among: Place[] = []): string {
+  const { kind, neighbourhood, city, region, country } = place;
   if (kind !== "area") {
-    const part = neighbourhood?.startsWith(`${city} `)
-      ? neighbourhood.slice(city.length + 1)
-      : neighbourhood;
+    // The nearest neighbourhood's centre is often across a border, so it is named only where it helps.
+    const part =
+      among.some(
+        (other) => other.kind !== "area" && areNamesakes(place, other),
+      ) && neighbourhood?.replace(`${city} `, "");
     return `${capitalised(kind)} in ${city}, ${part ? `near ${part}` : country}`;
   }
   const parts = neighbourhood
