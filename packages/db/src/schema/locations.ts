@@ -90,6 +90,7 @@ export const locationEdits = pgTable(
       table.proposedBy,
     ),
     index("location_edits_by_age").on(table.createdAt, table.id),
+    index("location_edits_by_proposer").on(table.proposedBy),
   ],
 );
 

@@ -19,6 +19,7 @@ import { IconAvatar } from "../Avatar";
 import { Button, type ButtonProps } from "../Button";
 import { StatTiles } from "../Card";
 import { FlagIcon, NavigationArrowIcon, PencilSimpleIcon } from "../icons";
+import { ReviewRow } from "../moderation/ReviewRow";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Loaded } from "../States";
 import { Text } from "../Text";
@@ -173,6 +174,7 @@ export function TableScreen({ id }: { id: string }): ReactNode {
               )}
               <Facts table={table} />
               <Corrections id={id} />
+              <ReviewRow type="location" id={id} />
               {table.edits?.map((edit) => (
                 <EditCard key={edit.id} table={table} edit={edit} />
               ))}
