@@ -1,0 +1,1 @@
+CREATE INDEX "location_edits_by_proposer" ON "location_edits" USING btree ("proposed_by");
