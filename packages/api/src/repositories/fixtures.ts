@@ -1,28 +1,69 @@
 import { sql } from "drizzle-orm";
 
-import type { FixtureResult } from "@edgeball/contract/tournaments";
+import type { FixtureKey, FixtureResult } from "@edgeball/contract/tournaments";
 import type { Db } from "@edgeball/db";
 import { matches } from "@edgeball/db/schema/matches";
-import type { Fixture } from "@edgeball/rules/draws";
+import { fixtures } from "@edgeball/db/schema/tournaments";
+import type { Fixture, Seed } from "@edgeball/rules/draws";
 
 import { iso, only, param, prepared } from "./sql";
 
 // Fixtures travel as one JSON value both ways, since a round robin of 64 has 2,016 of them.
 
+type Packed = [
+  round: number,
+  slot: number,
+  a: Fixture["a"],
+  b: Fixture["b"],
+  outcome: Fixture["outcome"],
+  winner: Fixture["winner"],
+  games: Fixture["games"],
+  matchId: Fixture["matchId"],
+];
+
 const ofTournament = prepared((db) =>
   db
     .select({
-      all: sql<Fixture[] | null>`json_agg(fixture order by round, slot)`,
+      all: sql<Packed[] | null>`json_agg(
+        json_build_array(round, slot, a, b, outcome, winner, games, match_id) order by round, slot)`,
     })
-    .from(
-      sql`(select round, slot, a, b, outcome, winner, games, match_id as "matchId"
-        from fixtures where tournament_id = ${param("id")}) fixture`,
+    .from(fixtures)
+    .where(
+      sql`tournament_id = ${param("id")} and coalesce(array[a, b] && ${param("seeds")}, true)`,
     )
     .prepare("tournament_fixtures"),
 );
 
-export const selectFixtures = async (db: Db, id: string): Promise<Fixture[]> =>
-  only(await ofTournament(db).execute({ id })).all ?? [];
+/** All of them, or those in which one of these seeds plays. */
+export async function selectFixtures(
+  db: Db,
+  id: string,
+  seeds: Seed[] | null = null,
+): Promise<Fixture[]> {
+  const { all } = only(await ofTournament(db).execute({ id, seeds }));
+  return (all ?? []).map(
+    ([round, slot, a, b, outcome, winner, games, matchId]) => ({
+      round,
+      slot,
+      a,
+      b,
+      outcome,
+      winner,
+      games,
+      matchId,
+    }),
+  );
+}
+
+export async function selectPlayerIdsAt(
+  db: Db,
+  { id, round, slot }: FixtureKey,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select profile_id as id from fixtures join tournament_entries using (tournament_id)
+    where tournament_id = ${id} and round = ${round} and slot = ${slot} and seed in (a, b)`);
+  return rows.map((row) => row.id);
+}
 
 export async function upsertFixtures(
   db: Db,
@@ -50,7 +91,10 @@ const results = prepared((db) =>
       submittedAt: iso(matches.submittedAt),
     })
     .from(matches)
-    .where(sql`${matches.id} = any(${param("matchIds")})`)
+    // A cancelled tournament's fixtures are frozen, so one can still name a void match.
+    .where(
+      sql`${matches.id} = any(${param("matchIds")}) and ${matches.status} <> 'void'`,
+    )
     .prepare("fixture_results"),
 );
 

@@ -74,7 +74,7 @@ export const tournamentMatches: MatchPolicy = {
   assertMayRecord: () => Promise.resolve(),
 
   async changed(ctx, id, match, change) {
-    const play = await loadPlay(ctx, id);
+    const play = await loadPlay(ctx, id, playersOf(match));
     const fixture = fixtureOf(play, match, change);
     // A match that has outlived its fixture goes on, for the ratings alone.
     if (!fixture || play.tournament.status === "cancelled") return;

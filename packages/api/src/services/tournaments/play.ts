@@ -32,14 +32,25 @@ export interface Play extends Draw {
   entrants: Entrant[];
 }
 
-export async function loadPlay({ db }: Context, id: string): Promise<Play> {
+/**
+ * Give `pair` to change only the fixture between those two. In a round robin that concerns nobody
+ * else unless it is the last, so while they have others to play, only their fixtures are read.
+ */
+export async function loadPlay(
+  { db }: Context,
+  id: string,
+  pair?: string[],
+): Promise<Play> {
   const tournament = await selectTournament(db, id);
-  return {
-    tournament,
-    format: tournament.format,
-    entrants: await selectEntrants(db, id),
-    fixtures: await selectFixtures(db, id),
-  };
+  const entrants = await selectEntrants(db, id);
+  const field = { tournament, entrants, format: tournament.format };
+  if (pair && field.format === "round_robin") {
+    const seeds = pair.flatMap((player) => seedOf(entrants, player) ?? []);
+    const fixtures = await selectFixtures(db, id, seeds);
+    const open = fixtures.filter(({ outcome }) => !outcome);
+    if (open.length > 1) return { ...field, fixtures };
+  }
+  return { ...field, fixtures: await selectFixtures(db, id) };
 }
 
 /** The fixture once this result counts. */

@@ -14,6 +14,7 @@ import { WHY_NO_ENTRY } from "@edgeball/rules/tournaments";
 
 import type { PlayerContext } from "../../context";
 import { found } from "../../lib/found";
+import { selectPlayerIdsAt } from "../../repositories/fixtures";
 import { postMessage } from "../chats/messages";
 import {
   recordFixtureMatch,
@@ -38,7 +39,8 @@ const actOn = <Result>(
   withTournament(outer, key.id, async (ctx, { status, organiserId }) => {
     if (status === "cancelled")
       throw new Refusal("CONFLICT", WHY_NO_ENTRY.cancelled);
-    const play = await loadPlay(ctx, key.id);
+    const pair = await selectPlayerIdsAt(ctx.db, key);
+    const play = await loadPlay(ctx, key.id, pair);
     const stored = fixtureAt(play.fixtures, key);
     const [shown] = await withResults(ctx, stored ? [stored] : []);
     const fixture = found(shown, "match");
