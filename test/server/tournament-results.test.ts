@@ -214,6 +214,58 @@ test("removal forfeits what is left, and two absentees send their next opponent 
   expect(await linesOf(cup)).toEqual(["both_absent"]);
 });
 
+test("two who were marked absent can still play, until the one sent through has played", async ({
+  world,
+}) => {
+  const { organiser, enter, between, read } = await underWay(world, 5);
+  const { key } = await between(4, 5);
+  const bothAbsent = () =>
+    organiser.api.tournaments.walkover({ ...key, winnerId: null });
+  await bothAbsent();
+  await enter(2, 3);
+  expect(await between(1, 2)).toMatchObject({ round: 3 });
+
+  await enter(5, 4);
+  expect(await between(1, 5)).toMatchObject({ round: 2, outcome: null });
+  expect((await read()).fixtures.at(-1)).toMatchObject({ a: null, b: 2 });
+
+  await bothAbsent();
+  await enter(1, 2);
+  await expectRefusal(enter(5, 4), "CONFLICT", /next match/);
+});
+
+test("a round robin tells only the two players who is next, and ends with its last result", async ({
+  world,
+}) => {
+  const { seed, players, enter, read } = await underWay(world, 4, {
+    format: "round_robin",
+  });
+  const opponentsOf = async (player) =>
+    (await inboxOf(player))
+      .filter(({ text }) => text.includes("next opponent"))
+      .map(({ actor }) => actor.displayName)
+      .sort();
+
+  await enter(1, 4);
+  expect(await Promise.all(players.map(opponentsOf))).toEqual([
+    ["Seed3", "Seed4"],
+    ["Seed3"],
+    ["Seed2"],
+    ["Seed1", "Seed2"],
+  ]);
+
+  for (const rival of [2, 3]) {
+    await enter(rival, 1);
+    await enter(rival, 4);
+  }
+  expect((await read()).status).toBe("running");
+  await enter(3, 2);
+  expect(await read()).toMatchObject({
+    status: "finished",
+    winnerId: seed(3).id,
+  });
+});
+
 test("a round robin keeps a leaver's played results, and serves one round at a time", async ({
   world,
 }) => {
@@ -248,7 +300,9 @@ test("a cancelled tournament takes no results, and a waiting one is still rated"
 }) => {
   const { id, seed, organiser, enter, read } = await underWay(world, 4);
   const match = await enter(1, 4, { by: seed(1) });
+  const withdrawn = await enter(2, 3, { by: seed(2) });
   await organiser.api.tournaments.cancel({ id });
+  await seed(2).api.matches.withdraw(withdrawn);
 
   await expectRefusal(enter(2, 3), "CONFLICT", /cancelled/);
   await seed(4).api.matches.confirm(match);
@@ -256,6 +310,6 @@ test("a cancelled tournament takes no results, and a waiting one is still rated"
   expect(await ratingOf(seed(1))).toBe(1815);
   expect(await read()).toMatchObject({
     status: "cancelled",
-    fixtures: [{ outcome: null }, {}, {}],
+    fixtures: [{ outcome: null }, { result: null }, {}],
   });
 });

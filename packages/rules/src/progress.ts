@@ -38,19 +38,19 @@ export function carryForward(draw: Draw, absent: Seed[]): Fixture[] {
   const carried: Fixture[] = [];
 
   function carry(fixture: Fixture): Fixture {
-    if (isDecided(fixture)) return fixture;
     if (draw.format === "round_robin" || fixture.round === 1)
-      return withForfeit(fixture, absent);
+      return isDecided(fixture) ? fixture : withForfeit(fixture, absent);
 
     const round = fixture.round - 1;
     const upper = fixtureAt(carried, { round, slot: 2 * fixture.slot });
     const lower = fixtureAt(carried, { round, slot: 2 * fixture.slot + 1 });
     const [a, b] = [upper?.winner ?? null, lower?.winner ?? null];
-    const filled =
-      a === fixture.a && b === fixture.b ? fixture : { ...fixture, a, b };
-    return upper?.outcome && lower?.outcome
-      ? withForfeit(filled, absent)
-      : filled;
+    const isFed = Boolean(upper?.outcome && lower?.outcome);
+    const stands =
+      a === fixture.a && b === fixture.b && (isFed || !isDecided(fixture));
+    // A correction also takes back a forfeit that followed from the old result.
+    const filled = stands ? fixture : { ...fixture, ...UNDECIDED, a, b };
+    return isFed && !isDecided(filled) ? withForfeit(filled, absent) : filled;
   }
 
   for (const fixture of draw.fixtures) carried.push(carry(fixture));
@@ -69,7 +69,11 @@ export const isComplete = (draw: Draw): boolean =>
 export function isBuiltOn(draw: Draw, spot: Spot): boolean {
   const next =
     draw.format === "knockout" && fixtureAt(draw.fixtures, spotAfter(spot));
-  return next ? isDecided(next) || next.matchId !== null : false;
+  if (!next) return false;
+  // Nobody played a forfeit, so it can be taken back while the tournament runs.
+  if (next.outcome === "forfeit" && !isComplete(draw))
+    return isBuiltOn(draw, next);
+  return isDecided(next) || next.matchId !== null;
 }
 
 /** The fixture once its result is void: open again if it can be, or else standing, unrated. */
