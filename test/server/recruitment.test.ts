@@ -104,3 +104,22 @@ test("those recruited for a private tournament become its invitees", async ({
   expect((await player.api.tournaments.join({ id })).myEntry).toBe("entered");
   expect(idsOf(await player.api.invites.received({}))).toEqual([]);
 });
+
+test.for(["start", "cancel"])(
+  "to %s a private tournament closes its invitations, and its invitees still see it",
+  async (act, { world }) => {
+    const [organiser, invitee, ...entrants] = await world.players(6);
+    const fields = { visibility: "private", recruit: true };
+    const { id } = await announce(world, organiser, fields);
+    const other = await announce(world, organiser, fields);
+    await world.runJobs();
+    for (const { api } of entrants) await api.tournaments.join({ id });
+
+    world.advance(2 * HOUR);
+    await organiser.api.tournaments[act]({ id });
+    await world.runJobs();
+
+    expect(idsOf(await invitee.api.invites.received({}))).toEqual([other.id]);
+    expect(await invitee.api.tournaments.get({ id })).toMatchObject({ id });
+  },
+);

@@ -1,3 +1,6 @@
-import { recruitPlayers } from "../services/tournaments/recruit";
+import {
+  closeInvitations,
+  recruitPlayers,
+} from "../services/tournaments/recruit";
 
-export const tournamentJobs = { recruitPlayers };
+export const tournamentJobs = { recruitPlayers, closeInvitations };

@@ -57,3 +57,21 @@ export async function claimRecruits(
     returning profile_id as id`);
   return rows.map((row) => row.id);
 }
+
+/** Ends the wait of the tournament's next invitees in id order, and returns them in that order. */
+export async function releaseInvitees(
+  db: Db,
+  id: string,
+  { afterId, limit }: { afterId?: string; limit: number },
+): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    with released as (
+      update invitations set is_waiting = false
+      where event_id = ${id} and profile_id = any(array(
+        select profile_id from invitations
+        where event_id = ${id} and is_waiting ${afterId ? sql`and profile_id > ${afterId}` : undefined}
+        order by profile_id limit ${limit}))
+      returning profile_id as id)
+    select id from released order by id`);
+  return rows.map((row) => row.id);
+}

@@ -19,7 +19,7 @@ import {
   updateTournament,
 } from "../../repositories/tournaments";
 import { openEventChat } from "../chats/event-chat";
-import { issueCode, settleInvitations } from "../invites/issue";
+import { issueCode } from "../invites/issue";
 import { playableTable } from "../locations/find";
 import { enqueue } from "../queue";
 import { inTransaction } from "../transaction";
@@ -116,7 +116,7 @@ export const startTournament = (
     const { format, entrantCount } = tournament;
     await freezeSeeds(ctx.db, id);
     await updateTournament(ctx.db, id, { status: "running" });
-    await settleInvitations(ctx, { kind: "tournament", id });
+    await enqueue(ctx, "closeInvitations", id);
     await saveDraw(ctx, await loadPlay(ctx, id), {
       format,
       fixtures: drawFixtures(format, entrantCount),
@@ -131,7 +131,7 @@ export const cancelTournament = (
   asOrganiser(outer, id, async (ctx, tournament) => {
     assertNotOver(tournament.status);
     await updateTournament(ctx.db, id, { status: "cancelled" });
-    await settleInvitations(ctx, { kind: "tournament", id });
+    await enqueue(ctx, "closeInvitations", id);
     await tellEntrants(ctx, tournament, {
       text: `“${tournament.name}” is cancelled.`,
     });

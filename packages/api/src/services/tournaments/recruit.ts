@@ -3,6 +3,7 @@ import { entriesHaveClosed } from "@edgeball/rules/tournaments";
 import type { Context } from "../../context";
 import {
   claimRecruits,
+  releaseInvitees,
   selectCatchment,
 } from "../../repositories/recruitments";
 import {
@@ -10,7 +11,8 @@ import {
   selectViewedTournament,
   type ViewedTournament,
 } from "../../repositories/tournaments";
-import { addInvitees } from "../invites/issue";
+import { addInvitees, settleInvitations } from "../invites/issue";
+import { markStale } from "../live";
 import { notify, type Notice } from "../notifications/notify";
 import { pushTo } from "../notifications/push";
 import { inTransaction } from "../transaction";
@@ -78,4 +80,18 @@ export async function recruitPlayers(ctx: Context, id: string): Promise<void> {
     const { kind, text: body, target } = appealOf(tournament);
     await pushTo(ctx, reached, kind, { title: "Edgeball", body, target });
   }
+}
+
+/** After the start or a cancellation. A job, since recruitment may have invited a whole city. */
+export async function closeInvitations(
+  ctx: Context,
+  id: string,
+): Promise<void> {
+  let released: string[] = [];
+  do {
+    const batch = { afterId: released.at(-1), limit: BATCH_SIZE };
+    released = await releaseInvitees(ctx.db, id, batch);
+    markStale(ctx, released, "invites");
+  } while (released.length > 0);
+  await settleInvitations(ctx, { kind: "tournament", id });
 }
