@@ -23,6 +23,7 @@ test("map", async ({ demo, open }) => {
   await page.getByLabel("Search a place").fill("gorl");
   await capture(page, "map-search");
   await tap(page, /^Görlitzer Straße/);
+  await tap(page, "Map");
   await capture(page, "map-searched");
   await captureUnloaded(page, "map", /\/api\/locations/);
 });

@@ -3,7 +3,7 @@ import { expect } from "vitest";
 import { boxInView, isInBox } from "@edgeball/rules/map";
 
 import { KREUZBERG, northOf } from "../support/places";
-import { expectRefusal, test } from "../support/server-test";
+import { allPages, expectRefusal, test } from "../support/server-test";
 
 const PHONE = { width: 390, height: 800 };
 const WORLD = { south: -90, north: 90, west: -180, east: 180 };
@@ -95,6 +95,20 @@ test.for([5, 14])(
     ]);
   },
 );
+
+test("the list runs nearest first out to its radius, whatever the page size", async ({
+  world,
+}) => {
+  const { api } = await world.player();
+  const within = [0, 0.5, 1.9, 2.1, 7.9, 8.1, 24.9];
+  for (const km of [25.1, ...within])
+    await world.table({ name: `${km}`, ...northOf(KREUZBERG, km) });
+
+  for (const limit of [1, 3, 20]) {
+    const tables = await allPages(api.locations.list, { limit });
+    expect(tables.map(({ name }) => Number(name))).toEqual(within);
+  }
+});
 
 test("a table is found by its name as people type it", async ({ world }) => {
   const { api } = await world.player();

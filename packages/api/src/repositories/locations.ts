@@ -54,7 +54,7 @@ const nearestTables = prepared((db) => {
     .prepare("nearest_tables");
 });
 
-interface NearestTables {
+export interface NearestTables {
   viewerId: string;
   circle: Circle;
   kinds: readonly Table["kind"][];

@@ -17,11 +17,30 @@ import {
   selectLocation,
   selectNearestTables,
   type LocationRow,
+  type NearestTables,
 } from "../../repositories/locations";
 import { selectTableDetail } from "../../repositories/table-detail";
 import { originOf } from "../profiles/me";
 
-const distanceKey = z.tuple([z.number(), id]);
+const distanceKey = z.tuple([z.number().nonnegative(), id]);
+
+const FIRST_STEP_KM = 2;
+
+/** In a city a small circle fills the page, and spares measuring every table in the large one. A name seldom does. */
+async function nearestTables(
+  ctx: PlayerContext,
+  search: NearestTables,
+): ReturnType<typeof selectNearestTables> {
+  const { circle, after, name, limit } = search;
+  for (let stepKm = name ? circle.radiusKm : FIRST_STEP_KM; ; stepKm *= 4) {
+    const radiusKm = Math.min(circle.radiusKm, (after?.[0] ?? 0) + stepKm);
+    const tables = await selectNearestTables(ctx.db, {
+      ...search,
+      circle: { ...circle, radiusKm },
+    });
+    if (tables.length === limit || radiusKm === circle.radiusKm) return tables;
+  }
+}
 
 export async function listTables(
   ctx: PlayerContext,
@@ -36,7 +55,7 @@ export async function listTables(
   const page = await pageByKey(
     query,
     distanceKey,
-    (after, limit) => selectNearestTables(ctx.db, { ...search, after, limit }),
+    (after, limit) => nearestTables(ctx, { ...search, after, limit }),
     (table) => [table.km, table.id],
   );
   return mapPage(page, ({ km, ...table }) => ({
