@@ -30,7 +30,7 @@ export const privacyNotice = (operator?: Operator): Article => ({
     {
       heading: "What other players see",
       paragraphs: [
-        "Your name, photo, city, rating and results, and what you post or enter, such as the table and time of a request. If you chose a neighbourhood, its players see you in its ranking.",
+        "Your name, photo, city, level, rating and results, when you joined, and what you post or enter, such as the table and time of a request. If you chose a neighbourhood, everyone who chooses it too sees you in its ranking. A photo opens for anyone who has its link.",
         "They never see your e-mail address, or who added a table or made a report.",
       ],
     },
@@ -49,7 +49,7 @@ export const privacyNotice = (operator?: Operator): Article => ({
     {
       heading: "For how long",
       paragraphs: [
-        `A sign-in ends when you sign out, or after ${days(KEPT_FOR.unusedSession)} without use. An unused code is erased ${days(KEPT_FOR.expiredCode)} after it expires. Notifications are erased after ${days(KEPT_FOR.notification)}, unless they wait for your answer. The rest stays until you delete your account.`,
+        `A sign-in ends when you sign out, or after ${days(KEPT_FOR.unusedSession)} without use. An unused code is erased ${days(KEPT_FOR.expiredCode)} after it expires. Notifications are erased after ${days(KEPT_FOR.notification)}, unless they wait for your answer. The rest stays until you delete your account. A backup keeps what it holds until it is discarded.`,
         "To limit abuse we count attempts for an hour, under a scrambled form of your e-mail and network address. Edgeball's logs hold no addresses, codes, messages or positions.",
       ],
     },

@@ -1,5 +1,7 @@
 import type { Article } from "@edgeball/contract/about";
+import { TIME_TO_ANSWER } from "@edgeball/rules/matches";
 import { SIGN_IN_CODE } from "@edgeball/rules/players";
+import { HOUR } from "@edgeball/rules/time";
 
 import type { Operator } from "../../context";
 import { mailLink } from "./mail-link";
@@ -29,7 +31,7 @@ export const supportGuide = (operator?: Operator): Article => ({
     {
       heading: "A result is wrong",
       paragraphs: [
-        "Dispute it within 72 hours, and it goes back to be corrected. A confirmed result is final.",
+        `Dispute it within ${TIME_TO_ANSWER / HOUR} hours, and it goes back to be corrected. A confirmed result is final.`,
       ],
     },
     {
