@@ -1,4 +1,4 @@
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
 import { createLog } from "@edgeball/server/log";
@@ -146,6 +146,61 @@ testWith({
     expect(await world.sql("select from auth_verifications")).toEqual([]);
   },
 );
+
+const quietTest = testWith({ log: createLog("silent") });
+
+async function askInVain(world, whileMailHangs) {
+  let outcome;
+  vi.spyOn(world.mailbox, "send").mockImplementationOnce(async () => {
+    outcome = await whileMailHangs().catch((refusal) => refusal.code);
+    throw new Error("timed out");
+  });
+  await expectRefusal(askForCode(world), "MAIL_FAILED");
+  return outcome;
+}
+
+quietTest("a failed e-mail leaves the code before it", async ({ world }) => {
+  const { code } = await askForCode(world);
+  await askInVain(world, async () => {});
+  await expect(
+    world.client().auth.verifyCode({ email, code }),
+  ).resolves.toHaveProperty("token");
+});
+
+quietTest("an e-mail that fails slowly gives no tries", async ({ world }) => {
+  const { wrong } = await askForCode(world);
+  const tryIt = () => world.client().auth.verifyCode({ email, code: wrong });
+  const outcomes = [];
+  for (let attempt = 0; attempt < 6; attempt++)
+    outcomes.push(await askInVain(world, tryIt));
+  expect(outcomes).toEqual([...Array(5).fill("CODE_WRONG"), "TOO_MANY_TRIES"]);
+});
+
+quietTest(
+  "an e-mail that fails as the hour ends adds no code to the next",
+  async ({ world }) => {
+    await askInVain(world, () =>
+      world.sql("update rate_limits set expire = 1"),
+    );
+    for (let sent = 0; sent < 5; sent++) await askForCode(world);
+    await expectRefusal(askForCode(world), "TOO_MANY_REQUESTS");
+  },
+);
+
+test("codes asked for at once, in any spelling, count together", async ({
+  world,
+}) => {
+  const spellings = [email, " Ana@Example.com ", "ANA@EXAMPLE.COM"];
+  const outcomes = await Promise.allSettled(
+    [...spellings, ...spellings, ...spellings].map((typed) =>
+      world.client().auth.sendCode({ email: typed }),
+    ),
+  );
+  expect(outcomes.map(({ reason }) => reason?.code ?? "OK").sort()).toEqual([
+    ...Array(5).fill("OK"),
+    ...Array(4).fill("TOO_MANY_REQUESTS"),
+  ]);
+});
 
 test("a session in use is renewed, and an expired one is refused", async ({
   world,

@@ -73,7 +73,9 @@ export function createLimiter(
       }
     },
     async refund(rate, who) {
-      await limiterFor(rate).reward(keyOf(who));
+      const { consumedPoints } = await limiterFor(rate).reward(keyOf(who));
+      // The use belonged to a period that has ended, and must not enlarge the next.
+      if (consumedPoints < 0) await limiterFor(rate).penalty(keyOf(who));
     },
   };
 }

@@ -14,6 +14,8 @@ import { handedInKeys, providerOptions } from "./provider-setup";
 
 export const SESSION_LIFE = KEPT_FOR.unusedSession;
 export const RENEW_AFTER = DAY;
+/** A header of our own call, never of a player's: the code to store in place of a new one. */
+export const MAILED_CODE = "mailed-code";
 
 /** Called from our own routes; its HTTP handler is never mounted. */
 export const createAuth = (
@@ -51,6 +53,7 @@ export const createAuth = (
         otpLength: SIGN_IN_CODE.digits,
         expiresIn: SIGN_IN_CODE.minutes * 60,
         allowedAttempts: SIGN_IN_CODE.tries,
+        generateOTP: (_, call) => call?.headers?.get(MAILED_CODE) ?? undefined,
         storeOTP: {
           hash: async (code) => hmac(secret, code).toString("base64url"),
         },

@@ -1,15 +1,19 @@
 import { isAPIError } from "better-auth/api";
+import { generateRandomString } from "better-auth/crypto";
 
 import type { SignedIn } from "@edgeball/contract/auth";
 import { Refusal, type ErrorBody } from "@edgeball/contract/errors";
+import { SIGN_IN_CODE } from "@edgeball/rules/players";
 
 import type { Context } from "../../context";
+import { MAILED_CODE } from "./better-auth";
 import { finishSignIn } from "./sessions";
 
 const CODE_FAILURES: Record<string, ErrorBody> = {
   INVALID_OTP: {
     code: "CODE_WRONG",
-    message: "That code is wrong. Check the latest e-mail.",
+    // Also the answer once a code is used up, when no retyping helps.
+    message: "That code is wrong. Use the latest e-mail, or ask for a new one.",
   },
   OTP_EXPIRED: {
     code: "CODE_EXPIRED",
@@ -30,24 +34,22 @@ export async function sendCode(
   await ctx.limiter.spend("codesPerEmail", email);
 
   // Better Auth's own sending reports success when the mail fails.
-  const code = await ctx.auth.api.createVerificationOTP({
-    body: { email, type: "sign-in" },
-  });
+  const code = generateRandomString(SIGN_IN_CODE.digits, "0-9");
   try {
     await ctx.codeSender.send(email, code);
   } catch (err) {
     ctx.log.error({ err }, "sign-in mail failed");
     await ctx.limiter.refund("codesPerEmail", email);
-    // A refunded code must not be left to guess at.
-    const { internalAdapter } = await ctx.auth.$context;
-    await internalAdapter.deleteVerificationByIdentifier(
-      `sign-in-otp-${email}`,
-    );
     throw new Refusal(
       "MAIL_FAILED",
       "We couldn't send the e-mail. Check the address and try again.",
     );
   }
+  // Stored last, so a failed mail neither gives uncounted tries nor ends the code before it.
+  await ctx.auth.api.createVerificationOTP({
+    body: { email, type: "sign-in" },
+    headers: new Headers({ [MAILED_CODE]: code }),
+  });
 }
 
 export async function verifyCode(
