@@ -6,6 +6,7 @@ import { byCode } from "@edgeball/contract/invites";
 
 import { useAction } from "../../lib/action";
 import { showBeside, textProps } from "../../lib/forms";
+import { useLeave } from "../../lib/leave-guard";
 import { useRuntime } from "../../lib/runtime/hooks";
 import { QrCodeIcon } from "../icons";
 import { Note } from "../Note";
@@ -15,6 +16,7 @@ import { TextField } from "../TextField";
 export function EnterCodeScreen(): ReactNode {
   const { api, queryClient } = useRuntime();
   const { preview } = api.invites;
+  const leave = useLeave();
   const form = useForm({
     defaultValues: { code: "" },
     validators: { onSubmit: byCode },
@@ -25,7 +27,7 @@ export function EnterCodeScreen(): ReactNode {
     onRefused: showBeside(form, "code"),
     onDone(event, input) {
       queryClient.setQueryData(preview.queryKey({ input }), event);
-      router.replace(`/invite/${input.code}`);
+      leave(() => router.replace(`/invite/${input.code}`));
     },
   });
 

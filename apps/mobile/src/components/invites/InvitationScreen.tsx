@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { Invitation } from "@edgeball/contract/invites";
 
 import { useInvitationAnswers } from "../../lib/invites/invitations";
-import { goBack } from "../../lib/navigation";
+import { useLeave } from "../../lib/leave-guard";
 import { firstName } from "../../lib/words/players";
 import { DetailScreen, Footer } from "../Screen";
 import { EventOutline } from "./EventOutline";
@@ -14,7 +14,8 @@ export function InvitationScreen({
   invitation: Invitation;
 }): ReactNode {
   const { kind, inviter, whyNot } = invitation;
-  const { accept, decline } = useInvitationAnswers(invitation, goBack);
+  const leave = useLeave();
+  const { accept, decline } = useInvitationAnswers(invitation, () => leave());
   return (
     <DetailScreen title="Invitation">
       <EventOutline

@@ -7,6 +7,7 @@ import { bareCode, codeFault } from "@edgeball/rules/invites";
 
 import { useAction } from "../../lib/action";
 import { EVENT_RESOURCES } from "../../lib/invites/invitations";
+import { useLeave } from "../../lib/leave-guard";
 import { pathOf } from "../../lib/navigation";
 import { useApi } from "../../lib/runtime/hooks";
 import { DetailScreen, Footer } from "../Screen";
@@ -25,7 +26,11 @@ function WayIn({
   code: string;
 }): ReactNode {
   const { invites } = useApi();
-  const thenOpen = { refresh: EVENT_RESOURCES, onDone: goTo };
+  const leave = useLeave();
+  const thenOpen = {
+    refresh: EVENT_RESOURCES,
+    onDone: (): void => leave(() => goTo(event)),
+  };
   const join = useAction(invites.join.call, thenOpen);
   const keep = useAction(invites.keep.call, thenOpen);
 

@@ -5,6 +5,7 @@ import type { League } from "@edgeball/contract/leagues";
 
 import { useAction } from "../../lib/action";
 import { useMe } from "../../lib/auth/me";
+import { useLeave } from "../../lib/leave-guard";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { MenuButton } from "../Header";
 import { PencilSimpleIcon, SignOutIcon, UsersIcon } from "../icons";
@@ -23,9 +24,10 @@ export function LeagueMenu({ league }: { league: League }): ReactNode {
   const { id, name, ownerId } = league;
   const me = useMe();
   const { menu, confirm } = useOverlays();
+  const closeScreen = useLeave();
   const leave = useAction(useApi().leagues.leave.call, {
     refresh: ["leagues", "chats"],
-    onDone: () => router.dismissTo("/events"),
+    onDone: () => closeScreen(() => router.dismissTo("/events")),
   });
   const askToLeave = (): void =>
     confirm({
