@@ -1,16 +1,26 @@
 import type { Context } from "../context";
+import { resumeErasures } from "../services/deletion/erase";
 import { remindOfGames } from "../services/games/reminders";
+import {
+  remindOfResults,
+  settleOverdueResults,
+  voidAbandonedDisputes,
+} from "../services/matches/deadlines";
+import { clearSuspendedPlayers } from "../services/moderation/players";
+import { clearHiddenTables } from "../services/moderation/tables";
 import { sendAlerts } from "../services/requests/alerts";
 import { expireRequests } from "../services/requests/post";
-import { matchSweeps } from "./matches";
-import { moderationSweeps } from "./moderation";
-import { tournamentJobs } from "./tournaments";
-import { upkeepSweeps } from "./upkeep";
+import {
+  closeInvitations,
+  recruitPlayers,
+} from "../services/tournaments/recruit";
+import { clearExpiredSignIns, clearOldRecords } from "../services/upkeep";
 
 /** Work that a service queues for one id. */
 export const jobs = {
   sendAlerts,
-  ...tournamentJobs,
+  recruitPlayers,
+  closeInvitations,
 } satisfies Record<string, (ctx: Context, id: string) => Promise<void>>;
 
 export type JobName = keyof typeof jobs;
@@ -19,7 +29,13 @@ export type JobName = keyof typeof jobs;
 export const sweeps = {
   expireRequests,
   remindOfGames,
-  ...upkeepSweeps,
-  ...matchSweeps,
-  ...moderationSweeps,
+  settleOverdueResults,
+  voidAbandonedDisputes,
+  remindOfResults,
+  // These two catch a request or a game whose call was already under way when a moderator acted.
+  clearHiddenTables,
+  clearSuspendedPlayers,
+  resumeErasures,
+  clearExpiredSignIns,
+  clearOldRecords,
 } satisfies Record<string, (ctx: Context) => Promise<void>>;

@@ -1,6 +1,0 @@
-import {
-  closeInvitations,
-  recruitPlayers,
-} from "../services/tournaments/recruit";
-
-export const tournamentJobs = { recruitPlayers, closeInvitations };
