@@ -1,6 +1,5 @@
 import { and, eq, inArray, isNotNull, lt, ne, or, sql } from "drizzle-orm";
 
-import type { EventRef } from "@edgeball/contract/invites";
 import type { Db } from "@edgeball/db";
 import { chatMembers, chats, messages } from "@edgeball/db/schema/chats";
 import { invitations } from "@edgeball/db/schema/invites";
@@ -121,18 +120,18 @@ export async function eraseTies(db: Db, id: string): Promise<void> {
   await db.delete(requestReleases).where(eq(requestReleases.profileId, id));
 }
 
-export const selectInvitationsFrom = (
+/** Deletes some of the player's unanswered invitations, and gives their invitees. */
+export async function deleteInvitationsFrom(
   db: Db,
   id: string,
-): Promise<(EventRef & { inviteeId: string })[]> =>
-  db
-    .select({
-      kind: invitations.eventKind,
-      id: invitations.eventId,
-      inviteeId: invitations.profileId,
-    })
-    .from(invitations)
-    .where(and(eq(invitations.inviterId, id), invitations.isWaiting));
+  limit: number,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    delete from invitations where is_waiting and (event_id, profile_id) in (
+      select event_id, profile_id from invitations where inviter_id = ${id} and is_waiting limit ${limit})
+    returning profile_id as id`);
+  return rows.map((row) => row.id);
+}
 
 export async function eraseBelongings(db: Db, id: string): Promise<void> {
   const tablePhotos = db

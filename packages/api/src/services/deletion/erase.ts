@@ -10,6 +10,7 @@ import {
 } from "../../repositories/accounts";
 import {
   deleteChats,
+  deleteInvitationsFrom,
   deleteMessagesOf,
   eraseBelongings,
   eraseNotifications,
@@ -19,14 +20,11 @@ import {
   selectAcquaintanceIds,
   selectChatsOf,
   selectChatsWrittenIn,
-  selectInvitationsFrom,
 } from "../../repositories/erasure";
-import { deleteInvitations } from "../../repositories/invites";
 import { lockProfiles } from "../../repositories/profiles";
 import { forgetAnswersAbout } from "../../repositories/remembered-answers";
 import { selectViewer } from "../../repositories/sessions";
 import { leaveGroupChat } from "../chats/groups";
-import { settleInvitations } from "../invites/issue";
 import { leaveAllLeagues } from "../leagues/leave";
 import { markStale } from "../live";
 import { withdrawFromPlay } from "../profiles/withdraw";
@@ -35,12 +33,19 @@ import { inTransaction } from "../transaction";
 
 const EVERYTHING = Object.keys(contract) as Resource[];
 
+const INVITEES_AT_ONCE = 250;
+
+/** Recruitment may have invited a whole city. Questions in the inbox go with the player's notifications. */
 async function withdrawInvitations(ctx: PlayerContext): Promise<void> {
-  const waiting = await selectInvitationsFrom(ctx.db, ctx.viewer.id);
-  for (const { inviteeId, ...event } of waiting) {
-    await deleteInvitations(ctx.db, event.id, inviteeId);
-    await settleInvitations(ctx, event, inviteeId);
-  }
+  let inviteeIds: string[];
+  do {
+    inviteeIds = await deleteInvitationsFrom(
+      ctx.db,
+      ctx.viewer.id,
+      INVITEES_AT_ONCE,
+    );
+    markStale(ctx, inviteeIds, "invites");
+  } while (inviteeIds.length > 0);
 }
 
 async function leaveAllChats(ctx: PlayerContext): Promise<void> {
