@@ -2,6 +2,7 @@ import { Linking } from "react-native";
 import { screen } from "expo-router/testing-library";
 
 import { supportGuide } from "@edgeball/api/services/about/support-guide";
+import { Refusal } from "@edgeball/contract/errors";
 
 import { someData } from "../fakes/data";
 import { press, renderApp, see, type } from "../support/render-app";
@@ -44,4 +45,19 @@ test("the support address opens the mail app, or says that there is none", async
 
   expect(openURL).toHaveBeenCalledWith("mailto:help@example.com");
   await see("No mail app is set up here. Write to help@example.com.");
+});
+
+test("an account can be deleted before it has a profile", async () => {
+  const get = () => {
+    throw new Refusal("PROFILE_REQUIRED", "Set up your profile first.");
+  };
+  const remove = jest.fn(() => ({ ok: true, isStillLinkedToApple: false }));
+  renderApp(someData(), { routes: { me: { get, remove } } });
+
+  await press("Delete this account");
+  expect(remove).not.toHaveBeenCalled();
+  await press("Delete for good");
+
+  await see("Your account is deleted.");
+  expect(remove).toHaveBeenCalledTimes(1);
 });

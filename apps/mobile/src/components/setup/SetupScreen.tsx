@@ -16,6 +16,7 @@ import { PhotoField } from "../profile/PhotoField";
 import { Body, Footer, Frame, OfflineStrip } from "../Screen";
 import { Text } from "../Text";
 import { TextField } from "../TextField";
+import { DeleteNewAccount } from "./DeleteNewAccount";
 import { StepBoxes } from "./StepBoxes";
 
 const STEPS = [
@@ -87,6 +88,7 @@ export function SetupScreen(): ReactNode {
                 />
               )}
             </form.Field>
+            <DeleteNewAccount />
           </>
         )}
         {step === 1 && (
