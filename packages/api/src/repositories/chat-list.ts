@@ -6,6 +6,7 @@ import { chatMembers, chats, messages } from "@edgeball/db/schema/chats";
 import { profiles } from "@edgeball/db/schema/profiles";
 
 import { partnerId } from "./chats";
+import { prepareList } from "./lists";
 import { isShownToViewer, messageColumns } from "./messages";
 import { playerColumns } from "./profiles";
 import { blockedWith } from "./relations";
@@ -46,24 +47,27 @@ const chatList = prepared((db) => {
     .limit(param("limit"))
     .as("page");
 
-  return db
-    .select({
-      id: page.id,
-      kind: page.kind,
-      name: sql<string>`coalesce(${page.name}, ${profiles.displayName})`,
-      activeAt: iso(page.activeAt),
-      unread: page.unread,
-      partner: playerColumns(profiles),
-      lastMessage: messageColumns,
-    })
-    .from(page)
-    .leftJoin(profiles, eq(profiles.id, page.partnerId))
-    .leftJoin(
-      messages,
-      and(eq(messages.chatId, page.id), eq(messages.seq, page.lastShownSeq)),
-    )
-    .orderBy(desc(page.activeAt), desc(page.id))
-    .prepare("chat_list");
+  return prepareList(
+    db,
+    "chat_list",
+    db
+      .select({
+        id: page.id,
+        kind: page.kind,
+        name: sql<string>`coalesce(${page.name}, ${profiles.displayName})`,
+        activeAt: iso(page.activeAt),
+        unread: page.unread,
+        partner: playerColumns(profiles),
+        lastMessage: messageColumns,
+      })
+      .from(page)
+      .leftJoin(profiles, eq(profiles.id, page.partnerId))
+      .leftJoin(
+        messages,
+        and(eq(messages.chatId, page.id), eq(messages.seq, page.lastShownSeq)),
+      )
+      .orderBy(desc(page.activeAt), desc(page.id)),
+  );
 });
 
 export const selectChatPreviews = (

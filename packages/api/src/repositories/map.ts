@@ -5,6 +5,7 @@ import type { Db } from "@edgeball/db";
 import { locations, mapSquares } from "@edgeball/db/schema/locations";
 import { boxOfBlock, type Block, type Square } from "@edgeball/rules/map";
 
+import { prepareList } from "./lists";
 import { tableFactColumns } from "./locations";
 import { param, prepared } from "./sql";
 
@@ -32,41 +33,47 @@ const inBlock = (x: SQLWrapper, y: SQLWrapper): SQL =>
 
 const keptSquares = prepared((db) => {
   const count = sql`sum(${mapSquares.count})`;
-  return db
-    .select({
-      x: sql<number>`${mapSquares.x} >> ${param("finerBy")}`,
-      y: sql<number>`${mapSquares.y} >> ${param("finerBy")}`,
-      count: sql<number>`${count}::int`,
-      lat: sql<number>`sum(${mapSquares.latSum}) / ${count}`,
-      lng: sql<number>`sum(${mapSquares.lngSum}) / ${count}`,
-    })
-    .from(mapSquares)
-    .where(
-      and(
-        sql`${mapSquares.level} = ${param("level")} and ${mapSquares.count} > 0`,
-        inBlock(mapSquares.x, mapSquares.y),
-        inLayers(mapSquares),
-      ),
-    )
-    .groupBy(sql`1, 2`)
-    .prepare("kept_map_squares");
+  return prepareList(
+    db,
+    "kept_map_squares",
+    db
+      .select({
+        x: sql<number>`${mapSquares.x} >> ${param("finerBy")}`,
+        y: sql<number>`${mapSquares.y} >> ${param("finerBy")}`,
+        count: sql<number>`${count}::int`,
+        lat: sql<number>`sum(${mapSquares.latSum}) / ${count}`,
+        lng: sql<number>`sum(${mapSquares.lngSum}) / ${count}`,
+      })
+      .from(mapSquares)
+      .where(
+        and(
+          sql`${mapSquares.level} = ${param("level")} and ${mapSquares.count} > 0`,
+          inBlock(mapSquares.x, mapSquares.y),
+          inLayers(mapSquares),
+        ),
+      )
+      .groupBy(sql`1, 2`),
+  );
 });
 
 const countedSquares = prepared((db) => {
   const x = sql<number>`map_column(${locations.lng}, ${param("level")})`;
   const y = sql<number>`map_row(${locations.lat}, ${param("level")})`;
-  return db
-    .select({
-      x,
-      y,
-      count: sql<number>`count(*)::int`,
-      lat: sql<number>`avg(${locations.lat})`,
-      lng: sql<number>`avg(${locations.lng})`,
-    })
-    .from(locations)
-    .where(and(inBox(param), inBlock(x, y), inLayers(locations)))
-    .groupBy(sql`1, 2`)
-    .prepare("counted_map_squares");
+  return prepareList(
+    db,
+    "counted_map_squares",
+    db
+      .select({
+        x,
+        y,
+        count: sql<number>`count(*)::int`,
+        lat: sql<number>`avg(${locations.lat})`,
+        lng: sql<number>`avg(${locations.lng})`,
+      })
+      .from(locations)
+      .where(and(inBox(param), inBlock(x, y), inLayers(locations)))
+      .groupBy(sql`1, 2`),
+  );
 });
 
 /** The same area, in the squares of a finer level. */
@@ -100,18 +107,21 @@ export async function selectSquares(
 }
 
 const tablesInSquares = prepared((db) =>
-  db
-    .select(tableFactColumns)
-    .from(locations)
-    .innerJoin(
-      sql`json_to_recordset(${param("squares")}) as square(level int, x int, y int, west float8, south float8, east float8, north float8)`,
-      and(
-        inBox((edge) => sql.raw(`square.${edge}`)),
-        sql`map_column(${locations.lng}, square.level) = square.x and map_row(${locations.lat}, square.level) = square.y`,
-      ),
-    )
-    .where(inLayers(locations))
-    .prepare("tables_in_map_squares"),
+  prepareList(
+    db,
+    "tables_in_map_squares",
+    db
+      .select(tableFactColumns)
+      .from(locations)
+      .innerJoin(
+        sql`json_to_recordset(${param("squares")}) as square(level int, x int, y int, west float8, south float8, east float8, north float8)`,
+        and(
+          inBox((edge) => sql.raw(`square.${edge}`)),
+          sql`map_column(${locations.lng}, square.level) = square.x and map_row(${locations.lat}, square.level) = square.y`,
+        ),
+      )
+      .where(inLayers(locations)),
+  ),
 );
 
 export const selectTablesIn = (

@@ -15,6 +15,7 @@ import type { Db } from "@edgeball/db";
 import { chatMembers, chats, messages } from "@edgeball/db/schema/chats";
 import { REBUFFS } from "@edgeball/rules/chat";
 
+import { prepareList } from "./lists";
 import { blockedWith, isBlockedWith } from "./relations";
 import { iso, only, param, prepared } from "./sql";
 
@@ -141,20 +142,23 @@ export type Direction = "older" | "newer";
 const history = (direction: Direction) =>
   prepared((db) => {
     const [beyond, order] = direction === "older" ? [lt, desc] : [gt, asc];
-    return db
-      .select(messageColumns)
-      .from(messages)
-      .innerJoin(chats, eq(chats.id, messages.chatId))
-      .where(
-        and(
-          eq(messages.chatId, param("chatId")),
-          beyond(messages.seq, param("seq")),
-          isShownToViewer,
-        ),
-      )
-      .orderBy(order(messages.seq))
-      .limit(param("limit"))
-      .prepare(`${direction}_messages`);
+    return prepareList(
+      db,
+      `${direction}_messages`,
+      db
+        .select(messageColumns)
+        .from(messages)
+        .innerJoin(chats, eq(chats.id, messages.chatId))
+        .where(
+          and(
+            eq(messages.chatId, param("chatId")),
+            beyond(messages.seq, param("seq")),
+            isShownToViewer,
+          ),
+        )
+        .orderBy(order(messages.seq))
+        .limit(param("limit")),
+    );
   });
 
 const histories = { older: history("older"), newer: history("newer") };

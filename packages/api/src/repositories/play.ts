@@ -8,6 +8,7 @@ import { matchRequests } from "@edgeball/db/schema/requests";
 import { RADII_KM, REQUEST_TYPES } from "@edgeball/rules/requests";
 
 import { circleParams, inCircle, kmFromCentre, type Circle } from "./geo";
+import { prepareList } from "./lists";
 import { tableColumns } from "./locations";
 import { isBlockedWith, isFriendOf } from "./relations";
 import {
@@ -78,14 +79,21 @@ const playList = (sort: PlayQuery["sort"]) =>
       .limit(param("limit"))
       .as("page");
 
-    return db
-      .select({ ...viewedRequestColumns, location: tableColumns, km: page.km })
-      .from(page)
-      .innerJoin(matchRequests, eq(matchRequests.id, page.id))
-      .innerJoin(profiles, eq(profiles.id, matchRequests.creatorId))
-      .innerJoin(locations, eq(locations.id, matchRequests.locationId))
-      .orderBy(sql`sort_key`, page.id)
-      .prepare(`play_${sort}`);
+    return prepareList(
+      db,
+      `play_${sort}`,
+      db
+        .select({
+          ...viewedRequestColumns,
+          location: tableColumns,
+          km: page.km,
+        })
+        .from(page)
+        .innerJoin(matchRequests, eq(matchRequests.id, page.id))
+        .innerJoin(profiles, eq(profiles.id, matchRequests.creatorId))
+        .innerJoin(locations, eq(locations.id, matchRequests.locationId))
+        .orderBy(sql`sort_key`, page.id),
+    );
   });
 
 const playLists = {

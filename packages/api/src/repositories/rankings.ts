@@ -6,6 +6,7 @@ import { profiles } from "@edgeball/db/schema/profiles";
 import { isRanked, rankOrder } from "@edgeball/db/schema/rankings";
 import type { RankingScope } from "@edgeball/rules/rating";
 
+import { prepareList } from "./lists";
 import { playerColumns } from "./profiles";
 import { friendsOf } from "./relations";
 import { iso, only, param, prepared } from "./sql";
@@ -54,13 +55,16 @@ const forEachScope = <Statement>(
 
 const pages = (name: string, start?: SQL) =>
   forEachScope((db, scope) =>
-    db
-      .select(contenderColumns)
-      .from(profiles)
-      .where(and(IS_IN[scope], isRanked(profiles), start))
-      .orderBy(rankOrder(profiles))
-      .limit(param("limit"))
-      .prepare(`${scope}_ranking_${name}`),
+    prepareList(
+      db,
+      `${scope}_ranking_${name}`,
+      db
+        .select(contenderColumns)
+        .from(profiles)
+        .where(and(IS_IN[scope], isRanked(profiles), start))
+        .orderBy(rankOrder(profiles))
+        .limit(param("limit")),
+    ),
   );
 const firstPage = pages("top");
 const laterPage = pages("page", sql`(${rankOrder(profiles)}) > (${givenKey})`);

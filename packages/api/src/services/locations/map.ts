@@ -24,9 +24,10 @@ function shareMarkers(
   const opened: CountedSquare[] = [];
   const clustered: CountedSquare[] = [];
   let spare = MAX_MARKERS - squares.length;
-  for (const square of squares.toSorted(
-    (a, b) => distanceKm(middle, a) - distanceKm(middle, b),
-  )) {
+  const outwards = squares
+    .map((square) => ({ square, km: distanceKm(middle, square) }))
+    .sort((a, b) => a.km - b.km);
+  for (const { square } of outwards) {
     spare -= square.count - 1;
     (spare >= 0 || square.count === 1 ? opened : clustered).push(square);
   }
