@@ -200,6 +200,7 @@ test("codes asked for at once, in any spelling, count together", async ({
     ...Array(5).fill("OK"),
     ...Array(4).fill("TOO_MANY_REQUESTS"),
   ]);
+  expect(await world.sql("select from auth_verifications")).toHaveLength(1);
 });
 
 test("a session in use is renewed, and an expired one is refused", async ({

@@ -25,6 +25,31 @@ const CODE_FAILURES: Record<string, ErrorBody> = {
   },
 };
 
+const UNIQUE_VIOLATION = "23505";
+
+/** The two ways in which Better Auth fails when another code for the address is being stored. */
+const isSuperseded = (error: unknown): boolean =>
+  isAPIError(error)
+    ? error.body?.code === "FAILED_TO_CREATE_VERIFICATION"
+    : error instanceof Error &&
+      (("code" in error && error.code === UNIQUE_VIOLATION) ||
+        isSuperseded(error.cause));
+
+async function storeCode(
+  ctx: Context,
+  email: string,
+  code: string,
+): Promise<void> {
+  try {
+    await ctx.auth.api.createVerificationOTP({
+      body: { email, type: "sign-in" },
+      headers: new Headers({ [MAILED_CODE]: code }),
+    });
+  } catch (error) {
+    if (!isSuperseded(error)) throw error;
+  }
+}
+
 export async function sendCode(
   ctx: Context,
   email: string,
@@ -46,10 +71,7 @@ export async function sendCode(
     );
   }
   // Stored last, so a failed mail neither gives uncounted tries nor ends the code before it.
-  await ctx.auth.api.createVerificationOTP({
-    body: { email, type: "sign-in" },
-    headers: new Headers({ [MAILED_CODE]: code }),
-  });
+  await storeCode(ctx, email, code);
 }
 
 export async function verifyCode(
