@@ -40,6 +40,10 @@ test("the demo's tournaments", async ({ world, demo, open }) => {
   });
   await see(desk, "Invite");
   await capture(desk, "tournament-open");
+  await tap(desk, "Invite");
+  await see(desk, "Copy");
+  await capture(desk, "tournament-invite");
+  await tap(desk, "Back");
   await openTab(desk, "Details");
   await capture(desk, "tournament-details");
   await tap(desk, "More");
