@@ -59,6 +59,35 @@ test("post, live appearance, Join, chat, new time, Can't go, and the request reo
   await see(tomek, "Game on");
 });
 
+test("a proposal waits silently in the inbox while its switch is off, and Accept warns of a clash", async ({
+  world,
+  open,
+}) => {
+  const [ana, ben] = await world.players(2);
+  await ana.api.me.update({ mutedKinds: ["games"] });
+  const { location, startsAt, endsAt } = await world.post(ana);
+  const { id: chatId } = await ben.api.chats.open({ profileId: ana.id });
+  const page = await open(ana);
+  await see(page, "1 of 3 requests open");
+
+  const socket = await ben.socket();
+  await socket.emitWithAck("match:propose", {
+    chatId,
+    locationId: location.id,
+    startsAt,
+    endsAt,
+  });
+  await button(page, "Inbox, 1 new").waitFor();
+  expect(await text(page, "proposes a game").count()).toBe(0);
+
+  await tap(page, "Inbox, 1 new");
+  await tap(page, "Accept");
+  await see(page, "You have an open request then");
+  await tap(sheet(page), "Accept anyway");
+  await see(page, "Nothing new");
+  expect((await ben.api.games.agenda()).games).toMatchObject([{ startsAt }]);
+});
+
 test("acceptance check 8: once A blocks B, B sees none of A's requests and cannot message A", async ({
   world,
   open,

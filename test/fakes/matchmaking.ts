@@ -108,6 +108,7 @@ export function matchmakingRoutes(data: FakeData): FakeRoutes {
           .filter((request) => request.eligibility === "own");
         return {
           games: data.chats.flatMap(({ games }) => games),
+          proposals: [],
           gamesToRecord: [],
           openRequests: own.filter(({ status }) => status === "open"),
           lastRequest: own.at(-1) ?? null,

@@ -26,6 +26,7 @@ export type Game = z.infer<typeof gameSchema>;
 
 const agendaSchema = z.object({
   games: z.array(gameSchema),
+  proposals: z.array(gameSchema).describe("Waiting for your answer"),
   gamesToRecord: z
     .array(gameSchema)
     .describe("Ended within a day, and with no result yet"),

@@ -10,6 +10,8 @@ import {
 import { useAction } from "../../lib/action";
 import { openScreen } from "../../lib/navigation";
 import { ANSWERS, type Answer } from "../../lib/notifications/answers";
+import { useAgenda } from "../../lib/play/queries";
+import { useClashGuard } from "../../lib/requests/clash";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { dayAndTime, whenItWas } from "../../lib/words/time";
 import { Avatar, IconAvatar } from "../Avatar";
@@ -28,6 +30,10 @@ function AnswerButtons({
 }): ReactNode {
   const api = useApi();
   const { confirm } = useOverlays();
+  const proposal = useAgenda().data?.proposals.find(
+    ({ id }) => id === question.id,
+  );
+  const unlessClashing = useClashGuard(proposal, proposal?.replacesId);
   const reply = useAction(
     (answer: Answer) => answer.send(api, question.id, askedAt),
     {
@@ -35,16 +41,13 @@ function AnswerButtons({
     },
   );
 
-  function choose(answer: Answer): void {
+  function choose(answer: Answer, isYes: boolean): void {
     const { label, warning } = answer;
+    const send = (): void => reply.run(answer);
     if (warning)
-      confirm({
-        title: `${label}?`,
-        text: warning,
-        label,
-        onConfirm: () => reply.run(answer),
-      });
-    else reply.run(answer);
+      confirm({ title: `${label}?`, text: warning, label, onConfirm: send });
+    else if (isYes) unlessClashing(`${label} anyway`, send);
+    else send();
   }
 
   return (
@@ -58,7 +61,7 @@ function AnswerButtons({
           needsServer
           disabled={reply.isBusy}
           className="flex-1"
-          onPress={() => choose(answer)}
+          onPress={() => choose(answer, index === 0)}
         />
       ))}
     </View>

@@ -3,20 +3,23 @@ import { usePathname } from "expo-router";
 
 import { sentenceOf } from "@edgeball/contract/notifications";
 
+import { useMe } from "../auth/me";
 import { openScreen, pathOf } from "../navigation";
 import { useLiveEvent, useRuntime } from "../runtime/hooks";
 
-/** Announces a notification, unless the player is looking at what it is about. */
+/** Announces a notification, unless its switch is off or the player is looking at what it is about. */
 export function useNotificationToasts(): void {
   const { overlays, refresh } = useRuntime();
+  const { mutedKinds } = useMe();
   const pathname = usePathname();
 
   useLiveEvent("notification:new", (notification) => {
-    const { target } = notification;
+    const { kind, target } = notification;
     void refresh(["notifications"]);
     const isShowingProblem =
       overlays.store.getState().toast?.tone === "problem";
     if (
+      mutedKinds.includes(kind) ||
       isShowingProblem ||
       pathname === pathOf(target) ||
       pathname === "/inbox"

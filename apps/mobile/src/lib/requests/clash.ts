@@ -7,10 +7,11 @@ import { timeSpan } from "../words/time";
 
 /** Says what the player has on already in this window, apart from the game or request `exceptId`. */
 export function useClash(
-  window: TimeWindow,
+  window: TimeWindow | undefined,
   exceptId?: string | null,
 ): string | null {
   const agenda = useAgenda().data;
+  if (!window) return null;
   const clashes = (other: TimeWindow & { id: string }): boolean =>
     other.id !== exceptId && overlap(other, window);
 
@@ -25,7 +26,7 @@ export function useClash(
 
 /** Gives a function that runs a step at once, or after a warning if the window clashes. */
 export function useClashGuard(
-  window: TimeWindow,
+  window: TimeWindow | undefined,
   exceptId?: string | null,
 ): (label: string, step: () => void) => void {
   const clash = useClash(window, exceptId);

@@ -22,6 +22,9 @@ export async function readAgenda(ctx: PlayerContext): Promise<Agenda> {
   return {
     gamesToRecord,
     games: games.filter((game) => game.status === "on"),
+    proposals: games.filter(
+      (game) => game.status === "proposed" && !game.proposedByMe,
+    ),
     openRequests: open.map((request) => presentRequest(ctx, request)),
     lastRequest: last ? presentRequest(ctx, last) : null,
   };
