@@ -6,7 +6,9 @@ import { counted } from "@edgeball/rules/text";
 
 import { useNow } from "../../lib/clock";
 import { usePlayFilters } from "../../lib/play/filters";
+import { useAgenda } from "../../lib/play/queries";
 import { useWhereabouts } from "../../lib/position";
+import { useRequestActions } from "../../lib/requests/actions";
 import { suggestedStart } from "../../lib/requests/when";
 import { playDay } from "../../lib/words/time";
 import { Button } from "../Button";
@@ -18,6 +20,8 @@ export function NobodyNearby({ counts }: { counts: RadiusCount[] }): ReactNode {
   const now = useNow();
   const { isHome } = useWhereabouts();
   const [filters, setFilters] = usePlayFilters();
+  const { share } = useRequestActions();
+  const posted = useAgenda().data?.openRequests[0];
   const wider = counts.find(
     ({ radiusKm, matching }) => radiusKm > filters.radiusKm && matching > 0,
   );
@@ -30,10 +34,18 @@ export function NobodyNearby({ counts }: { counts: RadiusCount[] }): ReactNode {
     <Empty
       icon={PingPongIcon}
       title={`Nobody within ${filters.radiusKm} km yet`}
-      text={`Post a time and a table, and players near ${isHome ? "your home" : "you"} will see it.`}
+      text={
+        posted
+          ? "Your request is posted. Know someone who plays? Send them its link."
+          : `Post a time and a table, and players near ${isHome ? "your home" : "you"} will see it.`
+      }
     >
+      {posted && (
+        <Button label="Share your request" onPress={() => share(posted)} />
+      )}
       <Button
-        label={`Post for ${playDay(suggestedStart(now), now).toLowerCase()}`}
+        label={posted ? "New request" : `Post for ${playDay(suggestedStart(now), now).toLowerCase()}`}
+        variant={posted ? "secondary" : "primary"}
         onPress={() => router.push("/request/new")}
       />
       {wider && (
