@@ -40,15 +40,20 @@ const PLAYERS = Object.entries(RESIDENTS).flatMap(([neighbourhood, names]) =>
 
 export const PLAYER_NAMES = PLAYERS.map(({ name }) => name);
 
-export const emailOf = (name: string): string =>
-  `${toSearchKey(name).split(" ")[0]}@example.com`;
+const LOGIN_NAMES = PLAYER_NAMES.slice(0, 4);
+
+/** Only test logins go by their first name, so that a made-up ben@example.com is a new player. */
+export function emailOf(name: string): string {
+  const words = toSearchKey(name).split(" ");
+  return `${LOGIN_NAMES.includes(name) ? words[0] : words.join(".")}@example.com`;
+}
 
 export const MODERATOR = "Aylin Kaya";
 
 /** They are in no league, tournament or ranking, so suspending them spoils nothing else. */
 export const TROUBLEMAKERS = { rude: "Rocco Stahl", spammer: "Bat Bargains" };
 
-export const TEST_LOGINS = PLAYER_NAMES.slice(0, 4).map((name) => ({
+export const TEST_LOGINS = LOGIN_NAMES.map((name) => ({
   name,
   email: emailOf(name),
   isModerator: name === MODERATOR,
