@@ -85,6 +85,8 @@ test("a proposal waits silently in the inbox while its switch is off, and Accept
   await see(page, "You have an open request then");
   await tap(sheet(page), "Accept anyway");
   await see(page, "Nothing new");
+  await tap(page, "View");
+  await see(page, "Game on");
   expect((await ben.api.games.agenda()).games).toMatchObject([{ startsAt }]);
 });
 

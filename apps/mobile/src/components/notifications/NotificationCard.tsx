@@ -5,6 +5,7 @@ import {
   sentenceOf,
   type Notification,
   type Question,
+  type Target,
 } from "@edgeball/contract/notifications";
 
 import { useAction } from "../../lib/action";
@@ -23,13 +24,15 @@ import { Touch } from "../Touch";
 
 function AnswerButtons({
   question,
+  target,
   askedAt,
 }: {
   question: Question;
+  target: Target;
   askedAt: string;
 }): ReactNode {
   const api = useApi();
-  const { confirm } = useOverlays();
+  const { confirm, toast } = useOverlays();
   const proposal = useAgenda().data?.proposals.find(
     ({ id }) => id === question.id,
   );
@@ -38,6 +41,11 @@ function AnswerButtons({
     (answer: Answer) => answer.send(api, question.id, askedAt),
     {
       refresh: ["notifications"],
+      onDone(_, { outcome }) {
+        if (!outcome) return;
+        const onPress = (): void => openScreen(target.type, target.id);
+        toast({ text: outcome, action: { label: "View", onPress } });
+      },
     },
   );
 
@@ -114,7 +122,13 @@ export function NotificationCard({
           </View>
         </Touch>
       </View>
-      {question && <AnswerButtons question={question} askedAt={createdAt} />}
+      {question && (
+        <AnswerButtons
+          question={question}
+          target={target}
+          askedAt={createdAt}
+        />
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ export const RESULT_ANSWERS: { result: [Answer, Answer] } = {
   result: [
     {
       label: "Confirm",
+      outcome: "Result confirmed.",
       send: (api, id, asOf) => api.matches.confirm.call({ id, asOf }),
     },
     {

@@ -8,6 +8,8 @@ export interface Answer {
   label: string;
   /** Asked first, for an answer that cannot be undone. */
   warning?: string;
+  /** Said afterwards, with a way to the screen that the answered question led to. */
+  outcome?: string;
   send(api: Runtime["api"], id: string, askedAt: string): Promise<unknown>;
 }
 
@@ -18,6 +20,7 @@ export const ANSWERS: Record<QuestionType, [Answer, Answer]> = {
   friend_request: [
     {
       label: "Accept",
+      outcome: "You are now friends.",
       send: (api, profileId) => api.friends.add.call({ profileId }),
     },
     {
@@ -26,7 +29,11 @@ export const ANSWERS: Record<QuestionType, [Answer, Answer]> = {
     },
   ],
   proposal: [
-    { label: "Accept", send: (api, id) => api.games.accept.call({ id }) },
+    {
+      label: "Accept",
+      outcome: "The game is on.",
+      send: (api, id) => api.games.accept.call({ id }),
+    },
     { label: "Decline", send: (api, id) => api.games.decline.call({ id }) },
   ],
 };
