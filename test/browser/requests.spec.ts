@@ -21,7 +21,8 @@ test("acceptance check 7: a fourth open request is refused", async ({
   const page = await open(ana, { failingCalls: true });
   await see(page, "3 of 3 requests open");
 
-  await tap(page, /^Post for/);
+  await see(page, "Share your request");
+  await tap(page, "New request");
   await tap(page, "Post request");
 
   await expect(page.getByRole("alert")).toContainText(

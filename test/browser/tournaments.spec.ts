@@ -78,6 +78,7 @@ test("an organiser creates, recruits, postpones, removes and cancels", async ({
   await page.getByRole("switch", { name: /They can then see it/ }).click();
   await tap(page, "Create tournament");
   await see(page, "Böcklerpark · Round robin · 0 of 7 players");
+  await see(page, "Edgeball is recruiting");
 
   await world.runJobs();
   const id = page.url().split("/").at(-1);
@@ -103,7 +104,7 @@ test("an organiser creates, recruits, postpones, removes and cancels", async ({
   await inSheets(page, "Done");
   await see(page, "15:30");
   await tap(page, "Save new time");
-  await see(page, /, 16:30/);
+  await see(page, /\w 16:30/);
 
   await tap(page, "Remove Mara Vogt");
   await inSheets(page, "Remove entrant");

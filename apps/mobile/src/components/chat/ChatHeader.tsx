@@ -8,9 +8,12 @@ import { counted } from "@edgeball/rules/text";
 import { openScreen } from "../../lib/navigation";
 import { ratingLine } from "../../lib/words/players";
 import { Avatar, IconAvatar } from "../Avatar";
-import { TrophyIcon, UsersIcon } from "../icons";
+import { UsersIcon } from "../icons";
+import { EVENT_ICONS } from "../invites/EventOutline";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
+
+const CHAT_ICONS = { ...EVENT_ICONS, direct: UsersIcon, group: UsersIcon };
 
 export function ChatAvatar({
   chat,
@@ -20,13 +23,7 @@ export function ChatAvatar({
   size: 36 | 44;
 }): ReactNode {
   if (chat.partner) return <Avatar player={chat.partner} size={size} />;
-  return (
-    <IconAvatar
-      icon={chat.kind === "group" ? UsersIcon : TrophyIcon}
-      color="accent"
-      size={size}
-    />
-  );
+  return <IconAvatar icon={CHAT_ICONS[chat.kind]} color="accent" size={size} />;
 }
 
 export function ChatHeader({ chat }: { chat: Chat }): ReactNode {

@@ -31,9 +31,9 @@ import {
   CheckCircleIcon,
   ProhibitIcon,
   RepeatIcon,
-  TrophyIcon,
   WarningCircleIcon,
 } from "../icons";
+import { EVENT_ICONS } from "../invites/EventOutline";
 import { Note } from "../Note";
 import { Row } from "../Row";
 import { Body, DetailScreen, Footer } from "../Screen";
@@ -169,7 +169,7 @@ function MatchDetail({ match }: { match: Match }): ReactNode {
           />
           {context !== "friendly" && contextId && contextName ? (
             <Row
-              icon={TrophyIcon}
+              icon={EVENT_ICONS[context]}
               iconColor="accent"
               title={contextName}
               onPress={() => openScreen(context, contextId)}

@@ -44,7 +44,11 @@ export function NobodyNearby({ counts }: { counts: RadiusCount[] }): ReactNode {
         <Button label="Share your request" onPress={() => share(posted)} />
       )}
       <Button
-        label={posted ? "New request" : `Post for ${playDay(suggestedStart(now), now).toLowerCase()}`}
+        label={
+          posted
+            ? "New request"
+            : `Post for ${playDay(suggestedStart(now), now).toLowerCase()}`
+        }
         variant={posted ? "secondary" : "primary"}
         onPress={() => router.push("/request/new")}
       />

@@ -67,10 +67,11 @@ function EntrantRow({
 }
 
 export function Entrants({ tournament, actions }: Props): ReactNode {
-  const { chatId, inviteCode, entrants, status } = tournament;
-  const nextStep = inviteCode
-    ? "Invite players, or switch on recruitment under Details."
-    : "Be the first to join.";
+  const { chatId, inviteCode, entrants, status, recruit } = tournament;
+  const organisersStep = recruit
+    ? "Edgeball is recruiting players nearby. You can invite friends too."
+    : "Invite players, or switch on recruitment under Details.";
+  const nextStep = inviteCode ? organisersStep : "Be the first to join.";
   return (
     <TabList
       data={entrants}

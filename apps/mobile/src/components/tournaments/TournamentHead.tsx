@@ -11,7 +11,7 @@ import { useNow } from "../../lib/clock";
 import { openScreen } from "../../lib/navigation";
 import { fieldInWords } from "../../lib/tournaments/words";
 import { dotted } from "../../lib/words/text";
-import { clockTime, dayName } from "../../lib/words/time";
+import { dayAndTime, dayName } from "../../lib/words/time";
 import { Avatar } from "../Avatar";
 import { Card } from "../Card";
 import { TrophyIcon } from "../icons";
@@ -62,7 +62,7 @@ export function TournamentHead({ tournament }: Props): ReactNode {
     <Card className="gap-0.5">
       <View className="flex-row items-center justify-between gap-3">
         <Text medium className="shrink">
-          {dayName(startsAt)}, {clockTime(startsAt)}
+          {dayAndTime(startsAt)}
         </Text>
         <Tag {...statusTag(tournament, now)} />
       </View>
