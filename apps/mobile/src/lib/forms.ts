@@ -6,6 +6,20 @@ export function errorOf(field: AnyFieldApi): string | undefined {
   return typeof error === "object" ? error.message : error;
 }
 
+interface Holder<Value> {
+  state: { value: Value };
+  handleChange(value: Value): void;
+}
+
+/** Connects a field of a form to a control that takes `value`, `error` and `onChange`. */
+export const fieldProps = <Value>(
+  field: Holder<Value>,
+): { value: Value; error?: string; onChange(value: Value): void } => ({
+  value: field.state.value,
+  error: errorOf(field as AnyFieldApi),
+  onChange: field.handleChange,
+});
+
 /** Connects a text field of a form to a `TextField`. */
 export const textProps = (
   field: AnyFieldApi,

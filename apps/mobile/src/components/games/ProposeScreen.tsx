@@ -7,7 +7,7 @@ import { lengthOf, millis } from "@edgeball/rules/time";
 
 import { useAction } from "../../lib/action";
 import { useChat } from "../../lib/chat/hooks";
-import { errorOf, required } from "../../lib/forms";
+import { fieldProps, required } from "../../lib/forms";
 import { useLeave } from "../../lib/leave-guard";
 import type { RequestDraft } from "../../lib/requests/draft";
 import {
@@ -77,22 +77,12 @@ function ProposalForm({
           />
         )}
         <form.Field name="table" validators={required("Choose a table.")}>
-          {(field) => (
-            <TableField
-              value={field.state.value}
-              error={errorOf(field)}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <TableField {...fieldProps(field)} />}
         </form.Field>
         <form.Field name="when" validators={validWindow()}>
           {(field) => (
             <>
-              <WhenField
-                value={field.state.value}
-                error={errorOf(field)}
-                onChange={field.handleChange}
-              />
+              <WhenField {...fieldProps(field)} />
               <ClashNote when={field.state.value} exceptId={replacesId} />
             </>
           )}

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useForm, useStore } from "@tanstack/react-form";
 import { useQuery } from "@tanstack/react-query";
 
@@ -7,15 +6,14 @@ import { prose } from "@edgeball/contract/fields";
 import type { Player } from "@edgeball/contract/profiles";
 
 import { useAction } from "../../lib/action";
-import { errorOf, required, textProps } from "../../lib/forms";
+import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { MODERATED } from "../../lib/moderation/decisions";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
-import { CheckRow } from "../CheckRow";
 import { WarningCircleIcon } from "../icons";
 import { Note } from "../Note";
+import { OptionList, plainOptions } from "../OptionList";
 import { Body, DetailScreen, Footer } from "../Screen";
-import { Section } from "../Section";
 import { Loaded } from "../States";
 import { TextField } from "../TextField";
 
@@ -62,19 +60,11 @@ function SuspendForm({ player }: { player: Player }): ReactNode {
         />
         <form.Field name="reason" validators={required("Choose a reason.")}>
           {(field) => (
-            <Section label="The reason they are given" error={errorOf(field)}>
-              <View role="radiogroup" aria-label="Reason" className="gap-2">
-                {REASONS.map((reason) => (
-                  <CheckRow
-                    key={reason}
-                    role="radio"
-                    title={reason}
-                    checked={reason === field.state.value}
-                    onPress={() => field.handleChange(reason)}
-                  />
-                ))}
-              </View>
-            </Section>
+            <OptionList
+              {...fieldProps(field)}
+              label="The reason they are given"
+              options={plainOptions(REASONS)}
+            />
           )}
         </form.Field>
         <form.Field name="details" validators={{ onChange: details }}>

@@ -1,19 +1,17 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useForm, useStore } from "@tanstack/react-form";
 
 import { prose } from "@edgeball/contract/fields";
 
 import { useAction } from "../../lib/action";
-import { errorOf, required, textProps } from "../../lib/forms";
+import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import type { ReportSubject } from "../../lib/people/actions";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
-import { CheckRow } from "../CheckRow";
 import { ShieldCheckIcon } from "../icons";
 import { Note } from "../Note";
+import { OptionList, plainOptions } from "../OptionList";
 import { Body, DetailScreen, Footer } from "../Screen";
-import { Section } from "../Section";
 import { TextField } from "../TextField";
 
 const PLAYER_REASONS = [
@@ -69,19 +67,11 @@ export function ReportScreen(subject: ReportSubject): ReactNode {
       <Body>
         <form.Field name="reason" validators={required("Choose a reason.")}>
           {(field) => (
-            <Section label="What is wrong?" error={errorOf(field)}>
-              <View role="radiogroup" aria-label="Reason" className="gap-2">
-                {(isTable ? TABLE_REASONS : PLAYER_REASONS).map((reason) => (
-                  <CheckRow
-                    key={reason}
-                    role="radio"
-                    title={reason}
-                    checked={reason === field.state.value}
-                    onPress={() => field.handleChange(reason)}
-                  />
-                ))}
-              </View>
-            </Section>
+            <OptionList
+              {...fieldProps(field)}
+              label="What is wrong?"
+              options={plainOptions(isTable ? TABLE_REASONS : PLAYER_REASONS)}
+            />
           )}
         </form.Field>
         <form.Field name="details" validators={{ onChange: details }}>

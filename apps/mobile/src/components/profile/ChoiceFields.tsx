@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import type { ContactPref, Level } from "@edgeball/rules/players";
 
-import { CheckRow } from "../CheckRow";
 import type { Option } from "../Choice";
-import { Section } from "../Section";
+import { OptionList } from "../OptionList";
 
 const LEVEL_OPTIONS: Option<Level>[] = [
   { value: "beginner", label: "Beginner", detail: "I can keep a rally going." },
@@ -38,31 +36,6 @@ interface FieldProps<Value> {
   value: Value;
   hint?: string;
   onChange(value: Value): void;
-}
-
-function OptionList<Value>({
-  label,
-  options,
-  value,
-  hint,
-  onChange,
-}: FieldProps<Value> & { label: string; options: Option<Value>[] }): ReactNode {
-  return (
-    <Section label={label} hint={hint}>
-      <View role="radiogroup" aria-label={label} className="gap-2">
-        {options.map((option) => (
-          <CheckRow
-            key={option.label}
-            role="radio"
-            title={option.label}
-            subtitle={option.detail}
-            checked={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
-    </Section>
-  );
 }
 
 export function LevelField(props: FieldProps<Level>): ReactNode {

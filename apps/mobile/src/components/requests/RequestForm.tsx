@@ -13,7 +13,7 @@ import { characterCount } from "@edgeball/rules/text";
 
 import { useAction } from "../../lib/action";
 import { useMe } from "../../lib/auth/me";
-import { errorOf, required, textProps } from "../../lib/forms";
+import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { formOf, type RequestDraft } from "../../lib/requests/draft";
 import { validWindow } from "../../lib/requests/when";
@@ -89,22 +89,10 @@ export function RequestForm({
           )}
         </form.Field>
         <form.Field name="table" validators={required("Choose a table.")}>
-          {(field) => (
-            <TableField
-              value={field.state.value}
-              error={errorOf(field)}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <TableField {...fieldProps(field)} />}
         </form.Field>
         <form.Field name="when" validators={validWindow(editing)}>
-          {(field) => (
-            <WhenField
-              value={field.state.value}
-              error={errorOf(field)}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <WhenField {...fieldProps(field)} />}
         </form.Field>
         <form.Field name="band">
           {(field) => (

@@ -7,7 +7,7 @@ import type { Place } from "@edgeball/contract/places";
 
 import { useAction } from "../../lib/action";
 import { useSetMe, useSignOut } from "../../lib/auth/me";
-import { errorOf, required, textProps } from "../../lib/forms";
+import { fieldProps, required, textProps } from "../../lib/forms";
 import type { PickedPhoto } from "../../lib/photos";
 import { useApi } from "../../lib/runtime/hooks";
 import { ContactField, LevelField } from "../profile/ChoiceFields";
@@ -96,13 +96,7 @@ export function SetupScreen(): ReactNode {
             name="home"
             validators={required("Choose your home area.")}
           >
-            {(field) => (
-              <HomeField
-                value={field.state.value}
-                error={errorOf(field)}
-                onChange={field.handleChange}
-              />
-            )}
+            {(field) => <HomeField {...fieldProps(field)} />}
           </form.Field>
         )}
         {isLast && (

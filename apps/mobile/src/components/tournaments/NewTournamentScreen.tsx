@@ -6,7 +6,7 @@ import { tournamentName } from "@edgeball/contract/tournaments";
 
 import { useAction } from "../../lib/action";
 import { useMe } from "../../lib/auth/me";
-import { errorOf, required, textProps } from "../../lib/forms";
+import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import {
@@ -75,22 +75,10 @@ export function NewTournamentScreen(): ReactNode {
           />
         </Section>
         <form.Field name="table" validators={required("Choose a table.")}>
-          {(field) => (
-            <TableField
-              value={field.state.value}
-              error={errorOf(field)}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <TableField {...fieldProps(field)} />}
         </form.Field>
         <form.Field name="schedule" validators={validSchedule()}>
-          {(field) => (
-            <ScheduleField
-              value={field.state.value}
-              error={errorOf(field)}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <ScheduleField {...fieldProps(field)} />}
         </form.Field>
         <Section label="Format">
           <Choice

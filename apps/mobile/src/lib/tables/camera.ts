@@ -6,7 +6,7 @@ import type { Camera } from "@edgeball/rules/map";
 
 import { useWhereabouts } from "../position";
 
-export const NEIGHBOURHOOD_ZOOM = 13;
+const NEIGHBOURHOOD_ZOOM = 13;
 export const STREET_ZOOM = 15;
 
 export const cameraAt = ({ lat, lng }: Point, zoom: number): Camera => ({
