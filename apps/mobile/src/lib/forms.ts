@@ -8,7 +8,7 @@ export function errorOf(field: AnyFieldApi): string | undefined {
 
 interface Holder<Value> {
   state: { value: Value };
-  handleChange(value: Value): void;
+  handleChange(value: NoInfer<Value>): void;
 }
 
 /** Connects a field of a form to a control that takes `value`, `error` and `onChange`. */
