@@ -14,12 +14,14 @@ export const EXPO_SETTINGS = {
   EXPO_NO_TELEMETRY: "1",
 };
 
-/** Asks for the bundle once, so that the first visit does not wait for it. */
-async function warmUp(appUrl: string): Promise<void> {
+/** Asks for the bundle once, so that the first visit does not wait for it. False if it does not build. */
+async function warmUp(appUrl: string): Promise<boolean> {
   let page: Response | undefined;
   while (!(page = await fetch(appUrl).catch(() => undefined))) await sleep(200);
   const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1] ?? "";
-  await (await fetch(new URL(bundlePath, appUrl))).arrayBuffer();
+  const bundle = await fetch(new URL(bundlePath, appUrl));
+  await bundle.arrayBuffer();
+  return bundle.ok;
 }
 
 export async function startBrowserApp(
@@ -32,7 +34,7 @@ export async function startBrowserApp(
     [expoCli, "start", "--port", `${port}`],
     {
       cwd: BROWSER_ENTRY,
-      stdio: ["ignore", "ignore", "inherit"],
+      stdio: ["ignore", "ignore", "pipe"],
       env: {
         ...process.env,
         EXPO_PUBLIC_SERVER_URL: serverUrl,
@@ -42,10 +44,20 @@ export async function startBrowserApp(
   );
   process.once("exit", () => expo.kill());
 
+  // Leaflet's stylesheet draws harmless warnings, so what is said while starting shows only on failure.
+  let startLog = "";
+  const hold = (text: Buffer): void => void (startLog += text);
+  expo.stderr.on("data", hold);
+
   const stopped = once(expo, "exit").then(() => {
     throw new CommandError(
-      `The app's bundler stopped. If port ${port} is taken, set APP_PORT.`,
+      `${startLog}The app's bundler stopped. If port ${port} is taken, set APP_PORT.`,
     );
   });
-  await Promise.race([stopped, warmUp(`http://localhost:${port}`)]);
+  const isBuilt = await Promise.race([
+    stopped,
+    warmUp(`http://localhost:${port}`),
+  ]);
+  if (!isBuilt) console.error(startLog);
+  expo.stderr.off("data", hold).pipe(process.stderr);
 }

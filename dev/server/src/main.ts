@@ -30,7 +30,7 @@ await runCommand(async () => {
 
   await ensureDatabase(databaseUrl);
   console.log(
-    "Preparing the database and the app. The first start takes about a minute.",
+    "Preparing the database and the app. The first start takes a minute or two.",
   );
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
     process.once(signal, () => process.exit());
