@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { Image } from "expo-image";
 
 import { useDecision } from "../../lib/moderation/decisions";
 import { useDevice } from "../../lib/runtime/hooks";
-import { Button, LinkButton } from "../Button";
 import { Section } from "../Section";
-import { Sheet } from "../Sheet";
+import { PhotoSheet } from "../tables/PhotoSheet";
 import { PhotoStrip } from "../tables/PhotoStrip";
 
 interface Photo {
@@ -35,25 +33,12 @@ export function ReviewedPhotos({
         }))}
       />
       {enlarged && (
-        <Sheet title={name} onClose={() => setEnlarged(undefined)}>
-          {(closeThen) => (
-            <>
-              <Image
-                source={uriOf(enlarged)}
-                accessibilityLabel={`A photo of ${name}`}
-                contentFit="contain"
-                style={{ aspectRatio: 1 }}
-              />
-              <Button
-                variant="destructive"
-                label="Remove photo"
-                needsServer
-                onPress={() => closeThen(remove(enlarged.id).onPress)}
-              />
-              <LinkButton label="Done" onPress={closeThen} />
-            </>
-          )}
-        </Sheet>
+        <PhotoSheet
+          tableName={name}
+          uri={uriOf(enlarged)}
+          onRemove={() => remove(enlarged.id).onPress()}
+          onClose={() => setEnlarged(undefined)}
+        />
       )}
     </Section>
   );

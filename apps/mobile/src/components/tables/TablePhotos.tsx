@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { Image } from "expo-image";
 
 import type { TableDetail, TablePhoto } from "@edgeball/contract/locations";
 import { MAX_TABLE_PHOTOS } from "@edgeball/rules/tables";
@@ -7,8 +6,7 @@ import { MAX_TABLE_PHOTOS } from "@edgeball/rules/tables";
 import { useAction } from "../../lib/action";
 import { usePhotoPicker, type PickedPhoto } from "../../lib/photos";
 import { useApi, useDevice, useOverlays } from "../../lib/runtime/hooks";
-import { Button, LinkButton } from "../Button";
-import { Sheet } from "../Sheet";
+import { PhotoSheet } from "./PhotoSheet";
 import { PhotoStrip } from "./PhotoStrip";
 
 export function TablePhotos({ table }: { table: TableDetail }): ReactNode {
@@ -48,27 +46,14 @@ export function TablePhotos({ table }: { table: TableDetail }): ReactNode {
         isAdding={upload.isBusy}
       />
       {enlarged && (
-        <Sheet title={name} onClose={() => setEnlarged(undefined)}>
-          {(closeThen) => (
-            <>
-              <Image
-                source={uriOf(enlarged)}
-                accessibilityLabel={`A photo of ${name}`}
-                contentFit="contain"
-                style={{ aspectRatio: 1 }}
-              />
-              {enlarged.isMine && (
-                <Button
-                  variant="destructive"
-                  label="Remove photo"
-                  needsServer
-                  onPress={() => closeThen(() => askToRemove(enlarged.id))}
-                />
-              )}
-              <LinkButton label="Done" onPress={closeThen} />
-            </>
-          )}
-        </Sheet>
+        <PhotoSheet
+          tableName={name}
+          uri={uriOf(enlarged)}
+          onRemove={
+            enlarged.isMine ? () => askToRemove(enlarged.id) : undefined
+          }
+          onClose={() => setEnlarged(undefined)}
+        />
       )}
     </>
   );
