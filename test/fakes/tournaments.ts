@@ -1,5 +1,5 @@
 import { Refusal } from "@edgeball/contract/errors";
-import { drawFixtures, fixtureAt } from "@edgeball/rules/draws";
+import { absentSeeds, drawFixtures, fixtureAt } from "@edgeball/rules/draws";
 import { groupTable } from "@edgeball/rules/group-table";
 import { carryForward } from "@edgeball/rules/progress";
 import { winningSide } from "@edgeball/rules/scores";
@@ -74,7 +74,10 @@ export function tournamentRoutes({ me }: FakeData, held): FakeRoutes {
       roundCount: fixtures.at(-1)?.round ?? 0,
       entrantCount: entrants.length,
       myEntry: entrants.find((entrant) => entrant.id === me.id)?.status ?? null,
-      standings: format === "round_robin" ? groupTable(fixtures) : [],
+      standings:
+        format === "round_robin"
+          ? groupTable(fixtures, absentSeeds(entrants))
+          : [],
     };
   }
 

@@ -1,5 +1,5 @@
 import type { GameScore } from "./scores";
-import type { Format } from "./tournaments";
+import type { EntryStatus, Format } from "./tournaments";
 
 /** Within a draw, a player is known by their seed. */
 export type Seed = number;
@@ -109,6 +109,14 @@ interface Seeded {
 
 export const seedOf = (entrants: Seeded[], id: string | null): Seed | null =>
   entrants.find((entrant) => entrant.id === id)?.seed ?? null;
+
+/** Of those who withdrew or were removed after the draw. */
+export const absentSeeds = (
+  entrants: (Seeded & { status: EntryStatus })[],
+): Seed[] =>
+  entrants.flatMap(({ seed, status }) =>
+    seed && status !== "entered" ? seed : [],
+  );
 
 /** The entrants are in seed order. */
 export const entrantAt = <Entrant extends Seeded>(

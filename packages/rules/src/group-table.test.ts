@@ -16,7 +16,8 @@ const played = (a, b, gamesA, gamesB, margin = 6) => ({
 });
 
 /** Results read "A-B 3-2", with an optional margin in each game. `seeding` is best first. */
-function order(seeding, results) {
+function order(seeding, results, droppedOut = "") {
+  const absent = [...droppedOut].map((name) => seeding.indexOf(name) + 1);
   const fixtures = results.split(", ").map((result) => {
     const [a, b, ...numbers] = result.split(/[- ]/);
     return played(
@@ -25,7 +26,7 @@ function order(seeding, results) {
       ...numbers.map(Number),
     );
   });
-  return groupTable(fixtures)
+  return groupTable(fixtures, absent)
     .map(({ seed }) => seeding[seed - 1])
     .join("");
 }
@@ -50,12 +51,22 @@ test("once someone is placed, those still level start again", () => {
   expect(order("ECBAD", results)).toBe("DABCE");
 });
 
+test("those who have dropped out come last, and take no part in a tie-break", () => {
+  const results = "A-B 2-0, A-C 2-0, A-D 2-0, B-C 2-0, B-D 2-0, C-D 2-0";
+  expect(order("ABCD", results, "A")).toBe("BCDA");
+  expect(order("ABCD", results, "CA")).toBe("BDAC");
+  expect(order("BCA", "A-B 2-0, B-C 2-1, C-A 2-1", "A")).toBe("BCA");
+});
+
 test("a win is 2 points, a played loss 1 and a walkover loss 0", () => {
-  const table = groupTable([
-    { a: 1, b: 3, outcome: "walkover", winner: 3, games: [] },
-    played(2, 3, 1, 2),
-    { a: 1, b: 2, outcome: null, winner: null, games: [] },
-  ]);
+  const table = groupTable(
+    [
+      { a: 1, b: 3, outcome: "walkover", winner: 3, games: [] },
+      played(2, 3, 1, 2),
+      { a: 1, b: 2, outcome: null, winner: null, games: [] },
+    ],
+    [],
+  );
   expect(table).toMatchObject([
     { seed: 3, points: 4, won: 2, lost: 0, gamesFor: 2, gamesAgainst: 1 },
     { seed: 2, points: 1, lost: 1 },
@@ -72,7 +83,7 @@ test("any table lists everyone once, by points, and a tied pair by their match",
       const fixtures = drawFixtures("round_robin", size).map(({ a, b }) =>
         played(a, b, ...stream.next().value),
       );
-      const table = groupTable(fixtures);
+      const table = groupTable(fixtures, []);
       const points = table.map((row) => row.points);
 
       expect(new Set(table.map(({ seed }) => seed)).size).toBe(size);

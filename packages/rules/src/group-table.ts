@@ -53,37 +53,51 @@ function tally(seeds: Seed[], fixtures: Fixture[]): GroupRow[] {
 const share = (won: number, lost: number): number =>
   won + lost === 0 ? 0.5 : won / (won + lost);
 
-const CRITERIA: ((row: GroupRow) => number)[] = [
-  (row) => row.points,
+type Measure = (row: GroupRow) => number;
+
+const byPoints: Measure = (row) => row.points;
+const CRITERIA: Measure[] = [
+  byPoints,
   (row) => share(row.gamesFor, row.gamesAgainst),
   (row) => share(row.ralliesFor, row.ralliesAgainst),
 ];
 
-function placed(seeds: Seed[], fixtures: Fixture[]): Seed[] {
+/** Best first. Those still level start again, on the matches between them alone. */
+function rankedBy(
+  measure: Measure,
+  rows: GroupRow[],
+  fixtures: Fixture[],
+): Seed[] {
+  const levels = [...new Set(rows.map(measure))].sort((x, y) => y - x);
+  return levels.flatMap((level) =>
+    untied(
+      rows.filter((row) => measure(row) === level).map((row) => row.seed),
+      fixtures,
+    ),
+  );
+}
+
+function untied(seeds: Seed[], fixtures: Fixture[]): Seed[] {
   if (seeds.length === 1) return seeds;
   const group = new Set<Seed | null>(seeds);
   const between = fixtures.filter(({ a, b }) => group.has(a) && group.has(b));
   const rows = tally(seeds, between);
-
-  for (const measure of CRITERIA) {
-    const levels = [...new Set(rows.map(measure))].sort((x, y) => y - x);
-    if (levels.length === 1) continue;
-    // Those still level start again, on the matches between them alone.
-    return levels.flatMap((level) =>
-      placed(
-        rows.filter((row) => measure(row) === level).map((row) => row.seed),
-        between,
-      ),
-    );
-  }
-  return seeds;
+  const measure = CRITERIA.find((each) => new Set(rows.map(each)).size > 1);
+  return measure ? rankedBy(measure, rows, between) : seeds;
 }
 
-/** A round robin's table, best first, in the order of ITTF regulation 3.7.5. Seed decides last. */
-export function groupTable(fixtures: Fixture[]): GroupRow[] {
+/**
+ * A round robin's table, best first, in the order of ITTF regulation 3.7.5. Seed decides last.
+ * Those who have dropped out follow everyone who is still in, whatever their points.
+ */
+export function groupTable(fixtures: Fixture[], absent: Seed[]): GroupRow[] {
   const seeds = [...new Set(fixtures.flatMap(({ a, b }) => [a, b]))]
     .filter((seed) => seed !== null)
     .sort((x, y) => x - y);
-  const order = placed(seeds, fixtures);
-  return tally(order, fixtures);
+  const rows = tally(seeds, fixtures);
+  const order = [
+    rows.filter(({ seed }) => !absent.includes(seed)),
+    rows.filter(({ seed }) => absent.includes(seed)),
+  ].flatMap((part) => rankedBy(byPoints, part, fixtures));
+  return rows.sort((x, y) => order.indexOf(x.seed) - order.indexOf(y.seed));
 }

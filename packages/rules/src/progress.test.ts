@@ -117,6 +117,7 @@ test.each([
           save(draw);
         }
         expect(isComplete(draw)).toBe(true);
+        expect(draw.absent).not.toContain(championOf(draw, draw.absent));
       }),
       { numRuns: size <= 16 ? 12 : 3 },
     );
@@ -126,10 +127,24 @@ test.each([
 test("two absentees send their next opponent through", () => {
   const draw = tournament("knockout", 4);
   save(draw, EVENTS.bothAbsent(draw.fixtures[0]));
-  expect(championOf(draw)).toBeNull();
+  expect(championOf(draw, [])).toBeNull();
   save(draw, won(draw.fixtures[1], "a"));
-  expect(championOf(draw)).toBe(3);
+  expect(championOf(draw, [])).toBe(3);
 });
+
+test.each(["knockout", "round_robin"])(
+  "the title of a %s passes over those who have dropped out",
+  (format) => {
+    const draw = tournament(format, 4);
+    for (const index of draw.fixtures.keys()) {
+      const fixture = draw.fixtures[index];
+      save(draw, won(fixture, fixture.a < fixture.b ? "a" : "b"));
+    }
+    expect(championOf(draw, [])).toBe(1);
+    expect(championOf(draw, [1])).toBe(2);
+    expect(championOf(draw, [1, 2, 3, 4])).toBeNull();
+  },
+);
 
 test("a void reopens a fixture, unless the winner's next has a result or all is over", () => {
   const draw = tournament("knockout", 4);

@@ -1,6 +1,7 @@
 import {
   fixtureAt,
   playsIn,
+  rivalIn,
   spotAfter,
   UNDECIDED,
   type Fixture,
@@ -97,10 +98,21 @@ export const nextToPlay = <Item extends Fixture>(
       !fixture.matchId,
   );
 
-/** Null until the end, and for a tournament that nobody stayed to win. */
-export function championOf(draw: Draw): Seed | null {
+/** Those with a claim to the title, best first. */
+function contenders({ format, fixtures }: Draw, absent: Seed[]): Seed[] {
+  if (format === "round_robin")
+    return groupTable(fixtures, absent).flatMap(({ seed, points }) =>
+      points > 0 ? seed : [],
+    );
+  const final = fixtures.at(-1);
+  if (!final?.winner) return [];
+  return [final.winner, rivalIn(final, final.winner) ?? []].flat();
+}
+
+/** The best of those who are still in. Null until the end, and for a tournament that nobody stayed to win. */
+export function championOf(draw: Draw, absent: Seed[]): Seed | null {
   if (!isComplete(draw)) return null;
-  if (draw.format === "knockout") return draw.fixtures.at(-1)?.winner ?? null;
-  const [top] = groupTable(draw.fixtures);
-  return top?.points ? top.seed : null;
+  return (
+    contenders(draw, absent).find((seed) => !absent.includes(seed)) ?? null
+  );
 }

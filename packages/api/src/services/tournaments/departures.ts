@@ -43,7 +43,7 @@ async function leaveForGood(
 }
 
 /**
- * For a deletion or a suspension. The viewer withdraws or forfeits, and leaves the chats. What they
+ * For a deletion. The viewer withdraws or forfeits, and leaves the chats. What they
  * organise passes to its earliest other entrant, or is cancelled. Call it before locking any profile.
  */
 export const leaveAllTournaments = (outer: PlayerContext): Promise<void> =>

@@ -1,5 +1,6 @@
 import type { Entrant } from "@edgeball/contract/tournaments";
 import {
+  absentSeeds,
   entrantAt,
   rivalIn,
   seedOf,
@@ -84,7 +85,7 @@ async function tellNextOpponents(
 
 async function finish(ctx: Context, play: Play): Promise<void> {
   const { tournament, entrants } = play;
-  const winner = entrantAt(entrants, championOf(play));
+  const winner = entrantAt(entrants, championOf(play, absentSeeds(entrants)));
   const winnerId = winner?.id ?? null;
   await updateTournament(ctx.db, tournament.id, {
     status: "finished",
@@ -109,10 +110,7 @@ export async function saveDraw(
   play: Play,
   draw: Draw,
 ): Promise<void> {
-  const absent = play.entrants.flatMap(({ seed, status }) =>
-    seed && status !== "entered" ? seed : [],
-  );
-  const fixtures = carryForward(draw, absent);
+  const fixtures = carryForward(draw, absentSeeds(play.entrants));
   await upsertFixtures(
     ctx.db,
     play.tournament.id,

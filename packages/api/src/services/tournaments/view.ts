@@ -5,7 +5,12 @@ import type {
   Tournament,
   TournamentSummary,
 } from "@edgeball/contract/tournaments";
-import { playsIn, seedOf, type Fixture } from "@edgeball/rules/draws";
+import {
+  absentSeeds,
+  playsIn,
+  seedOf,
+  type Fixture,
+} from "@edgeball/rules/draws";
 import { groupTable } from "@edgeball/rules/group-table";
 import { after, DAY } from "@edgeball/rules/time";
 import {
@@ -76,7 +81,7 @@ export async function readTournament(
     roundCount,
     round,
     fixtures: await withResults(ctx, shown),
-    standings: isGroup ? groupTable(all) : [],
+    standings: isGroup ? groupTable(all, absentSeeds(entrants)) : [],
     chatId: isInChat ? tournament.chatId : null,
     inviteCode: mayInvite(tournament, viewer.id) ? tournament.inviteCode : null,
   };
