@@ -8,11 +8,14 @@ import { emailOf } from "@edgeball/dev-server/demo/players";
 import { signInAs } from "@edgeball/dev-server/test-logins";
 
 import { test as browserTest } from "./browser-test";
+import { findCutText } from "./in-page/cut-text";
+import { applyFontScale } from "./in-page/font-scale";
 
 const FOLDER = fileURLToPath(
   new URL("../../docs/screenshots", import.meta.url),
 );
 const SMALL_PHONE = { width: 320, height: 568 };
+const LARGE_TEXT = 1.3;
 
 export const test = browserTest.extend({
   /** Loads the demo, and gives the function that signs one of its players in. */
@@ -31,14 +34,23 @@ export const test = browserTest.extend({
   },
 });
 
-/** Saves the screen at two sizes under all/, and in the committed gallery if asked. Axe must find nothing serious. */
+async function saveWhole(page, name) {
+  await page.screenshot({ path: `${FOLDER}/all/${name}.png` });
+  const faults = await page.evaluate(findCutText);
+  expect.soft(faults.map((fault) => `${name}: ${fault}`)).toEqual([]);
+}
+
+/**
+ * Saves the screen under all/: as it is, on a small phone, and there with large text. If asked, it
+ * also goes in the committed gallery. No text may be cut, and axe must find nothing serious.
+ */
 export async function capture(page, name, { gallery, loading } = {}) {
   if (!loading)
     await expect(
       page.getByRole("progressbar", { name: "Loading", exact: true }),
     ).toHaveCount(0);
   await page.waitForTimeout(600);
-  await page.screenshot({ path: `${FOLDER}/all/${name}.png` });
+  await saveWhole(page, name);
   if (gallery) await page.screenshot({ path: `${FOLDER}/${name}.png` });
 
   const { violations } = await new AxeBuilder({ page })
@@ -58,7 +70,12 @@ export async function capture(page, name, { gallery, loading } = {}) {
   const size = page.viewportSize();
   await page.setViewportSize(SMALL_PHONE);
   await page.waitForTimeout(400);
-  await page.screenshot({ path: `${FOLDER}/all/${name}.small.png` });
+  await saveWhole(page, `${name}.small`);
+
+  const undo = await page.evaluateHandle(applyFontScale, LARGE_TEXT);
+  await page.waitForTimeout(400);
+  await saveWhole(page, `${name}.large`);
+  await undo.evaluate((restore) => restore());
   await page.setViewportSize(size);
 }
 
