@@ -6,6 +6,9 @@ export default defineConfig({
     globalSetup: "test/support/template.ts",
     setupFiles: "test/support/seeded-properties.ts",
     env: { TZ: "Europe/Berlin" },
+    // Loading the server costs more than most files' tests do. Its state is all in each test's own database.
+    isolate: false,
+    restoreMocks: true,
     // Each worker runs servers with pools of their own, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
     testTimeout: 120_000,
