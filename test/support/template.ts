@@ -14,6 +14,9 @@ import { createLog } from "@edgeball/server/log";
 export const throwAwayUrl = () =>
   devDatabaseUrl(`edgeball_test_${randomBytes(6).toString("hex")}`);
 
+export const copyTemplate = (url) =>
+  createDatabase(url, process.env.TEMPLATE_DATABASE_URL);
+
 // Berlin, Brandenburg, Liechtenstein and the world's big cities: small enough to copy for each world.
 const somePlaces = async () =>
   (await readGeoNames()).filter(

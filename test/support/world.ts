@@ -8,7 +8,7 @@ import { authenticate } from "@edgeball/api/services/auth/sessions";
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
 import { createApiClient } from "@edgeball/contract/client";
 import { locations } from "@edgeball/db/schema/locations";
-import { createDatabase, dropDatabase } from "@edgeball/dev-server/database";
+import { dropDatabase } from "@edgeball/dev-server/database";
 import { createLocalPush } from "@edgeball/dev-server/local-push";
 import { createMailbox } from "@edgeball/dev-server/mailbox";
 import { signInAs } from "@edgeball/dev-server/test-logins";
@@ -20,14 +20,16 @@ import { taskList } from "@edgeball/server/worker";
 import { workerLogger } from "@edgeball/server/worker-log";
 
 import { KREUZBERG, northOf } from "./places";
-import { throwAwayUrl } from "./template";
+import { copyTemplate, throwAwayUrl } from "./template";
 
 const quietly = () => {};
 
+const urlOf = ({ port }) => `http://127.0.0.1:${port}`;
+
 /** The real server on a database of its own, with a clock that tests can move and jobs that run when told. */
-export async function createWorld(overrides = {}) {
+export async function createWorld(overrides = {}, makeDatabase = copyTemplate) {
   const databaseUrl = throwAwayUrl();
-  await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
+  await makeDatabase(databaseUrl);
 
   let clockOffset = 0;
   let players = 0;
@@ -51,7 +53,8 @@ export async function createWorld(overrides = {}) {
   };
   const server = await startServer(options);
   const ctx = server.context;
-  const url = `http://127.0.0.1:${server.port}`;
+  const url = urlOf(server);
+  const servers = [server];
   const pool = connect(databaseUrl, 2, ctx.log);
   const sql = async (text, ...values) => (await pool.query(text, values)).rows;
   const client = (token = null) => createApiClient(url, () => token);
@@ -159,6 +162,12 @@ export async function createWorld(overrides = {}) {
       await a.api.friends.add({ profileId: b.id });
       await b.api.friends.add({ profileId: a.id });
     },
+    /** The address of one more server on the same database, as a second process would be. */
+    async anotherServer() {
+      const another = await startServer(options);
+      servers.push(another);
+      return urlOf(another);
+    },
     /** Runs every sweep, then everything queued. */
     async runJobs() {
       for (const sweep of Object.values(sweeps)) await sweep(ctx);
@@ -171,7 +180,7 @@ export async function createWorld(overrides = {}) {
     },
     async stop() {
       for (const connection of sockets) connection.close();
-      await Promise.all([server.stop(), pool.end()]);
+      await Promise.all([...servers.map(({ stop }) => stop()), pool.end()]);
       await dropDatabase(databaseUrl);
     },
   };
