@@ -18,6 +18,7 @@ import {
   startBuiltServer,
   startSmtp,
 } from "../support/built-server";
+import { aPortrait } from "../support/pictures";
 import { test } from "../support/server-test";
 import { throwAwayUrl } from "../support/template";
 
@@ -79,12 +80,7 @@ test("a dump restored into an empty database gives the same app, photos included
 }) => {
   await loadDemo(world.ctx);
   const { token } = await signInAs(world.ctx, TEST_LOGINS[0].email);
-  const png = await sharp({
-    create: { width: 64, height: 64, channels: 3, background: "orange" },
-  })
-    .png()
-    .toBuffer();
-  await world.client(token).me.setPhoto({ file: new File([png], "me.png") });
+  await world.client(token).me.setPhoto({ file: await aPortrait() });
   await world.runJobs();
   const before = await whatThePlayerSees(world, token);
   expect(before.messages.items).not.toEqual([]);

@@ -2,7 +2,7 @@ import pg from "pg";
 import { onTestFinished } from "vitest";
 
 import { createApiClient } from "@edgeball/contract/client";
-import { createDatabase, dropDatabase } from "@edgeball/dev-server/database";
+import { dropDatabase } from "@edgeball/dev-server/database";
 import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
 import { createConversations } from "@edgeball/mobile/src/lib/chat/conversations";
 import { createLiveLink } from "@edgeball/mobile/src/lib/runtime/live-link";
@@ -15,7 +15,7 @@ import {
   startSmtp,
 } from "../support/built-server";
 import { startRelay } from "../support/relay";
-import { throwAwayUrl } from "../support/template";
+import { copyTemplate, throwAwayUrl } from "../support/template";
 
 /** The app's own client code, without its screens. */
 function connectApp(url, token) {
@@ -40,7 +40,7 @@ function connectApp(url, token) {
 /** Two production processes on one database, until the test ends. */
 export async function deploy() {
   const databaseUrl = throwAwayUrl();
-  await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
+  await copyTemplate(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
   const smtp = await startSmtp();
   onTestFinished(smtp.stop);

@@ -1,26 +1,11 @@
-import { dirname } from "node:path";
+import { expect } from "vitest";
 
-import { expect, vi } from "vitest";
-
-import { inTransaction } from "@edgeball/api/services/transaction";
-import { importDataDir } from "@edgeball/dev-server/data-dir";
 import { addAddresses } from "@edgeball/dev-server/demo/addresses";
-import { STREETS } from "@edgeball/dev-server/demo/streets";
-import { addTables, PARKS, SITES } from "@edgeball/dev-server/demo/tables";
-import { distanceKm } from "@edgeball/rules/geo";
 
-import { house, KIEZ, mappedTable, spot, test } from "../support/map-files";
+import { house, KIEZ, spot, test } from "../support/map-files";
 import { KREUZBERG, MUNICH, northOf, POTSDAM } from "../support/places";
+import { searcher } from "../support/searcher";
 import { allPages, expectRefusal } from "../support/server-test";
-
-async function searcher(world, profile = {}) {
-  const { api } = await world.player(profile);
-  const search = async (q, more = {}) =>
-    (await api.places.search({ q, ...more })).items;
-  const check = async (q, { lat, lng }) =>
-    api.places.checkPin({ id: (await search(q))[0].id, lat, lng });
-  return { api, search, check };
-}
 
 test("addresses, streets and parks are found as people type them", async ({
   world,
@@ -142,138 +127,4 @@ test("a home is always an area", async ({ world, load }) => {
   expect(await search("möwenpark", { only: "areas" })).toEqual([]);
   const [{ id }] = await search("möwenpark");
   await expectRefusal(api.me.update({ homePlaceId: id }), "BAD_REQUEST");
-});
-
-test("a pin is measured to the address, the street's nearest address or the park's outline", async ({
-  world,
-  load,
-}) => {
-  await load(KIEZ);
-  const { api, check } = await searcher(world);
-  for (const [q, edge] of [
-    ["lübecker str 10", { lat: 52.5, lng: 13.41 }],
-    ["lübecker str", { lat: 52.5, lng: 13.418 }],
-    ["möwenpark", { lat: 52.502, lng: 13.402 }],
-  ]) {
-    expect(await check(q, northOf(edge, 0.095))).toMatchObject({
-      metres: 95,
-      verdict: "near",
-    });
-    expect(await check(q, northOf(edge, 0.105))).toMatchObject({
-      verdict: "too_far",
-      message: expect.stringMatching(/105 m from .* within 100 m/),
-    });
-  }
-  const inside = { lat: 52.501, lng: 13.401 };
-  expect(await check("möwenpark", inside)).toMatchObject({ metres: 0 });
-  await expectRefusal(
-    api.places.checkPin({ id: "a_b", ...inside }),
-    "NOT_FOUND",
-  );
-});
-
-test("a town stands as the address only where there is no street data", async ({
-  world,
-  file,
-  load,
-}) => {
-  const park = spot(MUNICH, { leisure: "park", name: "Netzpark" });
-  await load(await file([house("Netzweg", "1", POTSDAM), park]));
-  const { check } = await searcher(world);
-  for (const [q, town] of Object.entries({
-    potsdam: POTSDAM,
-    munich: MUNICH,
-  })) {
-    const checks = await Promise.all(
-      [0, 4.9, 5.1, 9.9, 10.1].map((km) => check(q, northOf(town, km))),
-    );
-    expect(checks.map(({ verdict }) => verdict).join()).toBe(
-      "too_far,too_far,unchecked,unchecked,too_far",
-    );
-  }
-});
-
-test("each demo table is within 100 m of a demo street or park", async ({
-  world,
-}) => {
-  await addAddresses(world.ctx);
-  const { api, search } = await searcher(world);
-  const found = await Promise.all(
-    [...STREETS, ...PARKS].map(([name]) => search(name)),
-  );
-  for (const [name, lat, lng] of SITES) {
-    const checks = await Promise.all(
-      found
-        .flat()
-        .filter((place) => distanceKm(place, { lat, lng }) < 0.8)
-        .map(({ id }) => api.places.checkPin({ id, lat, lng })),
-    );
-    expect(
-      checks.map(({ verdict }) => verdict),
-      name,
-    ).toContain("near");
-  }
-});
-
-const WIENER_10 = { lat: 52.4991, lng: 13.4281 };
-const GOERLI = { lat: 52.4971, lng: 13.4365 };
-
-test.for(["the command", "DATA_DIR"])(
-  "data from %s replaces the demo's, and doubles nothing",
-  async (way, { world, file, load }) => {
-    await addTables(world.ctx);
-    await addAddresses(world.ctx);
-    const path = await file([
-      house("Wiener Straße", "10", WIENER_10),
-      spot(GOERLI, { leisure: "park", name: "Görlitzer Park" }),
-      mappedTable(1, GOERLI),
-    ]);
-    vi.spyOn(console, "log").mockReturnValue();
-    await (way === "DATA_DIR"
-      ? importDataDir(world.ctx, dirname(path))
-      : load(path));
-
-    const { search } = await searcher(world);
-    expect(await search("wiener str 10")).toMatchObject([WIENER_10]);
-    expect(await search("gorlitzer park")).toMatchObject([GOERLI]);
-    expect(await world.sql("table locations")).toHaveLength(SITES.length);
-  },
-);
-
-test("DATA_DIR reads a file again only when it has changed", async ({
-  world,
-  file,
-}) => {
-  const log = vi.spyOn(console, "log").mockReturnValue();
-  const write = () => file([mappedTable(1, MUNICH)], "tables.geojson");
-  const folder = dirname(await write());
-  await importDataDir(world.ctx, folder);
-  log.mockClear();
-  await importDataDir(world.ctx, folder);
-  expect(log).not.toHaveBeenCalled();
-
-  await write();
-  await importDataDir(world.ctx, folder);
-  expect(log).toHaveBeenCalledWith("Reading tables.geojson");
-  log.mockRestore();
-});
-
-test("a demo that comes after an import doubles nothing either", async ({
-  world,
-  file,
-  load,
-}) => {
-  await load(
-    await file([
-      house("Wiener Straße", "10", WIENER_10),
-      mappedTable(1, GOERLI, { name: "Görlitzer Park" }),
-    ]),
-  );
-  await inTransaction(world.ctx, async (ctx) => {
-    await addTables(ctx);
-    await addAddresses(ctx);
-  });
-  const { search } = await searcher(world);
-  expect(await search("wiener str 10")).toMatchObject([WIENER_10]);
-  expect(await world.sql("table locations")).toHaveLength(SITES.length);
 });

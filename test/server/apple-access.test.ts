@@ -3,21 +3,21 @@ import { expect, onTestFinished, test } from "vitest";
 import { revokeAppleAccess } from "@edgeball/api/services/auth/apple-access";
 import { authenticate } from "@edgeball/api/services/auth/sessions";
 import { appleIdentity } from "@edgeball/server/identity/apple";
-import { createLog } from "@edgeball/server/log";
 
 import { startAppleMock } from "../support/apple-mock";
+import { recordedLog } from "../support/recorded-log";
 import { expectRefusal } from "../support/server-test";
 import { createWorld } from "../support/world";
 
 /** The production client for Apple, pointed at the mock. */
 async function setUp(appChanges = {}) {
   const apple = await startAppleMock();
-  const logged = [];
+  const { log, logged } = recordedLog("warn");
   const world = await createWorld({
     identity: {
       apple: appleIdentity(apple.url, { ...apple.app, ...appChanges }),
     },
-    log: createLog("warn", { write: (line) => logged.push(JSON.parse(line)) }),
+    log,
   });
   onTestFinished(async () => {
     await world.stop();

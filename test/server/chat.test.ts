@@ -1,7 +1,6 @@
 import { expect } from "vitest";
 
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
-import { startServer } from "@edgeball/server";
 
 import {
   allPages,
@@ -134,11 +133,7 @@ test("short and long messages reach a socket on another server", async ({
   world,
 }) => {
   const { ben, anaSocket, say } = await chatting(world);
-  const second = await startServer(world.options);
-  const socket = await world.socket(
-    ben.token,
-    `http://127.0.0.1:${second.port}`,
-  );
+  const socket = await world.socket(ben.token, await world.anotherServer());
 
   const sent = [
     await say(anaSocket, "Short"),
@@ -146,7 +141,6 @@ test("short and long messages reach a socket on another server", async ({
   ];
 
   await expect.poll(() => socket.heard("message:new")).toEqual(sent);
-  await second.stop();
 });
 
 test("friends start a group, add to it, rename it and leave it", async ({

@@ -14,16 +14,14 @@ import { readProfile } from "@edgeball/api/services/profiles/others";
 import { turnAlertOn } from "@edgeball/api/services/requests/alerts";
 import { postRequest } from "@edgeball/api/services/requests/post";
 import { MINUTE } from "@edgeball/rules/time";
-import { createLog } from "@edgeball/server/log";
 
 import { foundClub, OWNERS_WORD } from "../support/club";
 import { tablesHolding } from "../support/dump";
+import { recordedLog } from "../support/recorded-log";
 import { race, testWith } from "../support/server-test";
 
-const logged = [];
-const test = testWith({
-  log: createLog("error", { write: (line) => logged.push(JSON.parse(line)) }),
-});
+const { log, logged } = recordedLog("error");
+const test = testWith({ log });
 test.beforeEach(() => void logged.splice(0));
 
 /** The context of a call that has passed the gate. */

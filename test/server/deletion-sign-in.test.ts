@@ -2,7 +2,6 @@ import { expect, onTestFinished } from "vitest";
 
 import { createLocalIdentity } from "@edgeball/dev-server/local-identity";
 import { signInAs } from "@edgeball/dev-server/test-logins";
-import { startServer } from "@edgeball/server";
 
 import { requiredSettings, run, startSmtp } from "../support/built-server";
 import { tablesHolding } from "../support/dump";
@@ -12,20 +11,12 @@ import { expectRefusal, idsOf, test, testWith } from "../support/server-test";
 test("every sign-in ends, also on another server, and the address starts anew", async ({
   world,
 }) => {
-  const other = await startServer(world.options);
   const [ana, ben] = await world.players(2, { rating: 1500 });
   await world.befriend(ana, ben);
   const tablet = await signInAs(world.ctx, ana.email);
-  const socket = await world.socket(
-    tablet.token,
-    `http://127.0.0.1:${other.port}`,
-  );
-  try {
-    await ana.api.me.remove();
-    await expect.poll(() => socket.connected).toBe(false);
-  } finally {
-    await other.stop();
-  }
+  const socket = await world.socket(tablet.token, await world.anotherServer());
+  await ana.api.me.remove();
+  await expect.poll(() => socket.connected).toBe(false);
   await expectRefusal(world.client(tablet.token).me.get(), "UNAUTHORIZED");
 
   const { token, hasProfile } = await signInAs(world.ctx, ana.email);

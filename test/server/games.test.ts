@@ -2,6 +2,7 @@ import { expect } from "vitest";
 
 import { DAY, HOUR, MINUTE } from "@edgeball/rules/time";
 
+import { record } from "../support/results";
 import { expectRefusal, inboxOf, test } from "../support/server-test";
 
 async function pair(world) {
@@ -132,4 +133,24 @@ test("both players get one reminder an hour before, unless the game was called o
   await Promise.all([world.runJobs(), world.runJobs()]);
   await world.runJobs();
   expect(await reminders()).toEqual([1, 1, 0]);
+});
+
+test("a finished game offers Record match for a day, or until the pair has a result", async ({
+  world,
+}) => {
+  const [ana, ben, cem] = await world.players(3);
+  for (const guest of [ben, cem])
+    await guest.api.requests.join(await world.post(ana));
+  const offered = async () =>
+    (await ana.api.games.agenda()).gamesToRecord.map(
+      ({ partner }) => partner.id,
+    );
+
+  expect(await offered()).toEqual([]);
+  world.advance(3 * HOUR);
+  expect(await offered()).toEqual([ben.id, cem.id]);
+  await record(ana, ben);
+  expect(await offered()).toEqual([cem.id]);
+  world.advance(DAY);
+  expect(await offered()).toEqual([]);
 });

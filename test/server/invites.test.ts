@@ -3,6 +3,7 @@ import { expect } from "vitest";
 import { codeFault, codeText } from "@edgeball/rules/invites";
 
 import { leagueOf } from "../support/leagues";
+import { questionsOf } from "../support/results";
 import {
   expectRefusal,
   idsOf,
@@ -11,8 +12,8 @@ import {
   test,
 } from "../support/server-test";
 
-const questionsOf = async (player) =>
-  (await inboxOf(player)).flatMap(({ question }) => question ?? []);
+const askedOf = async (player) =>
+  (await questionsOf(player)).map(({ question }) => question);
 
 /** Ana's league, to which she has invited her friend Ben. */
 async function invited(world) {
@@ -24,7 +25,7 @@ async function invited(world) {
 
 async function expectNoInvitation(player) {
   expect(idsOf(await player.api.invites.received({}))).toEqual([]);
-  expect(await questionsOf(player)).toEqual([]);
+  expect(await askedOf(player)).toEqual([]);
 }
 
 test("a code, as people type it, previews a league and then joins it once", async ({
@@ -57,7 +58,7 @@ test("an invitation waits in the inbox and in Events until it is accepted", asyn
   expect(
     await ana.api.invites.send({ ...event, profileIds: [ben.id, ben.id] }),
   ).toMatchObject({ joinedIds: [ana.id], invitedIds: [ben.id] });
-  expect(await questionsOf(ben)).toEqual([{ type: "league_invitation", id }]);
+  expect(await askedOf(ben)).toEqual([{ type: "league_invitation", id }]);
   expect((await ben.api.invites.received({})).items).toMatchObject([
     { ...event, name: "Tuesday Loopers", inviter: { id: ana.id } },
   ]);
@@ -205,9 +206,7 @@ test("a private tournament takes the same path, and shows to whoever keeps its c
     profileIds: [ben.id],
   });
 
-  expect(await questionsOf(ben)).toEqual([
-    { type: "tournament_invitation", id },
-  ]);
+  expect(await askedOf(ben)).toEqual([{ type: "tournament_invitation", id }]);
   expect((await ben.api.invites.accept(event)).isIn).toBe(true);
 
   await expectRefusal(cem.api.tournaments.get({ id }), "NOT_FOUND");

@@ -1,15 +1,12 @@
 import { expect, onTestFinished, test } from "vitest";
 
-import { createLog } from "@edgeball/server/log";
-
+import { recordedLog } from "../support/recorded-log";
 import { expectRefusal } from "../support/server-test";
 import { createWorld } from "../support/world";
 
 test("logs each request and failure, with no token, code, e-mail, message text or position", async () => {
-  const lines = [];
-  const world = await createWorld({
-    log: createLog("debug", { write: (line) => lines.push(JSON.parse(line)) }),
-  });
+  const { log, logged: lines } = recordedLog("debug");
+  const world = await createWorld({ log });
   onTestFinished(world.stop);
 
   const [ana, ben] = await world.players(2);

@@ -1,6 +1,6 @@
 import { expect } from "vitest";
 
-import { DAY, HOUR, MINUTE } from "@edgeball/rules/time";
+import { HOUR, MINUTE } from "@edgeball/rules/time";
 
 import {
   beat,
@@ -236,53 +236,4 @@ test("a block stops new results and corrections, and leaves waiting ones answera
   expect(await ben.api.matches.dispute(second)).toMatchObject({
     status: "disputed",
   });
-});
-
-test("a career has the totals, the whole chart, the last 20 matches and the head-to-head", async ({
-  world,
-}) => {
-  const [ana, ben] = await friends(world);
-  const played = [];
-  for (let count = 0; count < 22; count++)
-    played.push(await beat(ana, ben, { games: count < 15 ? WIN : LOSS }));
-  await record(ana, ben);
-
-  const career = await ben.api.matches.career({ id: ana.id });
-
-  expect(career).toMatchObject({
-    wins: 15,
-    losses: 7,
-    bestRating: played[14].playerA.rating,
-    headToHead: { wins: 7, losses: 15 },
-    opponentBar: null,
-  });
-  expect(career.history.map(({ after }) => after)).toEqual(
-    played.map(({ playerA }) => playerA.rating),
-  );
-  expect(career.recent.map(({ id }) => id)).toEqual(
-    played
-      .slice(2)
-      .map(({ id }) => id)
-      .reverse(),
-  );
-});
-
-test("a finished game offers Record match for a day, or until the pair has a result", async ({
-  world,
-}) => {
-  const [ana, ben, cem] = await world.players(3);
-  for (const guest of [ben, cem])
-    await guest.api.requests.join(await world.post(ana));
-  const offered = async () =>
-    (await ana.api.games.agenda()).gamesToRecord.map(
-      ({ partner }) => partner.id,
-    );
-
-  expect(await offered()).toEqual([]);
-  world.advance(3 * HOUR);
-  expect(await offered()).toEqual([ben.id, cem.id]);
-  await record(ana, ben);
-  expect(await offered()).toEqual([cem.id]);
-  world.advance(DAY);
-  expect(await offered()).toEqual([]);
 });

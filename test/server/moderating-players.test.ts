@@ -1,12 +1,9 @@
 import { expect } from "vitest";
 
 import { clearSuspendedPlayers } from "@edgeball/api/services/moderation/players";
-import { contract } from "@edgeball/contract";
 import { signInAs } from "@edgeball/dev-server/test-logins";
 import { HOUR } from "@edgeball/rules/time";
-import { startServer } from "@edgeball/server";
 
-import { run } from "../support/built-server";
 import { aModerator, report } from "../support/moderators";
 import {
   allPages,
@@ -19,55 +16,6 @@ import {
 
 const suspend = ({ api }, { id }) =>
   api.moderation.suspendPlayer({ id, reason: "Spam." });
-
-test("every moderation route answers 403 to a player", async ({ world }) => {
-  const { api, id } = await world.player();
-  const routes = Object.keys(contract.moderation);
-  const { refused } = await race(
-    routes.map((name) =>
-      api.moderation[name]({ id, ids: [id], reason: "Spam." }),
-    ),
-  );
-  expect(refused).toEqual(routes.map(() => "FORBIDDEN"));
-});
-
-test(
-  "the command grants and revokes the role, and explains a mistake",
-  { timeout: 90_000 },
-  async ({ world }) => {
-    const ana = await world.player({ displayName: "Ana" });
-    const command = (...words) =>
-      run(
-        process.execPath,
-        ["--import", "tsx", "apps/server/src/cli/moderator.ts", ...words],
-        {
-          env: { DATABASE_URL: world.options.databaseUrl },
-        },
-      ).then(
-        ({ stdout }) => stdout,
-        ({ code, stderr }) => `${code}: ${stderr}`,
-      );
-
-    expect(
-      await Promise.all([
-        command("grant", ` ${ana.email.toUpperCase()} `),
-        command("grant", "nobody@example.com"),
-        command("grant"),
-      ]),
-    ).toEqual([
-      `"Ana" <${ana.email}> is now a moderator.\n`,
-      expect.stringMatching(/^1: No player has the address/),
-      expect.stringMatching(/^1: Usage/),
-    ]);
-    expect(await command("list")).toBe(`"Ana" <${ana.email}>\n`);
-    expect((await ana.api.moderation.log({})).items).toMatchObject([
-      { action: "grant_role", moderatorName: null, targetName: "Ana" },
-    ]);
-
-    expect(await command("revoke", ana.email)).toMatch(/no longer/);
-    await expectRefusal(ana.api.moderation.counts(), "FORBIDDEN");
-  },
-);
 
 test("reports are grouped by player, and only those that were seen are resolved", async ({
   world,
@@ -138,16 +86,11 @@ test("a suspended player is signed out on every process and told why, until rest
   });
   const ranked = async () =>
     idsOf(await mod.api.rankings.list({ scope: "city" }));
-  const second = await startServer(world.options);
-  const socket = await world.socket(
-    ana.token,
-    `http://127.0.0.1:${second.port}`,
-  );
+  const socket = await world.socket(ana.token, await world.anotherServer());
 
   await suspend(mod, ana);
 
-  await expect.poll(() => socket.connected, { timeout: 5000 }).toBe(false);
-  await second.stop();
+  await expect.poll(() => socket.connected).toBe(false);
   await expectRefusal(ana.api.me.get(), "SUSPENDED", /Spam\.$/);
   await expectRefusal(signInAs(world.ctx, ana.email), "SUSPENDED", /Spam\.$/);
   expect(await ranked()).toEqual([]);

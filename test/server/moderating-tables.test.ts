@@ -9,19 +9,16 @@ import {
   expectRefusal,
   idsOf,
   inboxOf,
+  inboxTextsOf,
   race,
   test,
 } from "../support/server-test";
-import { aPhotoWithGps } from "../support/tables";
+import { aPhotoWithGps, suggest } from "../support/tables";
 
 const moderating = async (world) => (await aModerator(world)).api.moderation;
-const newsOf = async (player) =>
-  (await inboxOf(player)).map(({ text }) => text).join("\n");
+const newsOf = async (player) => (await inboxTextsOf(player)).join("\n");
 const historyOf = async (mod, id) =>
   (await mod.table({ id })).history.map(({ action }) => action).reverse();
-const suggest = async (player, id, changes) => ({
-  id: (await player.api.locations.edit({ id, ...changes })).edits[0].id,
-});
 
 test("pending tables queue oldest first, and two approvals at once count once", async ({
   world,
@@ -129,7 +126,7 @@ test("an edit shows old beside new, and can be hidden, restored and approved", a
   const mod = await moderating(world);
   const ana = await world.player();
   const { id } = await world.table();
-  const edit = await suggest(ana, id, { tableCount: 5 });
+  const edit = { id: (await suggest(ana, id, { tableCount: 5 })).editId };
   const shown = [
     { ...edit, table: { tableCount: 2 }, changes: { tableCount: 5 } },
   ];
@@ -209,7 +206,7 @@ test("no answer tells a moderator who reported or contributed", async ({
     id,
     file: new File([await aPhotoWithGps()], "photo.jpg"),
   });
-  await mod.hideEdit(await suggest(source, id, { lit: true }));
+  await mod.hideEdit({ id: (await suggest(source, id, { lit: true })).editId });
   await suggest(source, id, { covered: true });
   for (const target of [table, ben])
     await report(source, target, "Something else");

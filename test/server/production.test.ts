@@ -2,7 +2,6 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import sharp from "sharp";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 
 import { createDatabase, dropDatabase } from "@edgeball/dev-server/database";
@@ -14,6 +13,7 @@ import {
   startBuiltServer,
   startSmtp,
 } from "../support/built-server";
+import { aPortrait } from "../support/pictures";
 import { throwAwayUrl } from "../support/template";
 
 const databaseUrl = throwAwayUrl();
@@ -65,14 +65,9 @@ test(
       },
     ]);
 
-    const png = await sharp({
-      create: { width: 64, height: 64, channels: 3, background: "orange" },
-    })
-      .png()
-      .toBuffer();
     const { photoUrl } = await server
       .client(ana.token)
-      .me.setPhoto({ file: new File([png], "me.png") });
+      .me.setPhoto({ file: await aPortrait() });
     const get = (path) => fetch(server.url + path);
     expect(Object.fromEntries((await get(photoUrl)).headers)).toMatchObject({
       "content-type": "image/jpeg",

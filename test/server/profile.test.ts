@@ -1,11 +1,7 @@
-import sharp from "sharp";
 import { expect } from "vitest";
 
 import { KREUZBERG, MUNICH, POTSDAM } from "../support/places";
 import { expectRefusal, test } from "../support/server-test";
-
-const picture = (width, height) =>
-  sharp({ create: { width, height, channels: 3, background: "orange" } });
 
 test("level sets the rating once, at setup", async ({ world }) => {
   const players = await Promise.all(
@@ -78,47 +74,4 @@ test("finds players by either name, without accents, in one's own city first", a
   expect(await find(" JORG ")).toEqual(["Jörg Müller", "Jörg Adler"]);
   expect(await find("müll")).toEqual(["Jörg Müller"]);
   expect(await find("%")).toEqual([]);
-});
-
-test("a photo is served upright with no GPS, and goes when it is removed", async ({
-  world,
-}) => {
-  const { api } = await world.player();
-  const sideways = await picture(300, 200)
-    .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "52/1 30/1 0/1" } })
-    .withMetadata({ orientation: 6 })
-    .jpeg()
-    .toBuffer();
-
-  const { photoUrl } = await api.me.setPhoto({
-    file: new File([sideways], "me.png"),
-  });
-
-  const served = await sharp(
-    await (await fetch(world.url + photoUrl)).arrayBuffer(),
-  ).metadata();
-  expect(served).toMatchObject({ format: "jpeg", width: 200, height: 300 });
-  expect(served.exif).toBeUndefined();
-  expect(await api.me.removePhoto()).toMatchObject({ photoUrl: null });
-  expect((await fetch(world.url + photoUrl)).status).toBe(404);
-});
-
-test("a photo is judged by its bytes and its size", async ({ world }) => {
-  const { api } = await world.player();
-  const upload = (bytes) =>
-    api.me.setPhoto({
-      file: new File([bytes], "me.jpg", { type: "image/jpeg" }),
-    });
-
-  await expectRefusal(
-    upload('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
-    "BAD_REQUEST",
-    /not a photo/,
-  );
-  await expectRefusal(upload(""), "BAD_REQUEST", /not a photo/);
-  await expectRefusal(
-    upload(await picture(7200, 7000).jpeg().toBuffer()),
-    "PAYLOAD_TOO_LARGE",
-    /50 megapixels/,
-  );
 });

@@ -1,5 +1,3 @@
-import { once } from "node:events";
-import { connect, createServer } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { expect, onTestFinished, vi } from "vitest";
@@ -12,6 +10,7 @@ import { createLiveLink } from "@edgeball/mobile/src/lib/runtime/live-link";
 import { createPreferences } from "@edgeball/mobile/src/lib/runtime/preferences";
 import { createLog } from "@edgeball/server/log";
 
+import { startRelay } from "../support/relay";
 import { testWith } from "../support/server-test";
 
 const test = testWith({
@@ -21,18 +20,10 @@ const test = testWith({
 
 /** A line to the world's server that a test can cut. */
 async function fragileLine(world) {
-  const ends = new Set();
-  const relay = createServer((client) => {
-    const server = connect(new URL(world.url).port, "127.0.0.1");
-    for (const end of [client, server]) ends.add(end.on("error", () => {}));
-    client.pipe(server).pipe(client);
-  });
-  await once(relay.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => void relay.close());
-  return {
-    url: `http://127.0.0.1:${relay.address().port}`,
-    cut: () => ends.forEach((end) => end.destroy()),
-  };
+  const { hostname: host, port } = new URL(world.url);
+  const relay = await startRelay(() => ({ host, port }));
+  onTestFinished(relay.stop);
+  return { url: `http://127.0.0.1:${relay.port}`, cut: relay.drop };
 }
 
 /** The app's own chat client, without its screens. */
@@ -68,10 +59,12 @@ test("500 messages sent while both sockets drop again and again arrive once each
       conversation.retryFailed();
     }
 
-    for (const text of texts) {
+    for (const [index, text] of texts.entries()) {
       do await reconnectAndRetry();
       while (outbox().length > 5);
       conversation.send(crypto.randomUUID(), text);
+      // Some are cut off for certain, however quick the machine is.
+      if (index % 16 === 0) line.cut();
       if (random.int(1, 8) === 1) setTimeout(line.cut, random.int(0, 10));
     }
     while (outbox().length > 0) await reconnectAndRetry();

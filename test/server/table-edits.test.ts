@@ -10,12 +10,7 @@ import {
   race,
   test,
 } from "../support/server-test";
-import { addTable, pinNorthOf } from "../support/tables";
-
-async function suggest(player, id, changes) {
-  const { edits } = await player.api.locations.edit({ id, ...changes });
-  return { id, editId: edits[0].id };
-}
+import { addTable, pinNorthOf, suggest } from "../support/tables";
 
 test("moving a pending pin resets its confirmations, and other changes keep them", async ({
   world,

@@ -2,19 +2,15 @@ import { expect } from "vitest";
 
 import { HOUR } from "@edgeball/rules/time";
 
-import { games, LOSS, WIN } from "../support/results";
-import { expectRefusal, inboxOf, race, test } from "../support/server-test";
-import { underWay } from "../support/tournaments";
-
-const ratingOf = async (player) => (await player.api.me.get()).rating;
-
-async function linesOf({ organiser, chatId }) {
-  const { items } = await organiser.api.chats.messages({ id: chatId });
-  return items
-    .filter(({ kind }) => !kind.startsWith("member_"))
-    .sort((x, y) => x.seq - y.seq)
-    .map(({ kind, subject }) => `${kind} ${subject?.displayName ?? ""}`.trim());
-}
+import { LOSS, ratingOf, WIN } from "../support/results";
+import {
+  expectRefusal,
+  inboxOf,
+  inboxTextsOf,
+  race,
+  test,
+} from "../support/server-test";
+import { linesOf, underWay } from "../support/tournaments";
 
 test("a player's result advances on confirmation or acceptance, and only confirmation rates it", async ({
   world,
@@ -104,9 +100,7 @@ test("the organiser corrects until the winner's next fixture has a result, or it
   await walkover(3, 4);
   expect((await read()).winnerId).toBe(seed(3).id);
   expect((await organiser.api.matches.get(final)).status).toBe("void");
-  expect((await inboxOf(seed(3))).map(({ text }) => text)).toContain(
-    "You won “Canal Cup”.",
-  );
+  expect(await inboxTextsOf(seed(3))).toContain("You won “Canal Cup”.");
   expect(await linesOf(cup)).toEqual([
     "walkover Seed1",
     "corrected Seed1",
@@ -189,110 +183,6 @@ test("a player who changes the winner of an accepted result takes the advance ba
   expect(await inboxOf(organiser)).toMatchObject([
     { actor: { id: seed(1).id }, text: "disputed a result in “Canal Cup”." },
   ]);
-});
-
-test("removal forfeits what is left, and two absentees send their next opponent through", async ({
-  world,
-}) => {
-  const cup = await underWay(world, 5);
-  const { id, seed, organiser, enter, between, read } = cup;
-  await organiser.api.tournaments.walkover({
-    ...(await between(4, 5)).key,
-    winnerId: null,
-  });
-  await enter(3, 2, { by: seed(3) });
-  await organiser.api.tournaments.remove({ id, profileId: seed(3).id });
-  expect(await between(1, 2)).toMatchObject({ round: 3, outcome: null });
-
-  await seed(1).api.tournaments.leave({ id });
-
-  expect(await read()).toMatchObject({
-    status: "finished",
-    winnerId: seed(2).id,
-  });
-  expect(await ratingOf(seed(2))).toBe(1790);
-  expect(await linesOf(cup)).toEqual(["both_absent"]);
-});
-
-test("two who were marked absent can still play, until the one sent through has played", async ({
-  world,
-}) => {
-  const { organiser, enter, between, read } = await underWay(world, 5);
-  const { key } = await between(4, 5);
-  const bothAbsent = () =>
-    organiser.api.tournaments.walkover({ ...key, winnerId: null });
-  await bothAbsent();
-  await enter(2, 3);
-  expect(await between(1, 2)).toMatchObject({ round: 3 });
-
-  await enter(5, 4);
-  expect(await between(1, 5)).toMatchObject({ round: 2, outcome: null });
-  expect((await read()).fixtures.at(-1)).toMatchObject({ a: null, b: 2 });
-
-  await bothAbsent();
-  await enter(1, 2);
-  await expectRefusal(enter(5, 4), "CONFLICT", /next match/);
-});
-
-test("a round robin tells only the two players who is next, and ends with its last result", async ({
-  world,
-}) => {
-  const { seed, players, enter, read } = await underWay(world, 4, {
-    format: "round_robin",
-  });
-  const opponentsOf = async (player) =>
-    (await inboxOf(player))
-      .filter(({ text }) => text.includes("next opponent"))
-      .map(({ actor }) => actor.displayName)
-      .sort();
-
-  await enter(1, 4);
-  expect(await Promise.all(players.map(opponentsOf))).toEqual([
-    ["Seed3", "Seed4"],
-    ["Seed3"],
-    ["Seed2"],
-    ["Seed1", "Seed2"],
-  ]);
-
-  for (const rival of [2, 3]) {
-    await enter(rival, 1);
-    await enter(rival, 4);
-  }
-  expect((await read()).status).toBe("running");
-  await enter(3, 2);
-  expect(await read()).toMatchObject({
-    status: "finished",
-    winnerId: seed(3).id,
-  });
-});
-
-test("a round robin keeps a leaver's played results, and serves one round at a time", async ({
-  world,
-}) => {
-  const { id, seed, organiser, enter, read } = await underWay(world, 5, {
-    format: "round_robin",
-  });
-  expect(await read()).toMatchObject({
-    round: 1,
-    roundCount: 5,
-    fixtures: { length: 2 },
-  });
-  await enter(5, 1, { games: games("11-5 5-11 11-5") });
-  await enter(3, 5, { by: seed(3) });
-  const asked = await organiser.api.tournaments.get({ id, round: 2 });
-  expect(asked.fixtures.map(({ round }) => round)).toEqual([2, 2, 3]);
-
-  const { standings } = await seed(5).api.tournaments.leave({ id });
-
-  expect(standings[0]).toEqual({
-    seed: 5,
-    won: 1,
-    lost: 3,
-    points: 3,
-    gamesFor: 2,
-    gamesAgainst: 3,
-  });
-  expect(standings.map(({ points }) => points)).toEqual([3, 2, 2, 2, 1]);
 });
 
 test("a cancelled tournament takes no results, and a waiting one is still rated", async ({

@@ -1,9 +1,9 @@
 import { createLocalIdentity } from "@edgeball/dev-server/local-identity";
 import { signInAs } from "@edgeball/dev-server/test-logins";
-import { createLog } from "@edgeball/server/log";
 
 import { foundClub } from "./club";
 import { aModerator } from "./moderators";
+import { recordedLog } from "./recorded-log";
 import { validCalls } from "./valid-calls";
 import { createWorld } from "./world";
 
@@ -26,11 +26,11 @@ async function takeSomeDown(world, { api }) {
 /** A club on a server of its own. `validCall(name)` gives a caller and an input with which that operation succeeds. */
 export async function createClubWorld() {
   const identity = await createLocalIdentity();
-  const logged = [];
+  const { log, logged } = recordedLog("error");
   const world = await createWorld({
     identity: identity.providers,
     rates: new Proxy({}, { get: () => 1e6 }),
-    log: createLog("error", { write: (line) => logged.push(JSON.parse(line)) }),
+    log,
   });
   const moderator = await aModerator(world);
   const club = {

@@ -24,12 +24,16 @@ export async function startRelay(target) {
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
 
+  const drop = () => open.forEach((socket) => socket.destroy());
   function cut() {
     isCut = true;
-    for (const socket of open) socket.destroy();
+    drop();
   }
   return {
     port: server.address().port,
+    /** Ends the open connections. */
+    drop,
+    /** Also refuses new ones, until it is mended. */
     cut,
     /** Drops any connection at the moment that it sends these words. Resolves at the first. */
     cutAt: (words) => new Promise((onCut) => (cutsAt = { words, onCut })),

@@ -57,3 +57,5 @@ export async function addRankedNeighbours(world, player, count) {
     count,
   );
 }
+
+export const ratingOf = async (player) => (await player.api.me.get()).rating;

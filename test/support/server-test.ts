@@ -50,3 +50,6 @@ export async function race(calls) {
 
 export const inboxOf = async (player) =>
   (await player.api.notifications.list({ limit: 100 })).items;
+
+export const inboxTextsOf = async (player) =>
+  (await inboxOf(player)).map(({ text }) => text);

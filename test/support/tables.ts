@@ -33,3 +33,8 @@ export const aPhotoWithGps = () =>
     })
     .jpeg()
     .toBuffer();
+
+export async function suggest(player, id, changes) {
+  const { edits } = await player.api.locations.edit({ id, ...changes });
+  return { id, editId: edits[0].id };
+}

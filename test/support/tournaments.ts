@@ -91,3 +91,12 @@ export async function underWay(
     walkover,
   };
 }
+
+/** What the tournament's chat says about its fixtures, oldest first. */
+export async function linesOf({ organiser, chatId }) {
+  const { items } = await organiser.api.chats.messages({ id: chatId });
+  return items
+    .filter(({ kind }) => !kind.startsWith("member_"))
+    .sort((x, y) => x.seq - y.seq)
+    .map(({ kind, subject }) => `${kind} ${subject?.displayName ?? ""}`.trim());
+}
