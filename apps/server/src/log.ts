@@ -1,4 +1,5 @@
 import {
+  destination,
   pino,
   type DestinationStream,
   type LevelWithSilent,
@@ -7,7 +8,11 @@ import {
 
 import { loggable } from "@edgeball/api/lib/loggable";
 
+/** Writes lines in batches, so that no request waits for its own. What is left is written at exit. */
+export const batched = (dest: string | number = 1): DestinationStream =>
+  destination({ dest, sync: false, minLength: 4096, periodicFlush: 250 });
+
 export const createLog = (
   level: LevelWithSilent = "info",
-  destination?: DestinationStream,
-): Logger => pino({ level, serializers: { err: loggable } }, destination);
+  stream?: DestinationStream,
+): Logger => pino({ level, serializers: { err: loggable } }, stream);

@@ -1,12 +1,10 @@
-import { destination } from "pino";
-
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
 import { readServerSettings } from "@edgeball/env";
 
 import { readEnvironment, runCommand } from "./command";
 import { prepareDatabase } from "./database";
 import { identityProviders } from "./identity/providers";
-import { createLog } from "./log";
+import { batched, createLog } from "./log";
 import { startServer } from "./server";
 import { superviseProcess } from "./shutdown";
 import { smtpCodeSender } from "./smtp";
@@ -14,11 +12,7 @@ import { startWorker } from "./worker";
 
 await runCommand(async () => {
   const settings = readServerSettings(readEnvironment());
-  // Lines are written in batches, so no request waits for its own. What is left is written at exit.
-  const log = createLog(
-    settings.LOG_LEVEL,
-    destination({ sync: false, minLength: 4096, periodicFlush: 250 }),
-  );
+  const log = createLog(settings.LOG_LEVEL, batched());
 
   await prepareDatabase(settings.DATABASE_URL, log);
   const server = await startServer({

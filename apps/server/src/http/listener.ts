@@ -6,24 +6,14 @@ import type {
 
 import type { Context } from "@edgeball/api";
 import { toErrorBody } from "@edgeball/api/lib/error-body";
-import { ERROR_STATUS } from "@edgeball/contract/errors";
 
 import { aboutPage } from "../pages/about";
 import { sharedLinkPage } from "../pages/shared-link";
+import { sendError, sendJson } from "./json";
 import { describeApi } from "./openapi";
 import { logRequest } from "./request-log";
 import { createRestHandler } from "./rest";
 import { secureData, securePage } from "./security-headers";
-
-function sendJson(
-  response: ServerResponse,
-  status: number,
-  body: unknown,
-): void {
-  response
-    .writeHead(status, { "content-type": "application/json" })
-    .end(JSON.stringify(body));
-}
 
 export function createListener(
   context: Context,
@@ -40,8 +30,7 @@ export function createListener(
     const [path = ""] = (request.url ?? "").split("?", 1);
     if (logsRequests) logRequest(context.log, request, response, path);
     secureData(response);
-    if (path.startsWith("/api/") && (await handleRest(request, response, path)))
-      return;
+    if (await handleRest(request, response, path)) return;
     if (path === "/api/openapi.json")
       return sendJson(
         response,
@@ -51,7 +40,7 @@ export function createListener(
 
     const page = sharedLinkPage(path) ?? aboutPage(context, path);
     if (!page)
-      return sendJson(response, 404, {
+      return sendError(response, {
         code: "NOT_FOUND",
         message: "There is nothing at this address.",
       });
@@ -65,7 +54,7 @@ export function createListener(
     respond(request, response).catch((error: unknown) => {
       const body = toErrorBody(error, context.log);
       if (response.headersSent) response.destroy();
-      else sendJson(response, ERROR_STATUS[body.code], body);
+      else sendError(response, body);
     });
   };
 }

@@ -2,32 +2,24 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 
 import { SmartCoercionPlugin } from "@orpc/json-schema";
 import { OpenAPIHandler } from "@orpc/openapi/node";
-import { ORPCError, ValidationError } from "@orpc/server";
+import { ORPCError } from "@orpc/server";
 import { BodyLimitPlugin } from "@orpc/server/node";
 import { ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
 import type { Logger } from "pino";
 
 import { router, type Context } from "@edgeball/api";
-import { toErrorBody } from "@edgeball/api/lib/error-body";
-import { ERROR_STATUS, type ErrorBody } from "@edgeball/contract/errors";
+import { ERROR_STATUS } from "@edgeball/contract/errors";
 import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from "@edgeball/contract/fields";
 
 import { callOf } from "./call";
+import { explain } from "./explain";
+import { createReadHandler } from "./reads";
+
+const PREFIX = "/api";
 
 const isPhotoUpload = (request: IncomingMessage, path: string): boolean =>
   /\/photos?$/.test(path) &&
   /^multipart\//i.test(request.headers["content-type"] ?? "");
-
-function explain(error: unknown, log: Logger): ErrorBody {
-  const isBadInput = error instanceof ORPCError && error.code === "BAD_REQUEST";
-  const issue =
-    isBadInput &&
-    error.cause instanceof ValidationError &&
-    error.cause.issues[0];
-  return issue
-    ? { code: "BAD_REQUEST", message: issue.message }
-    : toErrorBody(error, log);
-}
 
 const handlerWithLimit = (maxBodySize: number, tooLarge: string, log: Logger) =>
   new OpenAPIHandler(router, {
@@ -40,10 +32,7 @@ const handlerWithLimit = (maxBodySize: number, tooLarge: string, log: Logger) =>
     clientInterceptors: [
       ({ next, path }) =>
         next().catch((error: unknown) => {
-          const { code, message } = explain(
-            error,
-            log.child({ route: path.join(".") }),
-          );
+          const { code, message } = explain(error, path, log);
           throw new ORPCError(code, {
             status: ERROR_STATUS[code],
             message,
@@ -84,11 +73,22 @@ export function createRestHandler(
     context.log,
   );
 
+  const read = createReadHandler(context);
+
   return async (request, response, path) => {
+    if (!path.startsWith(`${PREFIX}/`)) return false;
+    const call = callOf(request, trustedProxies);
+    const address = {
+      path: path.slice(PREFIX.length) as `/${string}`,
+      query: request.url?.slice(path.length) ?? "",
+    };
+    if (request.method === "GET" && (await read(response, address, call)))
+      return true;
+
     const handler = isPhotoUpload(request, path) ? photo : json;
     const { matched } = await handler.handle(request, response, {
-      prefix: "/api",
-      context: { ...context, call: callOf(request, trustedProxies) },
+      prefix: PREFIX,
+      context: { ...context, call },
     });
     return matched;
   };
