@@ -6,6 +6,7 @@ import { Refusal, type ErrorBody } from "@edgeball/contract/errors";
 import { SIGN_IN_CODE } from "@edgeball/rules/players";
 
 import type { Context } from "../../context";
+import { networkOf } from "../../lib/network";
 import { MAILED_CODE } from "./better-auth";
 import { finishSignIn } from "./sessions";
 
@@ -55,7 +56,7 @@ export async function sendCode(
   email: string,
   clientAddress: string,
 ): Promise<void> {
-  await ctx.limiter.spend("codesPerAddress", clientAddress);
+  await ctx.limiter.spend("codesPerAddress", networkOf(clientAddress));
   await ctx.limiter.spend("codesPerEmail", email);
 
   // Better Auth's own sending reports success when the mail fails.
