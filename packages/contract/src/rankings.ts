@@ -7,7 +7,6 @@ import { playerSchema } from "./profiles";
 import { route } from "./route";
 
 const rankedPlayerSchema = playerSchema.extend({ position: z.number() });
-export type RankedPlayer = z.infer<typeof rankedPlayerSchema>;
 
 const rankingQuery = paging.extend({ scope: z.enum(RANKING_SCOPES) });
 export type RankingQuery = z.infer<typeof rankingQuery>;

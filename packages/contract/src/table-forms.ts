@@ -32,7 +32,7 @@ export const tableKind = z.enum(TABLE_KINDS, "A table is indoor or outdoor.");
 const unknownIfEmpty = (text: z.ZodString) =>
   text.transform((value) => value || null).nullish();
 
-export const tableFields = point.extend({
+const tableFields = point.extend({
   name: tableTexts.name,
   kind: tableKind,
   tableCount: z

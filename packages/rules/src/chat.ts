@@ -4,7 +4,7 @@ export const CHAT_KINDS = ["direct", "group", "league", "tournament"] as const;
 export type ChatKind = (typeof CHAT_KINDS)[number];
 
 /** Things that happened, shown as a line in the conversation. */
-export const LINE_KINDS = [
+const LINE_KINDS = [
   "joined",
   "left",
   "released",

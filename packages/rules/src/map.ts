@@ -32,6 +32,9 @@ export interface Block {
   bottom: number;
 }
 
+/** Across 180° a box takes two blocks. */
+type Cover = [Block] | [Block, Block];
+
 const FINEST_LEVEL = 22;
 const HIGHEST_LATITUDE = 85;
 
@@ -69,21 +72,23 @@ export const isInBox = ({ lat, lng }: Point, box: Box): boolean =>
     ? lng >= box.west && lng <= box.east
     : lng >= box.west || lng <= box.east);
 
-function blocksAt(box: Box, level: number): Block[] {
-  const last = 2 ** level - 1;
+function blocksAt(from: Projected, to: Projected, level: number): Cover {
+  const last = (1 << level) - 1;
   const index = (at: number): number =>
-    Math.min(Math.floor(at * 2 ** level), last);
-  const from = project({ lat: box.north, lng: box.west });
-  const to = project({ lat: box.south, lng: box.east });
-  const rows = { level, top: index(from.y), bottom: index(to.y) };
+    Math.min(Math.floor(at * (last + 1)), last);
+  const [top, bottom] = [index(from.y), index(to.y)];
+  const columns = (left: number, right: number): Block => ({
+    level,
+    left,
+    right,
+    top,
+    bottom,
+  });
   const [left, right] = [index(from.x), index(to.x)];
 
-  if (box.west <= box.east) return [{ ...rows, left, right }];
-  if (left === right) return [{ ...rows, left: 0, right: last }];
-  return [
-    { ...rows, left, right: last },
-    { ...rows, left: 0, right },
-  ];
+  if (from.x <= to.x) return [columns(left, right)];
+  if (left === right) return [columns(0, last)];
+  return [columns(left, last), columns(0, right)];
 }
 
 const squaresIn = (blocks: Block[]): number =>
@@ -93,11 +98,16 @@ const squaresIn = (blocks: Block[]): number =>
     0,
   );
 
-/** Covers a box with the smallest squares of which each could have a marker. Across 180° that takes two blocks. */
-export function blocksOver(box: Box): Block[] {
-  let level = FINEST_LEVEL;
-  while (squaresIn(blocksAt(box, level)) > MAX_MARKERS) level--;
-  return blocksAt(box, level);
+/** Covers a box with the smallest squares of which each could have a marker. */
+export function blocksOver(box: Box): Cover {
+  const from = project({ lat: box.north, lng: box.west });
+  const to = project({ lat: box.south, lng: box.east });
+  // At any finer level, the rows alone would be too many.
+  const finest = Math.floor(Math.log2(MAX_MARKERS / Math.abs(to.y - from.y)));
+  for (let level = Math.min(finest, FINEST_LEVEL); ; level--) {
+    const blocks = blocksAt(from, to, level);
+    if (squaresIn(blocks) <= MAX_MARKERS) return blocks;
+  }
 }
 
 /** A hair too large, so that rounding loses no table on an edge. */

@@ -3,7 +3,6 @@ import { sameGames, seenFrom, type GameScore, type Side } from "./scores";
 import { after, DAY, HOUR, type Instant } from "./time";
 
 export const MATCH_CONTEXTS = ["friendly", "league", "tournament"] as const;
-export type MatchContext = (typeof MATCH_CONTEXTS)[number];
 
 export const MATCH_STATUSES = [
   "awaiting_confirmation",

@@ -6,11 +6,11 @@ import { chatMembers, chats, messages } from "@edgeball/db/schema/chats";
 import { profiles } from "@edgeball/db/schema/profiles";
 
 import { partnerId } from "./chats";
-import { prepareList } from "./lists";
 import { isShownToViewer, messageColumns } from "./messages";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
 import { blockedWith } from "./relations";
-import { iso, only, param, prepared } from "./sql";
+import { iso, only, param } from "./sql";
 
 const viewer = param("viewerId");
 
@@ -23,7 +23,7 @@ const unread = sql<number>`case when ${seesAll} then ${chats.lastSeq} - ${chatMe
 
 const lastShownSeq = sql<number>`case when ${seesAll} then ${chats.lastSeq} else (select max(${messages.seq}) ${shownMessages}) end`;
 
-const chatList = prepared((db) => {
+const chatList = prepared("chat_list", (db) => {
   const page = db
     .select({
       id: chats.id,
@@ -47,27 +47,23 @@ const chatList = prepared((db) => {
     .limit(param("limit"))
     .as("page");
 
-  return prepareList(
-    db,
-    "chat_list",
-    db
-      .select({
-        id: page.id,
-        kind: page.kind,
-        name: sql<string>`coalesce(${page.name}, ${profiles.displayName})`,
-        activeAt: iso(page.activeAt),
-        unread: page.unread,
-        partner: playerColumns(profiles),
-        lastMessage: messageColumns,
-      })
-      .from(page)
-      .leftJoin(profiles, eq(profiles.id, page.partnerId))
-      .leftJoin(
-        messages,
-        and(eq(messages.chatId, page.id), eq(messages.seq, page.lastShownSeq)),
-      )
-      .orderBy(desc(page.activeAt), desc(page.id)),
-  );
+  return db
+    .select({
+      id: page.id,
+      kind: page.kind,
+      name: sql<string>`coalesce(${page.name}, ${profiles.displayName})`,
+      activeAt: iso(page.activeAt),
+      unread: page.unread,
+      partner: playerColumns(profiles),
+      lastMessage: messageColumns,
+    })
+    .from(page)
+    .leftJoin(profiles, eq(profiles.id, page.partnerId))
+    .leftJoin(
+      messages,
+      and(eq(messages.chatId, page.id), eq(messages.seq, page.lastShownSeq)),
+    )
+    .orderBy(desc(page.activeAt), desc(page.id));
 });
 
 export const selectChatPreviews = (
@@ -76,23 +72,22 @@ export const selectChatPreviews = (
   before: [activeAt: string, id: string] | undefined,
   limit: number,
 ): Promise<(ChatPreview & { activeAt: string })[]> =>
-  chatList(db).execute({
+  chatList(db, {
     viewerId,
     beforeAt: before?.[0],
     beforeId: before?.[1],
     limit,
   });
 
-const unreadChats = prepared((db) =>
+const unreadChats = prepared("unread_chats", (db) =>
   db
     .select({ count: sql<number>`count(*)::int` })
     .from(chatMembers)
     .innerJoin(chats, eq(chats.id, chatMembers.chatId))
-    .where(and(eq(chatMembers.profileId, viewer), gt(unread, 0)))
-    .prepare("unread_chats"),
+    .where(and(eq(chatMembers.profileId, viewer), gt(unread, 0))),
 );
 
 export const countUnreadChats = async (
   db: Db,
   viewerId: string,
-): Promise<number> => only(await unreadChats(db).execute({ viewerId })).count;
+): Promise<number> => only(await unreadChats(db, { viewerId })).count;

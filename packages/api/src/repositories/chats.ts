@@ -6,8 +6,9 @@ import { chatMembers, chats } from "@edgeball/db/schema/chats";
 import { profiles } from "@edgeball/db/schema/profiles";
 import type { ChatKind } from "@edgeball/rules/chat";
 
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
-import { only, param, prepared } from "./sql";
+import { only, param } from "./sql";
 
 /** A chat, as one of its members reaches it. */
 export interface Membership {
@@ -22,7 +23,7 @@ export interface Membership {
 export const partnerId: SQL<string | null> =
   sql`case when ${chats.firstId} = ${chatMembers.profileId} then ${chats.secondId} else ${chats.firstId} end`;
 
-const membership = prepared((db) =>
+const membership = prepared("chat_membership", (db) =>
   db
     .select({
       id: chats.id,
@@ -38,8 +39,7 @@ const membership = prepared((db) =>
         eq(chatMembers.chatId, param("chatId")),
         eq(chatMembers.profileId, param("profileId")),
       ),
-    )
-    .prepare("chat_membership"),
+    ),
 );
 
 export async function selectMembership(
@@ -47,24 +47,23 @@ export async function selectMembership(
   chatId: string,
   profileId: string,
 ): Promise<Membership | undefined> {
-  const [chat] = await membership(db).execute({ chatId, profileId });
+  const [chat] = await membership(db, { chatId, profileId });
   return chat;
 }
 
-const members = prepared((db) =>
+const members = prepared("chat_members", (db) =>
   db
     .select({ ...playerColumns(profiles), readSeq: chatMembers.readSeq })
     .from(chatMembers)
     .innerJoin(profiles, eq(profiles.id, chatMembers.profileId))
     .where(eq(chatMembers.chatId, param("chatId")))
-    .orderBy(profiles.searchName)
-    .prepare("chat_members"),
+    .orderBy(profiles.searchName),
 );
 
 export const selectChatMembers = (
   db: Db,
   chatId: string,
-): Promise<(Player & { readSeq: number })[]> => members(db).execute({ chatId });
+): Promise<(Player & { readSeq: number })[]> => members(db, { chatId });
 
 /** The pair's one direct chat, made if need be. */
 export async function upsertDirectChat(

@@ -6,10 +6,11 @@ import { profiles } from "@edgeball/db/schema/profiles";
 import { tournamentEntries as entries } from "@edgeball/db/schema/tournaments";
 import type { EntryStatus } from "@edgeball/rules/tournaments";
 
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
-import { param, prepared } from "./sql";
+import { param } from "./sql";
 
-const entrants = prepared((db) =>
+const entrants = prepared("tournament_entrants", (db) =>
   db
     .select({
       ...playerColumns(profiles),
@@ -24,13 +25,12 @@ const entrants = prepared((db) =>
         sql`(${entries.status} = 'entered' or ${entries.seed} is not null)`,
       ),
     )
-    .orderBy(entries.seed, entries.turn)
-    .prepare("tournament_entrants"),
+    .orderBy(entries.seed, entries.turn),
 );
 
 /** Those who are entered, and those who dropped out after the draw. */
 export const selectEntrants = (db: Db, id: string): Promise<Entrant[]> =>
-  entrants(db).execute({ id });
+  entrants(db, { id });
 
 const isEnteredIn = (tournamentId: string): SQL | undefined =>
   and(eq(entries.tournamentId, tournamentId), eq(entries.status, "entered"));

@@ -6,7 +6,8 @@ import { matches } from "@edgeball/db/schema/matches";
 import { fixtures } from "@edgeball/db/schema/tournaments";
 import type { Fixture, Seed } from "@edgeball/rules/draws";
 
-import { iso, only, param, prepared } from "./sql";
+import { prepared } from "./prepared";
+import { iso, only, param } from "./sql";
 
 // Fixtures travel as one JSON value both ways, since a round robin of 64 has 2,016 of them.
 
@@ -21,7 +22,7 @@ type Packed = [
   matchId: Fixture["matchId"],
 ];
 
-const ofTournament = prepared((db) =>
+const ofTournament = prepared("tournament_fixtures", (db) =>
   db
     .select({
       all: sql<Packed[] | null>`json_agg(
@@ -30,8 +31,7 @@ const ofTournament = prepared((db) =>
     .from(fixtures)
     .where(
       sql`tournament_id = ${param("id")} and coalesce(array[a, b] && ${param("seeds")}, true)`,
-    )
-    .prepare("tournament_fixtures"),
+    ),
 );
 
 /** All of them, or those in which one of these seeds plays. */
@@ -40,7 +40,7 @@ export async function selectFixtures(
   id: string,
   seeds: Seed[] | null = null,
 ): Promise<Fixture[]> {
-  const { all } = only(await ofTournament(db).execute({ id, seeds }));
+  const { all } = only(await ofTournament(db, { id, seeds }));
   return (all ?? []).map(
     ([round, slot, a, b, outcome, winner, games, matchId]) => ({
       round,
@@ -79,7 +79,7 @@ export async function upsertFixtures(
       = (excluded.a, excluded.b, excluded.outcome, excluded.winner, excluded.games, excluded.match_id)`);
 }
 
-const results = prepared((db) =>
+const results = prepared("fixture_results", (db) =>
   db
     .select({
       id: matches.id,
@@ -94,11 +94,10 @@ const results = prepared((db) =>
     // A cancelled tournament's fixtures are frozen, so one can still name a void match.
     .where(
       sql`${matches.id} = any(${param("matchIds")}) and ${matches.status} <> 'void'`,
-    )
-    .prepare("fixture_results"),
+    ),
 );
 
 export const selectFixtureResults = (
   db: Db,
   matchIds: string[],
-): Promise<FixtureResult[]> => results(db).execute({ matchIds });
+): Promise<FixtureResult[]> => results(db, { matchIds });

@@ -19,8 +19,9 @@ import { profiles } from "@edgeball/db/schema/profiles";
 import { matchRequests } from "@edgeball/db/schema/requests";
 
 import { tableColumns } from "./locations";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
-import { iso, only, param, prepared } from "./sql";
+import { iso, only, param } from "./sql";
 
 export type GameRow = typeof games.$inferSelect;
 type NewGame = typeof games.$inferInsert;
@@ -60,30 +61,27 @@ const gamesWhere = (db: Db, condition: SQL | undefined) =>
       and(or(eq(games.hostId, viewer), eq(games.guestId, viewer)), condition),
     );
 
-const gameById = prepared((db) =>
-  gamesWhere(db, eq(games.id, param("id"))).prepare("game_by_id"),
+const gameById = prepared("game_by_id", (db) =>
+  gamesWhere(db, eq(games.id, param("id"))),
 );
 
-const unfinishedGames = prepared((db) =>
+const unfinishedGames = prepared("unfinished_games", (db) =>
   gamesWhere(
     db,
     and(
       inArray(games.status, ["on", "proposed"]),
       gt(games.endsAt, param("now")),
     ),
-  )
-    .orderBy(games.startsAt)
-    .prepare("unfinished_games"),
+  ).orderBy(games.startsAt),
 );
 
-const gamesInChat = prepared((db) =>
+const gamesInChat = prepared("games_in_chat", (db) =>
   gamesWhere(db, eq(games.chatId, param("chatId")))
     .orderBy(
       desc(inArray(games.status, ["on", "proposed"])),
       desc(games.endsAt),
     )
-    .limit(GAMES_IN_A_CHAT)
-    .prepare("games_in_chat"),
+    .limit(GAMES_IN_A_CHAT),
 );
 
 export async function selectGame(
@@ -91,7 +89,7 @@ export async function selectGame(
   viewerId: string,
   id: string,
 ): Promise<Game | undefined> {
-  const [game] = await gameById(db).execute({ viewerId, id });
+  const [game] = await gameById(db, { viewerId, id });
   return game;
 }
 
@@ -112,13 +110,13 @@ export const selectUnfinishedGames = (
   db: Db,
   viewerId: string,
   now: Date,
-): Promise<Game[]> => unfinishedGames(db).execute({ viewerId, now });
+): Promise<Game[]> => unfinishedGames(db, { viewerId, now });
 
 export const selectGamesInChat = (
   db: Db,
   viewerId: string,
   chatId: string,
-): Promise<Game[]> => gamesInChat(db).execute({ viewerId, chatId });
+): Promise<Game[]> => gamesInChat(db, { viewerId, chatId });
 
 export const insertGame = (db: Db, game: NewGame): Promise<GameRow> =>
   db.insert(games).values(game).returning().then(only);

@@ -11,7 +11,7 @@ import { latestFirst, type AgeSlice } from "./by-age";
 import type { GameRow } from "./games";
 import { placedTableColumns } from "./moderation-reviews";
 import { isOpen, type RequestRow } from "./requests";
-import { iso } from "./sql";
+import { iso, type Operand } from "./sql";
 
 type HiddenTable = typeof hiddenTables.$inferSelect;
 type HiddenEdit = typeof hiddenEdits.$inferSelect;
@@ -94,21 +94,19 @@ export function selectHiddenEdits(
     .limit(slice.limit);
 }
 
+const isOpenAt = (table: Operand<string>, now: Date): SQL | undefined =>
+  and(
+    eq(matchRequests.locationId, table),
+    isOpen,
+    gt(matchRequests.endsAt, now),
+  );
+
 export const selectOpenRequestsAt = (
   db: Db,
   locationId: string,
   now: Date,
 ): Promise<RequestRow[]> =>
-  db
-    .select()
-    .from(matchRequests)
-    .where(
-      and(
-        eq(matchRequests.locationId, locationId),
-        isOpen,
-        gt(matchRequests.endsAt, now),
-      ),
-    );
+  db.select().from(matchRequests).where(isOpenAt(locationId, now));
 
 export const selectUnfinishedGamesAt = (
   db: Db,
@@ -131,7 +129,7 @@ export const selectHiddenTablesOnPlay = (
   now: Date,
 ): Promise<{ id: string }[]> =>
   db
-    .selectDistinct({ id: hiddenTables.id })
+    .select({ id: hiddenTables.id })
     .from(hiddenTables)
-    .innerJoin(matchRequests, eq(matchRequests.locationId, hiddenTables.id))
-    .where(and(isOpen, gt(matchRequests.endsAt, now)));
+    // A count, since PostgreSQL would turn `exists` into a scan of every open request.
+    .where(gt(db.$count(matchRequests, isOpenAt(hiddenTables.id, now)), 0));

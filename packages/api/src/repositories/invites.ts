@@ -7,9 +7,10 @@ import { invitations, inviteCodes } from "@edgeball/db/schema/invites";
 import { profiles } from "@edgeball/db/schema/profiles";
 
 import type { Slice } from "../lib/paging";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
 import { isBlockedWith, isFriendOf } from "./relations";
-import { only, param, prepared, type Operand } from "./sql";
+import { only, param, type Operand } from "./sql";
 
 /** False if another event has this code. */
 export async function insertCode(
@@ -103,7 +104,7 @@ const waitsFor = (profileId: Operand<string>): SQL | undefined =>
     not(isBlockedWith(profileId, invitations.inviterId)),
   );
 
-const waiting = prepared((db) =>
+const waiting = prepared("waiting_invitations", (db) =>
   db
     .select({
       kind: invitations.eventKind,
@@ -115,8 +116,7 @@ const waiting = prepared((db) =>
     .where(waitsFor(param("viewerId")))
     .orderBy(desc(invitations.createdAt), invitations.eventId)
     .offset(param("offset"))
-    .limit(param("limit"))
-    .prepare("waiting_invitations"),
+    .limit(param("limit")),
 );
 
 export const selectWaitingInvitations = (
@@ -124,7 +124,7 @@ export const selectWaitingInvitations = (
   viewerId: string,
   slice: Slice,
 ): Promise<(EventRef & { inviter: Player })[]> =>
-  waiting(db).execute({ viewerId, ...slice });
+  waiting(db, { viewerId, ...slice });
 
 export const hasWaitingInvitation = async (
   db: Db,

@@ -22,7 +22,8 @@ import {
   type Ranking,
   type Reading,
 } from "./places";
-import { only, param, prepared } from "./sql";
+import { prepared } from "./prepared";
+import { only, param } from "./sql";
 
 export type LandmarkRow = typeof landmarks.$inferSelect;
 type Landmark = Pick<LandmarkRow, keyof typeof landmarkColumns>;
@@ -75,7 +76,7 @@ const houseNumbered = (numberKey: SQLWrapper): SQL => sql`lateral (
 const isWorthRanking = sql`(length(reading.name) > 4 or spelling.key = reading.name
   or abs(spelling.lat - ${param("lat")}::float8) < 0.5 and abs(spelling.lng - ${param("lng")}::float8) < 0.75) is not false`;
 
-const bestLandmarks = prepared((db) => {
+const bestLandmarks = prepared("best_landmarks", (db) => {
   // Borders are unknown, so a named town stands for a circle that grows with its population.
   const towns = sql`
     select 0 as lat, 0 as lng, 'infinity'::float8 as reach where reading.around = ''
@@ -118,8 +119,7 @@ const bestLandmarks = prepared((db) => {
     .leftJoin(houseNumbered(sql`hit.number`), sql`true`)
     .where(sql`not (${isParkAtOtherNumber})`)
     .orderBy(desc(score), landmarks.id)
-    .limit(param("limit"))
-    .prepare("best_landmarks");
+    .limit(param("limit"));
 });
 
 export const selectBestLandmarks = (
@@ -127,7 +127,7 @@ export const selectBestLandmarks = (
   readings: LandmarkReading[],
   ranking: Ranking,
 ): Promise<LandmarkHit[]> =>
-  bestLandmarks(db).execute({
+  bestLandmarks(db, {
     ...ranking,
     ...readingParams(readings),
     numbers: readings.map(({ number }) => number),
@@ -135,26 +135,21 @@ export const selectBestLandmarks = (
 
 const hasId = eq(landmarks.id, param("id"));
 
-const landmarkById = prepared((db) =>
-  db
-    .select(landmarkColumns)
-    .from(landmarks)
-    .where(hasId)
-    .prepare("landmark_by_id"),
+const landmarkById = prepared("landmark_by_id", (db) =>
+  db.select(landmarkColumns).from(landmarks).where(hasId),
 );
 
 export const selectLandmark = async (
   db: Db,
   id: string,
-): Promise<Landmark | undefined> => (await landmarkById(db).execute({ id }))[0];
+): Promise<Landmark | undefined> => (await landmarkById(db, { id }))[0];
 
-const houseOnStreet = prepared((db) =>
+const houseOnStreet = prepared("house_on_street", (db) =>
   db
     .select({ house: sql<House>`to_json(house)` })
     .from(landmarks)
     .innerJoin(houseNumbered(param("numberKey")), sql`true`)
-    .where(hasId)
-    .prepare("house_on_street"),
+    .where(hasId),
 );
 
 export const selectHouse = async (
@@ -162,36 +157,34 @@ export const selectHouse = async (
   id: string,
   numberKey: string,
 ): Promise<House | undefined> =>
-  (await houseOnStreet(db).execute({ id, numberKey }))[0]?.house;
+  (await houseOnStreet(db, { id, numberKey }))[0]?.house;
 
-const kmToStreet = prepared((db) =>
+const kmToStreet = prepared("km_to_street", (db) =>
   db
     .select({ km: sql<number>`min(${kmFromCentre(addresses)})` })
     .from(landmarks)
     .innerJoin(addresses, isPartOfLandmark(addresses))
-    .where(hasId)
-    .prepare("km_to_street"),
+    .where(hasId),
 );
 
 export const selectKmToStreet = async (
   db: Db,
   id: string,
   { lat, lng }: Point,
-): Promise<number> => only(await kmToStreet(db).execute({ id, lat, lng })).km;
+): Promise<number> => only(await kmToStreet(db, { id, lat, lng })).km;
 
-const outlinesOfPark = prepared((db) =>
+const outlinesOfPark = prepared("outlines_of_park", (db) =>
   db
     .select({ outline: parkPieces.outline })
     .from(landmarks)
     .innerJoin(parkPieces, isPartOfLandmark(parkPieces))
-    .where(hasId)
-    .prepare("outlines_of_park"),
+    .where(hasId),
 );
 
 export const selectOutlines = async (db: Db, id: string): Promise<Outline[]> =>
-  (await outlinesOfPark(db).execute({ id })).map(({ outline }) => outline);
+  (await outlinesOfPark(db, { id })).map(({ outline }) => outline);
 
-const streetDataInCircle = prepared((db) => {
+const streetDataInCircle = prepared("street_data_in_circle", (db) => {
   const nearestCorner = {
     lat: sql`greatest(south, least(north, ${param("lat")}))`,
     lng: sql`greatest(west, least(east, ${param("lng")}))`,
@@ -208,9 +201,8 @@ const streetDataInCircle = prepared((db) => {
           and ${kmFromCentre(nearestCorner)} <= ${param("radiusKm")}
       ) nearby`,
     )
-    .limit(1)
-    .prepare("street_data_in_circle");
+    .limit(1);
 });
 
 export const hasStreetData = async (db: Db, circle: Circle): Promise<boolean> =>
-  (await streetDataInCircle(db).execute(circleParams(circle))).length > 0;
+  (await streetDataInCircle(db, circleParams(circle))).length > 0;

@@ -8,8 +8,9 @@ import { profiles } from "@edgeball/db/schema/profiles";
 import type { LeagueResult } from "@edgeball/rules/leagues";
 
 import { matchSummaries } from "./matches";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
-import { param, prepared, type Operand } from "./sql";
+import { param, type Operand } from "./sql";
 
 export const countsIn = (leagueId: Operand<string>): SQL =>
   sql`(${matches.contextId} = ${leagueId} and ${matches.status} in ('awaiting_confirmation', 'confirmed'))`;
@@ -34,7 +35,7 @@ export async function selectCountedResults(
   return rows;
 }
 
-const latest = prepared((db) =>
+const latest = prepared("league_latest_results", (db) =>
   matchSummaries(db)
     .where(
       and(
@@ -44,8 +45,7 @@ const latest = prepared((db) =>
       ),
     )
     .orderBy(desc(matches.playedAt), desc(matches.id))
-    .limit(param("limit"))
-    .prepare("league_latest_results"),
+    .limit(param("limit")),
 );
 
 export const selectLatestResults = (
@@ -53,8 +53,7 @@ export const selectLatestResults = (
   id: string,
   limit: number,
   [playedAt, matchId]: [string, string] = ["infinity", id],
-): Promise<MatchSummary[]> =>
-  latest(db).execute({ id, limit, playedAt, matchId });
+): Promise<MatchSummary[]> => latest(db, { id, limit, playedAt, matchId });
 
 export const selectFormerMembers = async (
   db: Db,

@@ -11,9 +11,10 @@ import { POINTS_FOR_A_WIN } from "@edgeball/rules/leagues";
 import type { Slice } from "../lib/paging";
 import { codeOf } from "./invites";
 import { countsIn } from "./league-results";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
 import { isBlockedWith } from "./relations";
-import { iso, only, param, prepared } from "./sql";
+import { iso, only, param } from "./sql";
 
 type NewLeagueRow = typeof leagues.$inferInsert;
 
@@ -37,7 +38,7 @@ export interface LeagueFacts extends Pick<
   isBlockedWithOwner: boolean;
 }
 
-const leagueById = prepared((db) =>
+const leagueById = prepared("league_by_id", (db) =>
   db
     .select({
       memberCount,
@@ -54,8 +55,7 @@ const leagueById = prepared((db) =>
     })
     .from(leagues)
     .innerJoin(profiles, eq(profiles.id, leagues.ownerId))
-    .where(eq(leagues.id, param("id")))
-    .prepare("league_by_id"),
+    .where(eq(leagues.id, param("id"))),
 );
 
 export async function selectLeague(
@@ -63,14 +63,14 @@ export async function selectLeague(
   id: string,
   viewerId: string,
 ): Promise<LeagueFacts | undefined> {
-  const [league] = await leagueById(db).execute({ id, viewerId });
+  const [league] = await leagueById(db, { id, viewerId });
   return league;
 }
 
 const countResults = (condition: SQL): SQL<number> =>
   sql<number>`(select count(*)::int from ${matches} where ${countsIn(leagues.id)} and ${condition})`;
 
-const ownLeagues = prepared((db) =>
+const ownLeagues = prepared("own_leagues", (db) =>
   db
     .select({
       memberCount,
@@ -86,17 +86,16 @@ const ownLeagues = prepared((db) =>
     .where(eq(leagueMembers.profileId, viewer))
     .orderBy(desc(leagueMembers.joinedAt), leagues.id)
     .offset(param("offset"))
-    .limit(param("limit"))
-    .prepare("own_leagues"),
+    .limit(param("limit")),
 );
 
 export const selectOwnLeagues = (
   db: Db,
   viewerId: string,
   slice: Slice,
-): Promise<LeagueSummary[]> => ownLeagues(db).execute({ viewerId, ...slice });
+): Promise<LeagueSummary[]> => ownLeagues(db, { viewerId, ...slice });
 
-const members = prepared((db) =>
+const members = prepared("league_members", (db) =>
   db
     .select({
       ...playerColumns(profiles),
@@ -105,15 +104,14 @@ const members = prepared((db) =>
     .from(leagueMembers)
     .innerJoin(profiles, eq(profiles.id, leagueMembers.profileId))
     .where(eq(leagueMembers.leagueId, param("id")))
-    .orderBy(leagueMembers.joinedAt, profiles.id)
-    .prepare("league_members"),
+    .orderBy(leagueMembers.joinedAt, profiles.id),
 );
 
 /** The earliest first. */
 export const selectLeagueMembers = (
   db: Db,
   id: string,
-): Promise<League["members"]> => members(db).execute({ id });
+): Promise<League["members"]> => members(db, { id });
 
 export const selectLeagueMemberIds = async (
   db: Db,

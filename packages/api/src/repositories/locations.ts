@@ -5,7 +5,8 @@ import type { Db } from "@edgeball/db";
 import { locations } from "@edgeball/db/schema/locations";
 
 import { circleParams, inCircle, kmFromCentre, type Circle } from "./geo";
-import { only, param, prepared } from "./sql";
+import { prepared } from "./prepared";
+import { only, param } from "./sql";
 
 export type LocationRow = typeof locations.$inferSelect;
 
@@ -35,7 +36,7 @@ const withoutUmlauts = (key: SQLWrapper): SQL =>
 const hasTypedName = sql`(${param("name")} = '' or replace(${withoutUmlauts(locations.searchName)}, ' ', '') like all (array(
   select '%' || word || '%' from unnest(string_to_array(${withoutUmlauts(param("name"))}, ' ')) word)))`;
 
-const nearestTables = prepared((db) => {
+const nearestTables = prepared("nearest_tables", (db) => {
   const km = kmFromCentre(locations);
   return db
     .select({ ...tableFactColumns, km: km.as("km") })
@@ -50,8 +51,7 @@ const nearestTables = prepared((db) => {
       ),
     )
     .orderBy(sql`km`, locations.id)
-    .limit(param("limit"))
-    .prepare("nearest_tables");
+    .limit(param("limit"));
 });
 
 export interface NearestTables {
@@ -67,7 +67,7 @@ export const selectNearestTables = (
   db: Db,
   { circle, after, ...rest }: NearestTables,
 ): Promise<(TableFacts & { km: number })[]> =>
-  nearestTables(db).execute({
+  nearestTables(db, {
     ...rest,
     ...circleParams(circle),
     afterKm: after?.[0],

@@ -9,8 +9,9 @@ import { DISTRUST_AFTER_VOID } from "@edgeball/rules/matches";
 import { HOUR } from "@edgeball/rules/time";
 
 import type { Slice } from "../lib/paging";
+import { prepared } from "./prepared";
 import { isActive, playerColumns } from "./profiles";
-import { iso, only, param, prepared, type Operand } from "./sql";
+import { iso, only, param, type Operand } from "./sql";
 
 export type MatchRow = typeof matches.$inferSelect;
 type NewMatch = typeof matches.$inferInsert;
@@ -58,7 +59,7 @@ export const matchSummaries = (db: Db) =>
     .innerJoin(playerA, eq(playerA.id, matches.playerAId))
     .innerJoin(playerB, eq(playerB.id, matches.playerBId));
 
-const matchById = prepared((db) =>
+const matchById = prepared("match_by_id", (db) =>
   db
     .select({
       ...summaryColumns,
@@ -70,26 +71,24 @@ const matchById = prepared((db) =>
     .from(matches)
     .innerJoin(playerA, eq(playerA.id, matches.playerAId))
     .innerJoin(playerB, eq(playerB.id, matches.playerBId))
-    .where(eq(matches.id, param("id")))
-    .prepare("match_by_id"),
+    .where(eq(matches.id, param("id"))),
 );
 
 export async function selectMatch(
   db: Db,
   id: string,
 ): Promise<Omit<Match, "contextName"> | undefined> {
-  const [match] = await matchById(db).execute({ id });
+  const [match] = await matchById(db, { id });
   return match;
 }
 
 const newestFirst = (name: string, condition: SQL | undefined) =>
-  prepared((db) =>
+  prepared(name, (db) =>
     matchSummaries(db)
       .where(condition)
       .orderBy(desc(matches.submittedAt), matches.id)
       .offset(param("offset"))
-      .limit(param("limit"))
-      .prepare(name),
+      .limit(param("limit")),
   );
 
 const unconfirmed = newestFirst(
@@ -105,15 +104,14 @@ export const selectUnconfirmedMatches = (
   db: Db,
   viewerId: string,
   slice: Slice,
-): Promise<MatchSummary[]> => unconfirmed(db).execute({ viewerId, ...slice });
+): Promise<MatchSummary[]> => unconfirmed(db, { viewerId, ...slice });
 
 export const selectMatchesOfPair = (
   db: Db,
   viewerId: string,
   otherId: string,
   slice: Slice,
-): Promise<MatchSummary[]> =>
-  ofPair(db).execute({ viewerId, otherId, ...slice });
+): Promise<MatchSummary[]> => ofPair(db, { viewerId, otherId, ...slice });
 
 /** The pair's results that are unconfirmed, or were sent since the instant. */
 export const selectFreshResults = (

@@ -9,38 +9,50 @@ import {
   type SQL,
   type SQLWrapper,
 } from "drizzle-orm";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import type { Message } from "@edgeball/contract/chats";
 import type { Db } from "@edgeball/db";
 import { chatMembers, chats, messages } from "@edgeball/db/schema/chats";
 import { REBUFFS } from "@edgeball/rules/chat";
 
-import { prepareList } from "./lists";
+import { prepared } from "./prepared";
 import { blockedWith, isBlockedWith } from "./relations";
-import { iso, only, param, prepared } from "./sql";
+import { iso, only, param } from "./sql";
 
 const nameOf = (profileId: SQLWrapper): SQL<Message["sender"]> =>
   sql`(select json_build_object('id', named.id, 'displayName', named.display_name) from profiles named where named.id = ${profileId})`;
 
-export const messageColumns = {
-  id: messages.id,
-  chatId: messages.chatId,
-  seq: messages.seq,
-  kind: messages.kind,
-  senderId: messages.senderId,
-  sender: nameOf(messages.senderId),
-  subject: nameOf(messages.subjectId),
-  text: messages.text,
-  refId: messages.refId,
-  clientId: messages.clientId,
-  createdAt: iso(messages.createdAt),
-};
+type StoredField = keyof typeof messages.$inferSelect;
+
+type MessageColumns<Row extends Record<StoredField, AnyPgColumn>> = Pick<
+  Row,
+  Exclude<StoredField, "subjectId" | "createdAt">
+> & { [Field in "sender" | "subject" | "createdAt"]: SQL<Message[Field]> };
+
+const columnsOf = <Row extends Record<StoredField, AnyPgColumn>>(
+  row: Row,
+): MessageColumns<Row> => ({
+  id: row.id,
+  chatId: row.chatId,
+  seq: row.seq,
+  kind: row.kind,
+  senderId: row.senderId,
+  sender: nameOf(row.senderId),
+  subject: nameOf(row.subjectId),
+  text: row.text,
+  refId: row.refId,
+  clientId: row.clientId,
+  createdAt: iso(row.createdAt),
+});
+
+export const messageColumns = columnsOf(messages);
 
 /** In a group, two players with a block between them do not see each other's messages. */
 export const isShownToViewer = sql`(${chats.kind} = 'direct' or ${isBlockedWith(param("viewerId"), messages.senderId)} is not true)`;
 
 // One statement: the chat's row lock numbers the message, and a failure leaves no gap.
-const appendMessage = prepared((db) => {
+const appendMessage = prepared("append_message", (db) => {
   const chatId = param("chatId");
   const senderId = param("senderId");
   const raised = db.$with("raised").as(
@@ -70,28 +82,32 @@ const appendMessage = prepared((db) => {
         ),
       ),
   );
+  const appended = db.$with("appended").as(
+    db
+      .insert(messages)
+      .values({
+        chatId,
+        seq,
+        senderId,
+        kind: param("kind"),
+        subjectId: param("subjectId"),
+        text: param("text"),
+        refId: param("refId"),
+        clientId: param("clientId"),
+        createdAt: param("createdAt"),
+      })
+      .returning(),
+  );
   return db
-    .with(raised, spoken)
-    .insert(messages)
-    .values({
-      chatId,
-      seq,
-      senderId,
-      kind: param("kind"),
-      subjectId: param("subjectId"),
-      text: param("text"),
-      refId: param("refId"),
-      clientId: param("clientId"),
-      createdAt: param("createdAt"),
-    })
-    .returning({
-      ...messageColumns,
+    .with(raised, spoken, appended)
+    .select({
+      ...columnsOf(appended),
       readerIds: sql<
         string[]
       >`array(select profile_id from chat_members where chat_id = ${chatId}
         and ((select kind from raised) = 'direct' or profile_id <> all(${blockedWith(senderId)})))`,
     })
-    .prepare("append_message");
+    .from(appended);
 });
 
 export type NewMessage = Omit<typeof messages.$inferInsert, "id" | "seq">;
@@ -103,9 +119,7 @@ export const insertMessage = (
   db: Db,
   message: NewMessage,
 ): Promise<Message & { readerIds: string[] }> =>
-  appendMessage(db)
-    .execute({ ...UNSET, ...message })
-    .then(only);
+  appendMessage(db, { ...UNSET, ...message }).then(only);
 
 export async function selectSentMessage(
   db: Db,
@@ -140,25 +154,21 @@ export async function selectMessage(
 export type Direction = "older" | "newer";
 
 const history = (direction: Direction) =>
-  prepared((db) => {
+  prepared(`${direction}_messages`, (db) => {
     const [beyond, order] = direction === "older" ? [lt, desc] : [gt, asc];
-    return prepareList(
-      db,
-      `${direction}_messages`,
-      db
-        .select(messageColumns)
-        .from(messages)
-        .innerJoin(chats, eq(chats.id, messages.chatId))
-        .where(
-          and(
-            eq(messages.chatId, param("chatId")),
-            beyond(messages.seq, param("seq")),
-            isShownToViewer,
-          ),
-        )
-        .orderBy(order(messages.seq))
-        .limit(param("limit")),
-    );
+    return db
+      .select(messageColumns)
+      .from(messages)
+      .innerJoin(chats, eq(chats.id, messages.chatId))
+      .where(
+        and(
+          eq(messages.chatId, param("chatId")),
+          beyond(messages.seq, param("seq")),
+          isShownToViewer,
+        ),
+      )
+      .orderBy(order(messages.seq))
+      .limit(param("limit"));
   });
 
 const histories = { older: history("older"), newer: history("newer") };
@@ -167,4 +177,4 @@ export const selectMessages = (
   db: Db,
   direction: Direction,
   from: { viewerId: string; chatId: string; seq: number; limit: number },
-): Promise<Message[]> => histories[direction](db).execute(from);
+): Promise<Message[]> => histories[direction](db, from);

@@ -6,18 +6,32 @@ import { notifications } from "@edgeball/db/schema/notifications";
 import { profiles } from "@edgeball/db/schema/profiles";
 import type { NotificationKind } from "@edgeball/rules/notifications";
 
+import { prepared } from "./prepared";
 import { isActive, playerColumns } from "./profiles";
-import { iso, only, param, prepared } from "./sql";
+import { iso, only, param, type Operand } from "./sql";
 
-export type NewNotification = Omit<
+export interface NewNotification extends Omit<
   typeof notifications.$inferInsert,
   "id" | "profileId" | "isRead"
->;
+> {
+  profileIds: string[];
+}
 
-const isAmong = (profileIds: string[]): SQL =>
-  sql`${profiles.id} = any(${sql.param(profileIds)})`;
-const listensTo = (kind: NotificationKind): SQL<boolean> =>
+const listensTo = (kind: Operand<NotificationKind>): SQL<boolean> =>
   sql`${kind} <> all(${profiles.mutedKinds})`;
+
+const listeners = prepared("listeners", (db) =>
+  db
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(
+      and(
+        sql`${profiles.id} = any(${param("profileIds")})`,
+        isActive,
+        listensTo(param("kind")),
+      ),
+    ),
+);
 
 /** Those of the players whose switch for this kind is on. */
 export async function selectListeners(
@@ -25,29 +39,27 @@ export async function selectListeners(
   profileIds: string[],
   kind: NotificationKind,
 ): Promise<string[]> {
-  const rows = await db
-    .select({ id: profiles.id })
-    .from(profiles)
-    .where(and(isAmong(profileIds), isActive, listensTo(kind)));
+  const rows = await listeners(db, { profileIds, kind });
   return rows.map(({ id }) => id);
 }
 
 /** Stores a copy for each player who listens, and returns them. A question is stored whatever the switches say. */
 export async function insertNotifications(
   db: Db,
-  profileIds: string[],
-  row: NewNotification,
-): Promise<string[]> {
+  given: NewNotification[],
+): Promise<Set<string>> {
   const { rows } = await db.execute<{ id: string }>(sql`
     insert into notifications
       (profile_id, kind, actor_id, text, event_at, target_type, target_id, question_type, question_id, expires_at, created_at)
-    select id, ${row.kind}, ${row.actorId ?? null}, ${row.text}, ${row.eventAt ?? null}, ${row.targetType}, ${row.targetId},
-      ${row.questionType ?? null}, ${row.questionId ?? null}, ${row.expiresAt ?? null}, ${row.createdAt}
-    from profiles
-    where ${and(isAmong(profileIds), isActive, row.questionId ? undefined : listensTo(row.kind))}
+    select unnest(array(select id from profiles where id = any("profileIds") and ${isActive}
+        and ("questionId" is not null or ${listensTo(sql`kind`)}))),
+      kind, "actorId", text, "eventAt", "targetType", "targetId", "questionType", "questionId", "expiresAt", "createdAt"
+    from json_to_recordset(${JSON.stringify(given)}) as given("profileIds" uuid[], kind text, "actorId" uuid, text text,
+      "eventAt" timestamptz, "targetType" text, "targetId" uuid, "questionType" text, "questionId" uuid,
+      "expiresAt" timestamptz, "createdAt" timestamptz)
     on conflict do nothing
     returning profile_id as id`);
-  return rows.map(({ id }) => id);
+  return new Set(rows.map(({ id }) => id));
 }
 
 const isQuestion = sql<boolean>`(${notifications.questionId} is not null)`;
@@ -56,7 +68,7 @@ const isInInbox = and(
   sql`coalesce(${notifications.expiresAt} > ${param("now")}, true)`,
 );
 
-const inbox = prepared((db) =>
+const inbox = prepared("inbox", (db) =>
   db
     .select({
       id: notifications.id,
@@ -84,8 +96,7 @@ const inbox = prepared((db) =>
       desc(notifications.createdAt),
       desc(notifications.id),
     )
-    .limit(param("limit"))
-    .prepare("inbox"),
+    .limit(param("limit")),
 );
 
 export const selectInbox = (
@@ -93,27 +104,25 @@ export const selectInbox = (
   page: { viewerId: string; now: Date; limit: number },
   before?: [isQuestion: boolean, createdAt: string, id: string],
 ): Promise<Notification[]> =>
-  inbox(db).execute({
+  inbox(db, {
     ...page,
     isQuestion: before?.[0],
     createdAt: before?.[1],
     id: before?.[2],
   });
 
-const inboxBadge = prepared((db) =>
+const inboxBadge = prepared("inbox_badge", (db) =>
   db
     .select({ count: sql<number>`count(*)::int` })
     .from(notifications)
-    .where(and(isInInbox, or(isQuestion, not(notifications.isRead))))
-    .prepare("inbox_badge"),
+    .where(and(isInInbox, or(isQuestion, not(notifications.isRead)))),
 );
 
 export const countInboxNews = async (
   db: Db,
   viewerId: string,
   now: Date,
-): Promise<number> =>
-  only(await inboxBadge(db).execute({ viewerId, now })).count;
+): Promise<number> => only(await inboxBadge(db, { viewerId, now })).count;
 
 export async function markNotificationsRead(
   db: Db,

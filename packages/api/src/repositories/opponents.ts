@@ -15,9 +15,10 @@ import { after } from "@edgeball/rules/time";
 
 import type { Slice } from "../lib/paging";
 import { isMatchOf } from "./matches";
+import { prepared } from "./prepared";
 import { isActive, playerColumns } from "./profiles";
 import { friendsOf, isBlockedWith, isFriendOf } from "./relations";
-import { only, param, prepared } from "./sql";
+import { only, param } from "./sql";
 
 const viewer = param("viewerId");
 
@@ -33,7 +34,7 @@ const chatPartners = sql`array(select partner.id from chat_members
   lateral (select case when direct.first_id = ${viewer} then direct.second_id else direct.first_id end as id) partner
   where chat_members.profile_id = ${viewer} and ${hasAnsweredIn(sql`direct.id`, sql`partner.id`)})`;
 
-const acquaintance = prepared((db) =>
+const acquaintance = prepared("acquaintance", (db) =>
   db
     .select({
       isActive,
@@ -44,8 +45,7 @@ const acquaintance = prepared((db) =>
     })
     .from(profiles)
     .leftJoin(chats, isChatWithViewer)
-    .where(eq(profiles.id, param("otherId")))
-    .prepare("acquaintance"),
+    .where(eq(profiles.id, param("otherId"))),
 );
 
 export type Opponent = Acquaintance & { chatId: string | null };
@@ -55,11 +55,11 @@ export async function selectOpponent(
   viewerId: string,
   otherId: string,
 ): Promise<Opponent | undefined> {
-  const [other] = await acquaintance(db).execute({ viewerId, otherId });
+  const [other] = await acquaintance(db, { viewerId, otherId });
   return other;
 }
 
-const opponents = prepared((db) =>
+const opponents = prepared("opponents", (db) =>
   db
     .select(playerColumns(profiles))
     .from(profiles)
@@ -78,8 +78,7 @@ const opponents = prepared((db) =>
       profiles.id,
     )
     .offset(param("offset"))
-    .limit(param("limit"))
-    .prepare("opponents"),
+    .limit(param("limit")),
 );
 
 export const selectOpponents = (
@@ -87,9 +86,9 @@ export const selectOpponents = (
   viewerId: string,
   name: string,
   slice: Slice,
-): Promise<Player[]> => opponents(db).execute({ viewerId, name, ...slice });
+): Promise<Player[]> => opponents(db, { viewerId, name, ...slice });
 
-const gamesToRecord = prepared((db) =>
+const gamesToRecord = prepared("games_to_record", (db) =>
   db
     .select({ id: games.id })
     .from(games)
@@ -110,8 +109,7 @@ const gamesToRecord = prepared((db) =>
           where ${isMatchOf(games.hostId, games.guestId)} and ${matches.playedAt} >= ${games.startsAt})`,
       ),
     )
-    .orderBy(games.endsAt)
-    .prepare("games_to_record"),
+    .orderBy(games.endsAt),
 );
 
 /** The viewer's games that have just ended, and since whose start the pair has recorded nothing. */
@@ -120,7 +118,7 @@ export const selectGamesToRecord = (
   viewerId: string,
   now: Date,
 ): Promise<{ id: string }[]> =>
-  gamesToRecord(db).execute({
+  gamesToRecord(db, {
     viewerId,
     now,
     since: after(now, -RECORD_OFFER),

@@ -6,7 +6,8 @@ import type { Point } from "@edgeball/rules/geo";
 
 import { insertMany } from "./bulk";
 import { kmFromCentre } from "./geo";
-import { only, param, prepared, startsWith } from "./sql";
+import { prepared } from "./prepared";
+import { only, param, startsWith } from "./sql";
 
 export type PlaceRow = typeof places.$inferSelect;
 export type PlaceName = typeof placeNames.$inferSelect;
@@ -70,7 +71,7 @@ export const readingParams = (
   prefixes: readings.map(({ isPrefix }) => isPrefix),
 });
 
-const bestPlaces = prepared((db) => {
+const bestPlaces = prepared("best_places", (db) => {
   const hits = sql`(
     select named.place_id, max(named.score) as score
     from unnest(${param("names")}::text[], ${param("arounds")}::text[], ${param("prefixes")}::boolean[])
@@ -98,8 +99,7 @@ const bestPlaces = prepared((db) => {
     .from(places)
     .innerJoin(hits, eq(places.id, sql`hit.place_id`))
     .orderBy(desc(score), places.id)
-    .limit(param("limit"))
-    .prepare("best_places");
+    .limit(param("limit"));
 });
 
 export const selectBestPlaces = (
@@ -107,7 +107,7 @@ export const selectBestPlaces = (
   readings: Reading[],
   ranking: Ranking,
 ): Promise<AreaHit[]> =>
-  bestPlaces(db).execute({ ...ranking, ...readingParams(readings) });
+  bestPlaces(db, { ...ranking, ...readingParams(readings) });
 
 export async function selectPlace(
   db: Db,

@@ -8,8 +8,8 @@ import { matchRequests } from "@edgeball/db/schema/requests";
 import { RADII_KM, REQUEST_TYPES } from "@edgeball/rules/requests";
 
 import { circleParams, inCircle, kmFromCentre, type Circle } from "./geo";
-import { prepareList } from "./lists";
 import { tableColumns } from "./locations";
+import { prepared } from "./prepared";
 import { isBlockedWith, isFriendOf } from "./relations";
 import {
   isOpen,
@@ -17,7 +17,7 @@ import {
   viewerWasReleased,
   type ViewedRequest,
 } from "./requests";
-import { param, prepared } from "./sql";
+import { param } from "./sql";
 
 export interface PlaySearch extends Pick<
   PlayQuery,
@@ -58,7 +58,7 @@ const searchParams = (search: PlaySearch): Record<string, unknown> => ({
 });
 
 const playList = (sort: PlayQuery["sort"]) =>
-  prepared((db) => {
+  prepared(`play_${sort}`, (db) => {
     const sortKey = sort === "nearest" ? km : sql`${matchRequests.startsAt}`;
     const page = db
       .select({
@@ -79,21 +79,17 @@ const playList = (sort: PlayQuery["sort"]) =>
       .limit(param("limit"))
       .as("page");
 
-    return prepareList(
-      db,
-      `play_${sort}`,
-      db
-        .select({
-          ...viewedRequestColumns,
-          location: tableColumns,
-          km: page.km,
-        })
-        .from(page)
-        .innerJoin(matchRequests, eq(matchRequests.id, page.id))
-        .innerJoin(profiles, eq(profiles.id, matchRequests.creatorId))
-        .innerJoin(locations, eq(locations.id, matchRequests.locationId))
-        .orderBy(sql`sort_key`, page.id),
-    );
+    return db
+      .select({
+        ...viewedRequestColumns,
+        location: tableColumns,
+        km: page.km,
+      })
+      .from(page)
+      .innerJoin(matchRequests, eq(matchRequests.id, page.id))
+      .innerJoin(profiles, eq(profiles.id, matchRequests.creatorId))
+      .innerJoin(locations, eq(locations.id, matchRequests.locationId))
+      .orderBy(sql`sort_key`, page.id);
   });
 
 const playLists = {
@@ -113,7 +109,7 @@ export const selectPlayPage = (
   search: PlaySearch,
   page: PlayPage,
 ): Promise<(ViewedRequest & { km: number })[]> =>
-  playLists[page.sort](db).execute({
+  playLists[page.sort](db, {
     ...searchParams(search),
     startsBefore: page.startsBefore ? new Date(page.startsBefore) : "infinity",
     afterKey: page.after?.[0],
@@ -121,7 +117,7 @@ export const selectPlayPage = (
     limit: page.limit,
   });
 
-const ringCounts = prepared((db) =>
+const ringCounts = prepared("play_ring_counts", (db) =>
   db
     .select({
       // Negated, so that a distance on a radius falls inside it. Ring 1 is the outermost.
@@ -135,15 +131,14 @@ const ringCounts = prepared((db) =>
     })
     .from(matchRequests)
     .where(isCandidate)
-    .groupBy(sql`ring`)
-    .prepare("play_ring_counts"),
+    .groupBy(sql`ring`),
 );
 
 export async function countByRadius(
   db: Db,
   search: PlaySearch,
 ): Promise<RadiusCount[]> {
-  const rings = await ringCounts(db).execute(searchParams(search));
+  const rings = await ringCounts(db, searchParams(search));
   const within = { matching: 0, unfiltered: 0 };
   return RADII_KM.map((radiusKm, index) => {
     const counts = rings.find(({ ring }) => ring === RADII_KM.length - index);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import type { Me } from "@edgeball/contract/me";
@@ -7,7 +7,8 @@ import { authUsers } from "@edgeball/db/schema/auth";
 import { profiles } from "@edgeball/db/schema/profiles";
 
 import { photoUrl } from "./photos";
-import { iso, only, param, prepared } from "./sql";
+import { prepared } from "./prepared";
+import { iso, only, param } from "./sql";
 
 export type ProfileRow = typeof profiles.$inferSelect;
 export type NewProfile = typeof profiles.$inferInsert;
@@ -35,7 +36,7 @@ export const homeColumns = {
 
 export const isActive = sql<boolean>`(${profiles.deletedAt} is null and ${profiles.suspendedAt} is null)`;
 
-const ownProfile = prepared((db) =>
+const ownProfile = prepared("own_profile", (db) =>
   db
     .select({
       ...playerColumns(profiles),
@@ -53,12 +54,11 @@ const ownProfile = prepared((db) =>
     })
     .from(profiles)
     .innerJoin(authUsers, eq(authUsers.id, profiles.authId))
-    .where(eq(profiles.id, param("id")))
-    .prepare("own_profile"),
+    .where(eq(profiles.id, param("id"))),
 );
 
 export async function selectMe(db: Db, id: string): Promise<Me | undefined> {
-  const [me] = await ownProfile(db).execute({ id });
+  const [me] = await ownProfile(db, { id });
   return me;
 }
 
@@ -88,17 +88,21 @@ export async function updateProfileRow(
     .where(and(eq(profiles.id, id), isNull(profiles.deletedAt)));
 }
 
+const lockedProfiles = prepared("locked_profiles", (db) =>
+  db
+    .select()
+    .from(profiles)
+    .where(sql`${profiles.id} = any(${param("ids")})`)
+    .orderBy(profiles.id)
+    .for("no key update"),
+);
+
 /**
  * Whatever concerns a player or a pair starts here, so such changes take turns.
  * Id order prevents deadlocks, and NO KEY lets foreign keys through.
  */
 export const lockProfiles = (db: Db, ids: string[]): Promise<ProfileRow[]> =>
-  db
-    .select()
-    .from(profiles)
-    .where(inArray(profiles.id, ids))
-    .orderBy(profiles.id)
-    .for("no key update");
+  lockedProfiles(db, { ids });
 
 export const lockProfile = (db: Db, id: string): Promise<ProfileRow> =>
   lockProfiles(db, [id]).then(only);

@@ -6,10 +6,10 @@ import { profiles } from "@edgeball/db/schema/profiles";
 import { isRanked, rankOrder } from "@edgeball/db/schema/rankings";
 import type { RankingScope } from "@edgeball/rules/rating";
 
-import { prepareList } from "./lists";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
 import { friendsOf } from "./relations";
-import { iso, only, param, prepared } from "./sql";
+import { iso, only, param } from "./sql";
 
 /** One ranking. `area` is a place id or a country code, or for friends the viewer's id. */
 export interface Ladder {
@@ -45,19 +45,17 @@ const contenderColumns = {
 };
 
 const forEachScope = <Statement>(
-  build: (db: Db, scope: RankingScope) => Statement,
-): Record<RankingScope, (db: Db) => Statement> => ({
-  friends: prepared((db) => build(db, "friends")),
-  neighbourhood: prepared((db) => build(db, "neighbourhood")),
-  city: prepared((db) => build(db, "city")),
-  country: prepared((db) => build(db, "country")),
+  build: (scope: RankingScope) => Statement,
+): Record<RankingScope, Statement> => ({
+  friends: build("friends"),
+  neighbourhood: build("neighbourhood"),
+  city: build("city"),
+  country: build("country"),
 });
 
 const pages = (name: string, start?: SQL) =>
-  forEachScope((db, scope) =>
-    prepareList(
-      db,
-      `${scope}_ranking_${name}`,
+  forEachScope((scope) =>
+    prepared(`${scope}_ranking_${name}`, (db) =>
       db
         .select(contenderColumns)
         .from(profiles)
@@ -75,32 +73,31 @@ export const selectContenders = (
   after: RankKey | undefined,
   limit: number,
 ): Promise<Contender[]> =>
-  (after ? laterPage : firstPage)[scope](db).execute({ area, limit, ...after });
+  (after ? laterPage : firstPage)[scope](db, { area, limit, ...after });
 
 // An area's count walks only the players who share the rating. The rest comes from `ranking_counts`.
-const placing = forEachScope((db, scope) => {
+const placing = forEachScope((scope) => {
   const ahead = sql`count(*) filter (where (${rankOrder(profiles)}) < (${givenKey}))`;
   const counted = (condition: SQL): SQL =>
     sql`(select coalesce(sum(players), 0) from ranking_counts counts
       where counts.scope = ${scope} and counts.area = ${area} and ${condition})`;
   const isArea = scope !== "friends";
-  return db
-    .select({
-      ahead: (isArea
-        ? sql`${ahead} + ${counted(sql`counts.rating > ${rating}`)}`
-        : ahead
-      ).mapWith(Number),
-      total: (isArea ? counted(sql`true`) : sql`count(*)`).mapWith(Number),
-    })
-    .from(profiles)
-    .where(
-      and(
-        IS_IN[scope],
-        isRanked(profiles),
-        isArea ? sql`-${profiles.rating} = -${rating}` : undefined,
+  const above = isArea ? counted(sql`counts.rating > ${rating}`) : sql`0`;
+  return prepared(`${scope}_placing`, (db) =>
+    db
+      .select({
+        ahead: sql<number>`(${ahead} + ${above})::int`,
+        total: sql<number>`${isArea ? counted(sql`true`) : sql`count(*)`}::int`,
+      })
+      .from(profiles)
+      .where(
+        and(
+          IS_IN[scope],
+          isRanked(profiles),
+          isArea ? sql`-${profiles.rating} = -${rating}` : undefined,
+        ),
       ),
-    )
-    .prepare(`${scope}_placing`);
+  );
 });
 
 /** How many players stand ahead of the key, and how many are ranked in all. */
@@ -109,11 +106,9 @@ export const selectPlacing = (
   { scope, area }: Ladder,
   key: RankKey,
 ): Promise<{ ahead: number; total: number }> =>
-  placing[scope](db)
-    .execute({ ...key, area })
-    .then(only);
+  placing[scope](db, { ...key, area }).then(only);
 
-const ownEntry = prepared((db) =>
+const ownEntry = prepared("own_ranking_entry", (db) =>
   db
     .select({
       contender: contenderColumns,
@@ -127,8 +122,7 @@ const ownEntry = prepared((db) =>
       },
     })
     .from(profiles)
-    .where(eq(profiles.id, param("id")))
-    .prepare("own_ranking_entry"),
+    .where(eq(profiles.id, param("id"))),
 );
 
 export const selectRankingEntry = (
@@ -139,4 +133,4 @@ export const selectRankingEntry = (
   neighbourhood: string | null;
   city: string | null;
   areas: Record<RankingScope, string | null>;
-}> => ownEntry(db).execute({ id }).then(only);
+}> => ownEntry(db, { id }).then(only);

@@ -11,7 +11,8 @@ import { matches, ratingHistory } from "@edgeball/db/schema/matches";
 import { profiles } from "@edgeball/db/schema/profiles";
 
 import { isMatchOf, matchSummaries } from "./matches";
-import { iso, only, param, prepared } from "./sql";
+import { prepared } from "./prepared";
+import { iso, only, param } from "./sql";
 
 const CHART_STEPS = 100;
 const RECENT_MATCHES = 20;
@@ -40,7 +41,7 @@ export async function insertRatingSteps(
 
 const isOwnStep = eq(ratingHistory.profileId, param("profileId"));
 
-const totals = prepared((db) =>
+const totals = prepared("career_totals", (db) =>
   db
     .select({
       wins: sql<number>`(count(*) filter (where ${ratingHistory.won}))::int`,
@@ -50,17 +51,16 @@ const totals = prepared((db) =>
       >`max(greatest(${ratingHistory.before}, ${ratingHistory.after}))`,
     })
     .from(ratingHistory)
-    .where(isOwnStep)
-    .prepare("career_totals"),
+    .where(isOwnStep),
 );
 
 export const selectCareerTotals = (
   db: Db,
   profileId: string,
 ): Promise<Tally & Pick<Career, "bestRating">> =>
-  totals(db).execute({ profileId }).then(only);
+  totals(db, { profileId }).then(only);
 
-const lastSteps = prepared((db) =>
+const lastSteps = prepared("rating_steps", (db) =>
   db
     .select({
       matchId: ratingHistory.matchId,
@@ -71,32 +71,29 @@ const lastSteps = prepared((db) =>
     .from(ratingHistory)
     .where(isOwnStep)
     .orderBy(desc(ratingHistory.seq))
-    .limit(CHART_STEPS)
-    .prepare("rating_steps"),
+    .limit(CHART_STEPS),
 );
 
 /** Oldest first. */
 export const selectRatingSteps = async (
   db: Db,
   profileId: string,
-): Promise<RatingStep[]> =>
-  (await lastSteps(db).execute({ profileId })).reverse();
+): Promise<RatingStep[]> => (await lastSteps(db, { profileId })).reverse();
 
-const lastRated = prepared((db) =>
+const lastRated = prepared("last_rated_matches", (db) =>
   matchSummaries(db)
     .innerJoin(ratingHistory, eq(ratingHistory.matchId, matches.id))
     .where(isOwnStep)
     .orderBy(desc(ratingHistory.seq))
-    .limit(RECENT_MATCHES)
-    .prepare("last_rated_matches"),
+    .limit(RECENT_MATCHES),
 );
 
 export const selectLastRatedMatches = (
   db: Db,
   profileId: string,
-): Promise<MatchSummary[]> => lastRated(db).execute({ profileId });
+): Promise<MatchSummary[]> => lastRated(db, { profileId });
 
-const headToHead = prepared((db) => {
+const headToHead = prepared("head_to_head", (db) => {
   const viewer = param("viewerId");
   return db
     .select({
@@ -106,12 +103,11 @@ const headToHead = prepared((db) => {
     .from(matches)
     .where(
       and(isMatchOf(viewer, param("otherId")), eq(matches.status, "confirmed")),
-    )
-    .prepare("head_to_head");
+    );
 });
 
 export const selectHeadToHead = (
   db: Db,
   viewerId: string,
   otherId: string,
-): Promise<Tally> => headToHead(db).execute({ viewerId, otherId }).then(only);
+): Promise<Tally> => headToHead(db, { viewerId, otherId }).then(only);

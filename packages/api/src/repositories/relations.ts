@@ -9,8 +9,9 @@ import { friendships } from "@edgeball/db/schema/people";
 import { profiles } from "@edgeball/db/schema/profiles";
 import type { Addressee } from "@edgeball/rules/chat";
 
+import { prepared } from "./prepared";
 import { isActive, playerColumns } from "./profiles";
-import { iso, param, prepared, type Operand } from "./sql";
+import { iso, param, type Operand } from "./sql";
 
 type PlayerId = Operand<string>;
 
@@ -45,7 +46,7 @@ export const friendshipSeenBy = (player: PlayerId): SQL<FriendshipState> =>
     when ${friendships.status} = 'pending' then 'received'
     else 'none' end`;
 
-const standing = prepared((db) => {
+const standing = prepared("standing", (db) => {
   const viewer = param("viewerId");
   const other = param("otherId");
   return db
@@ -68,8 +69,7 @@ const standing = prepared((db) => {
     })
     .from(profiles)
     .leftJoin(friendships, isFriendshipOf(viewer, other))
-    .where(eq(profiles.id, other))
-    .prepare("standing");
+    .where(eq(profiles.id, other));
 });
 
 /** Another player, and how they stand to the viewer. */
@@ -80,6 +80,6 @@ export async function selectStanding(
   viewerId: string,
   otherId: string,
 ): Promise<Standing | undefined> {
-  const [other] = await standing(db).execute({ viewerId, otherId });
+  const [other] = await standing(db, { viewerId, otherId });
   return other;
 }

@@ -9,9 +9,10 @@ import { matchRequests, requestReleases } from "@edgeball/db/schema/requests";
 import type { RequestFacts } from "@edgeball/rules/eligibility";
 
 import { tableFactColumns } from "./locations";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
 import { isBlockedWith, isFriendOf } from "./relations";
-import { iso, only, param, prepared } from "./sql";
+import { iso, only, param } from "./sql";
 
 export type RequestRow = typeof matchRequests.$inferSelect;
 export type NewRequest = typeof matchRequests.$inferInsert;
@@ -64,21 +65,19 @@ const viewedWhere = (db: Db, condition: SQL | undefined) =>
 
 const isOwn = eq(matchRequests.creatorId, param("viewerId"));
 
-const viewedRequest = prepared((db) =>
-  viewedWhere(db, eq(matchRequests.id, param("id"))).prepare("viewed_request"),
+const viewedRequest = prepared("viewed_request", (db) =>
+  viewedWhere(db, eq(matchRequests.id, param("id"))),
 );
 
-const ownOpenRequests = prepared((db) =>
-  viewedWhere(db, and(isOwn, isOpen, gt(matchRequests.endsAt, param("now"))))
-    .orderBy(matchRequests.startsAt)
-    .prepare("own_open_requests"),
+const ownOpenRequests = prepared("own_open_requests", (db) =>
+  viewedWhere(
+    db,
+    and(isOwn, isOpen, gt(matchRequests.endsAt, param("now"))),
+  ).orderBy(matchRequests.startsAt),
 );
 
-const ownLastRequest = prepared((db) =>
-  viewedWhere(db, isOwn)
-    .orderBy(desc(matchRequests.createdAt))
-    .limit(1)
-    .prepare("own_last_request"),
+const ownLastRequest = prepared("own_last_request", (db) =>
+  viewedWhere(db, isOwn).orderBy(desc(matchRequests.createdAt)).limit(1),
 );
 
 export async function selectViewedRequest(
@@ -86,7 +85,7 @@ export async function selectViewedRequest(
   viewerId: string,
   id: string,
 ): Promise<ViewedRequest<TableFacts> | undefined> {
-  const [request] = await viewedRequest(db).execute({ viewerId, id });
+  const [request] = await viewedRequest(db, { viewerId, id });
   return request;
 }
 
@@ -94,13 +93,13 @@ export const selectOwnOpenRequests = (
   db: Db,
   viewerId: string,
   now: Date,
-): Promise<ViewedRequest[]> => ownOpenRequests(db).execute({ viewerId, now });
+): Promise<ViewedRequest[]> => ownOpenRequests(db, { viewerId, now });
 
 export async function selectOwnLastRequest(
   db: Db,
   viewerId: string,
 ): Promise<ViewedRequest | undefined> {
-  const [request] = await ownLastRequest(db).execute({ viewerId });
+  const [request] = await ownLastRequest(db, { viewerId });
   return request;
 }
 

@@ -11,8 +11,9 @@ import {
 } from "@edgeball/db/schema/auth";
 import { profiles } from "@edgeball/db/schema/profiles";
 
+import { prepared } from "./prepared";
 import { homeColumns, playerColumns, type ProfileRow } from "./profiles";
-import { param, prepared } from "./sql";
+import { param } from "./sql";
 
 export interface Account {
   authId: string;
@@ -47,7 +48,7 @@ const viewerColumns = {
   suspensionReason: profiles.suspensionReason,
 };
 
-const sessionByToken = prepared((db) =>
+const sessionByToken = prepared("session_by_token", (db) =>
   db
     .select({
       authId: authSessions.userId,
@@ -57,8 +58,7 @@ const sessionByToken = prepared((db) =>
     })
     .from(authSessions)
     .leftJoin(profiles, eq(profiles.authId, authSessions.userId))
-    .where(eq(authSessions.token, param("token")))
-    .prepare("session_by_token"),
+    .where(eq(authSessions.token, param("token"))),
 );
 
 export interface Session extends Account {
@@ -70,7 +70,7 @@ export async function selectSession(
   db: Db,
   token: string,
 ): Promise<Session | undefined> {
-  const [session] = await sessionByToken(db).execute({ token });
+  const [session] = await sessionByToken(db, { token });
   return session;
 }
 

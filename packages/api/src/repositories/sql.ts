@@ -1,23 +1,9 @@
 import { sql, type Placeholder, type SQL, type SQLWrapper } from "drizzle-orm";
 
-import type { Db } from "@edgeball/db";
-
 /** A value, a column, or a prepared statement's placeholder. */
 export type Operand<Value> = Value | SQLWrapper;
 
 export const param = (name: string): Placeholder => sql.placeholder(name);
-
-/** Builds a prepared statement once for each database handle that uses it. */
-export function prepared<Statement>(
-  build: (db: Db) => Statement,
-): (db: Db) => Statement {
-  const statements = new WeakMap<Db, Statement>();
-  return (db) => {
-    let statement = statements.get(db);
-    if (!statement) statements.set(db, (statement = build(db)));
-    return statement;
-  };
-}
 
 /** Selects a timestamp as the ISO text that it travels as. */
 export const iso = <Text extends string | null = string>(

@@ -6,7 +6,8 @@ import { locations } from "@edgeball/db/schema/locations";
 
 import { tableFactColumns } from "./locations";
 import { photoUrl } from "./photos";
-import { iso, param, prepared } from "./sql";
+import { prepared } from "./prepared";
+import { iso, param } from "./sql";
 
 const SHOWN_EDITS = 5;
 
@@ -28,7 +29,7 @@ const edits = sql<TableDetail["edits"]>`to_json(array(
   from location_edits edit where edit.location_id = ${table}
   order by edit.proposed_by = ${viewer} desc, edit.created_at desc limit ${sql.raw(`${SHOWN_EDITS}`)}))`;
 
-const tableDetail = prepared((db) =>
+const tableDetail = prepared("table_detail", (db) =>
   db
     .select({
       ...tableFactColumns,
@@ -41,8 +42,7 @@ const tableDetail = prepared((db) =>
       edits,
     })
     .from(locations)
-    .where(and(eq(locations.id, table), ne(locations.status, "hidden")))
-    .prepare("table_detail"),
+    .where(and(eq(locations.id, table), ne(locations.status, "hidden"))),
 );
 
 /** Says what is the viewer's own, and nothing of anyone else's part. */
@@ -51,6 +51,6 @@ export async function selectTableDetail(
   viewerId: string,
   id: string,
 ): Promise<TableDetail | undefined> {
-  const [detail] = await tableDetail(db).execute({ viewerId, id });
+  const [detail] = await tableDetail(db, { viewerId, id });
   return detail;
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, not, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, not, sql, type SQL } from "drizzle-orm";
 
 import type { Player } from "@edgeball/contract/profiles";
 import type { TournamentSummary } from "@edgeball/contract/tournaments";
@@ -12,9 +12,10 @@ import type { Slice } from "../lib/paging";
 import { circleParams, inCircle, type Circle } from "./geo";
 import { codeOf, isGuestOf } from "./invites";
 import { tableColumns } from "./locations";
+import { prepared } from "./prepared";
 import { playerColumns } from "./profiles";
 import { isBlockedWith } from "./relations";
-import { iso, only, param, prepared, type Operand } from "./sql";
+import { iso, only, param, type Operand } from "./sql";
 
 export type TournamentRow = typeof tournaments.$inferSelect;
 type NewTournament = typeof tournaments.$inferInsert;
@@ -59,7 +60,7 @@ export interface ViewedTournament extends TournamentSummary {
   isBlocked: boolean;
 }
 
-const viewed = prepared((db) =>
+const viewed = prepared("viewed_tournament", (db) =>
   db
     .select({
       ...summaryColumns,
@@ -72,8 +73,7 @@ const viewed = prepared((db) =>
     .from(tournaments)
     .innerJoin(locations, isAtItsTable)
     .innerJoin(profiles, eq(profiles.id, tournaments.organiserId))
-    .where(eq(tournaments.id, param("id")))
-    .prepare("viewed_tournament"),
+    .where(eq(tournaments.id, param("id"))),
 );
 
 export async function selectViewedTournament(
@@ -81,22 +81,26 @@ export async function selectViewedTournament(
   viewerId: string,
   id: string,
 ): Promise<ViewedTournament | undefined> {
-  const [tournament] = await viewed(db).execute({ viewerId, id });
+  const [tournament] = await viewed(db, { viewerId, id });
   return tournament;
 }
 
 const listOf = (name: string, condition: SQL | undefined, order: SQL) =>
-  prepared((db) =>
-    db
-      .select(summaryColumns)
+  prepared(name, (db) => {
+    const page = db
+      .select({ id: tournaments.id })
       .from(tournaments)
-      .innerJoin(locations, isAtItsTable)
       .where(condition)
       .orderBy(order, tournaments.id)
       .offset(param("offset"))
-      .limit(param("limit"))
-      .prepare(name),
-  );
+      .limit(param("limit"));
+    return db
+      .select(summaryColumns)
+      .from(tournaments)
+      .innerJoin(locations, isAtItsTable)
+      .where(sql`${tournaments.id} = any(array${page})`)
+      .orderBy(order, tournaments.id);
+  });
 
 const own = listOf(
   "own_tournaments",
@@ -111,8 +115,8 @@ const nearby = listOf(
     isLive,
     sql`${tournaments.visibility} = 'public'`,
     gt(tournaments.startsAt, sql`${param("since")}`),
-    inCircle(locations),
-    sql`${locations.status} <> 'hidden'`,
+    inCircle(tournaments),
+    sql`(select site.status from locations site where site.id = ${tournaments.locationId}) <> 'hidden'`,
     not(involves(viewer)),
     not(isBlockedWith(viewer, tournaments.organiserId)),
   ),
@@ -123,14 +127,14 @@ export const selectOwnTournaments = (
   db: Db,
   viewerId: string,
   slice: Slice,
-): Promise<TournamentSummary[]> => own(db).execute({ viewerId, ...slice });
+): Promise<TournamentSummary[]> => own(db, { viewerId, ...slice });
 
 export const selectNearbyTournaments = (
   db: Db,
   { circle, ...search }: { viewerId: string; circle: Circle; since: Date },
   slice: Slice,
 ): Promise<TournamentSummary[]> =>
-  nearby(db).execute({ ...search, ...slice, ...circleParams(circle) });
+  nearby(db, { ...search, ...slice, ...circleParams(circle) });
 
 export const insertTournament = (
   db: Db,
@@ -146,20 +150,30 @@ export async function updateTournament(
   await db.update(tournaments).set(changes).where(eq(tournaments.id, id));
 }
 
+const lockedTournaments = prepared("locked_tournaments", (db) =>
+  db
+    .select()
+    .from(tournaments)
+    .where(sql`${tournaments.id} = any(${param("ids")})`)
+    .orderBy(tournaments.id)
+    .for("no key update"),
+);
+
 /** Every change to a tournament, its entries or its fixtures starts here. */
 export const lockTournaments = (
   db: Db,
   ids: string[],
-): Promise<TournamentRow[]> =>
+): Promise<TournamentRow[]> => lockedTournaments(db, { ids });
+
+const tournamentById = prepared("tournament_by_id", (db) =>
   db
     .select()
     .from(tournaments)
-    .where(inArray(tournaments.id, ids))
-    .orderBy(tournaments.id)
-    .for("no key update");
+    .where(eq(tournaments.id, param("id"))),
+);
 
 export const selectTournament = (db: Db, id: string): Promise<TournamentRow> =>
-  db.select().from(tournaments).where(eq(tournaments.id, id)).then(only);
+  tournamentById(db, { id }).then(only);
 
 export async function selectTournamentIdsOf(
   db: Db,

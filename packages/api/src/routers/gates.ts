@@ -20,15 +20,12 @@ export const anyone = implement(contract).$context<Context & { call: Call }>();
 export const account = anyone.use(
   async ({ context, procedure, path, next }, input) => {
     const { token, idempotencyKey } = context.call;
-    const signedIn = {
-      ...context,
-      account: await authenticate(context, token),
-    };
+    const signedIn = { account: await authenticate(context, token) };
     if (!idempotencyKey || procedure["~orpc"].route.method !== "POST")
       return next({ context: signedIn });
 
     const answer = await writeOnce(
-      signedIn,
+      { ...context, ...signedIn },
       idempotencyKey,
       [path, input],
       async (ctx) => (await next({ context: ctx })).output,

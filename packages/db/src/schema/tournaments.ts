@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import {
   boolean,
   check,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -65,8 +66,16 @@ export const tournaments = pgTable(
     entrantCount: smallint().notNull().default(0),
     winnerId: profileRef(),
     createdAt: instant().notNull(),
+    // Copies from the table, so that one index finds those nearby. Only triggers write them.
+    lat: doublePrecision(),
+    lng: doublePrecision(),
   },
   (table) => [
+    index("tournaments_public_by_position")
+      .on(table.lat, table.lng)
+      .where(
+        sql`${table.visibility} = 'public' and ${table.status} in ('open', 'full', 'running')`,
+      ),
     index("tournaments_by_organiser").on(table.organiserId),
     index("tournaments_by_chat").on(table.chatId),
     index("tournaments_live_by_table")

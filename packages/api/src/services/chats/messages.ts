@@ -13,7 +13,7 @@ import {
   type NewMessage,
 } from "../../repositories/messages";
 import { emitTo } from "../live";
-import { pushTo } from "../notifications/push";
+import { pushToListeners } from "../notifications/push";
 import { standingOf } from "../profiles/others";
 import { assertMayContact, memberChat } from "./access";
 
@@ -29,7 +29,7 @@ export async function postMessage(
   });
   emitTo(ctx, readerIds, "message:new", message);
   if (message.kind === "text" && message.sender) {
-    await pushTo(
+    await pushToListeners(
       ctx,
       readerIds.filter((id) => id !== message.senderId),
       "messages",

@@ -20,23 +20,32 @@ export const registerDevice = (
   });
 
 /** Push is one more channel: when it is missing or fails, nothing else changes. */
-export async function pushTo(
+export function pushTo(
   ctx: Context,
   profileIds: string[],
-  kind: NotificationKind,
   payload: PushPayload,
-): Promise<void> {
+): void {
   const { push, log } = ctx;
   if (!push) return;
 
-  const listeners = await selectListeners(ctx.db, profileIds, kind);
   // In turn, so that a whole city's pushes do not crowd out other work.
   const sendAll = async (): Promise<void> => {
-    for (const profileId of listeners) {
+    for (const profileId of profileIds) {
       await push
         .send(profileId, payload)
         .catch((err: unknown) => log.warn({ err }, "push failed"));
     }
   };
   afterCommit(ctx, () => void sendAll());
+}
+
+/** Leaves out those who have switched this kind off. */
+export async function pushToListeners(
+  ctx: Context,
+  profileIds: string[],
+  kind: NotificationKind,
+  payload: PushPayload,
+): Promise<void> {
+  if (ctx.push)
+    pushTo(ctx, await selectListeners(ctx.db, profileIds, kind), payload);
 }

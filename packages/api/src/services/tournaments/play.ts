@@ -25,7 +25,7 @@ import {
   updateTournament,
   type TournamentRow,
 } from "../../repositories/tournaments";
-import { tellOf, tournamentChanged } from "./tell";
+import { tellEach, tellOf, tournamentChanged } from "./tell";
 
 /** A tournament from its draw on, read under its lock. */
 export interface Play extends Draw {
@@ -73,14 +73,16 @@ async function tellNextOpponents(
   fixtures: Fixture[],
 ): Promise<void> {
   const roundCount = fixtures.at(-1)?.round ?? 0;
-  for (const { id, seed } of entrants) {
+  const news = entrants.flatMap(({ id, seed }) => {
     const [old, next] = [nextToPlay(before, seed), nextToPlay(fixtures, seed)];
-    if (!next || (old && rivalIn(old, seed) === rivalIn(next, seed))) continue;
-    await tellOf(ctx, tournament, [id], {
+    if (!next || (old && rivalIn(old, seed) === rivalIn(next, seed))) return [];
+    return {
+      profileIds: [id],
       actor: entrantAt(entrants, rivalIn(next, seed)),
       text: `is your next opponent in “${tournament.name}” (${stageName(format, next.round, roundCount).toLowerCase()}).`,
-    });
-  }
+    };
+  });
+  await tellEach(ctx, tournament, news);
 }
 
 async function finish(ctx: Context, play: Play): Promise<void> {

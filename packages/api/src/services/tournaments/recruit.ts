@@ -77,8 +77,8 @@ export async function recruitPlayers(ctx: Context, id: string): Promise<void> {
       reached.push(...recruits);
     }
   } finally {
-    const { kind, text: body, target } = appealOf(tournament);
-    await pushTo(ctx, reached, kind, { title: "Edgeball", body, target });
+    const { text: body, target } = appealOf(tournament);
+    pushTo(ctx, reached, { title: "Edgeball", body, target });
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Context } from "../../context";
 import { rooms } from "../../ports/realtime";
 import { selectEnteredIds } from "../../repositories/entries";
-import { notify, type Notice } from "../notifications/notify";
+import { notifyEach, type Notice } from "../notifications/notify";
 import { afterCommit } from "../transaction";
 
 type News = Pick<Notice, "text" | "actor" | "eventAt">;
@@ -23,17 +23,26 @@ export async function tournamentChanged(
   );
 }
 
-export const tellOf = (
+export const tellEach = (
   ctx: Context,
   { id }: { id: string },
+  news: (News & { profileIds: string[] })[],
+): Promise<void> =>
+  notifyEach(
+    ctx,
+    news.map((piece) => ({
+      ...piece,
+      kind: "tournaments",
+      target: { type: "tournament", id },
+    })),
+  );
+
+export const tellOf = (
+  ctx: Context,
+  tournament: { id: string },
   profileIds: string[],
   news: News,
-): Promise<void> =>
-  notify(ctx, profileIds, {
-    ...news,
-    kind: "tournaments",
-    target: { type: "tournament", id },
-  });
+): Promise<void> => tellEach(ctx, tournament, [{ ...news, profileIds }]);
 
 /** Tells the entrants what the organiser has done. */
 export async function tellEntrants(
