@@ -169,4 +169,8 @@ test("the first release's data and sign-ins open in today's server", async () =>
       { a: null, b: 2 },
     ],
   });
+  const newcomer = await world.player();
+  expect((await newcomer.api.tournaments.nearby({})).items).toMatchObject([
+    { name: "Kiez Cup" },
+  ]);
 });

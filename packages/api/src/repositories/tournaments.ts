@@ -29,6 +29,9 @@ const involves = (player: Operand<string>): SQL =>
     union all select tournament_id from tournament_entries
       where profile_id = ${player} and (status = 'entered' or seed is not null))))`;
 
+const isBarred = sql<boolean>`(${isBlockedWith(viewer, tournaments.organiserId)}
+  or (select host.suspended_at is not null from profiles host where host.id = ${tournaments.organiserId}))`;
+
 const summaryColumns = {
   id: tournaments.id,
   name: tournaments.name,
@@ -57,7 +60,8 @@ export interface ViewedTournament extends TournamentSummary {
   chatId: string;
   inviteCode: string | null;
   isGuest: boolean;
-  isBlocked: boolean;
+  /** By a block with the organiser, or by the organiser's suspension. */
+  isBarred: boolean;
 }
 
 const viewed = prepared("viewed_tournament", (db) =>
@@ -68,7 +72,7 @@ const viewed = prepared("viewed_tournament", (db) =>
       chatId: tournaments.chatId,
       inviteCode: codeOf(tournaments.id),
       isGuest: isGuestOf(tournaments.id, viewer),
-      isBlocked: isBlockedWith(viewer, tournaments.organiserId),
+      isBarred,
     })
     .from(tournaments)
     .innerJoin(locations, isAtItsTable)
@@ -118,7 +122,7 @@ const nearby = listOf(
     inCircle(tournaments),
     sql`(select site.status from locations site where site.id = ${tournaments.locationId}) <> 'hidden'`,
     not(involves(viewer)),
-    not(isBlockedWith(viewer, tournaments.organiserId)),
+    not(isBarred),
   ),
   sql`${tournaments.startsAt}`,
 );

@@ -13,16 +13,16 @@ import {
 } from "../../repositories/tournaments";
 import { inTransaction } from "../transaction";
 
-/** Undefined for an outsider to a private tournament, and across a block with the organiser. */
+/** Undefined for an outsider who is barred from it, or not invited to a private one. */
 export async function tournamentIfVisible(
   { db, viewer }: PlayerContext,
   id: string,
 ): Promise<ViewedTournament | undefined> {
   const tournament = await selectViewedTournament(db, viewer.id, id);
   if (!tournament) return undefined;
-  const { organiserId, myEntry, visibility, isGuest, isBlocked } = tournament;
+  const { organiserId, myEntry, visibility, isGuest, isBarred } = tournament;
   const isInsider = organiserId === viewer.id || myEntry !== null;
-  const isWelcome = (visibility === "public" || isGuest) && !isBlocked;
+  const isWelcome = (visibility === "public" || isGuest) && !isBarred;
   return isInsider || isWelcome ? tournament : undefined;
 }
 

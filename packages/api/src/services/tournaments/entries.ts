@@ -40,7 +40,7 @@ export function entryRefusal(
   ctx: PlayerContext,
   tournament: ViewedTournament,
 ): Refusal | null {
-  if (tournament.isBlocked)
+  if (tournament.isBarred)
     return new Refusal("UNAVAILABLE", "You can't join this tournament.");
   const bar = entryBar(tournament, ctx.viewer.rating, ctx.now());
   return (

@@ -28,6 +28,7 @@ async function stillRecruiting(
   const tournament = await selectViewedTournament(ctx.db, organiserId, id);
   const wantsPlayers =
     tournament?.recruit &&
+    !tournament.isBarred &&
     tournament.status === "open" &&
     !entriesHaveClosed(tournament, ctx.now());
   return wantsPlayers ? tournament : undefined;

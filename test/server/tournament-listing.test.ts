@@ -1,7 +1,8 @@
 import { expect } from "vitest";
 
+import { aModerator } from "../support/moderators";
 import { KREUZBERG, northOf } from "../support/places";
-import { idsOf, test } from "../support/server-test";
+import { expectRefusal, idsOf, inboxOf, test } from "../support/server-test";
 import { announce, scheduleIn } from "../support/tournaments";
 
 test("a tournament is listed where its table is now", async ({ world }) => {
@@ -19,6 +20,32 @@ test("a tournament is listed where its table is now", async ({ world }) => {
 
   await world.sql(`update locations set lat = ${KREUZBERG.lat}`);
   expect(await listed()).toEqual({ here: [id], away: [] });
+});
+
+test("a suspended organiser's tournament is closed to newcomers until they are restored", async ({
+  world,
+}) => {
+  const [me, entrant, organiser] = await world.players(3);
+  const { moderation } = (await aModerator(world)).api;
+  const { id, inviteCode: code } = await announce(
+    world,
+    organiser,
+    { recruit: true },
+    [entrant],
+  );
+
+  await moderation.suspendPlayer({ id: organiser.id, reason: "Abuse." });
+  await world.runJobs();
+  expect(await inboxOf(me)).toEqual([]);
+  expect(idsOf(await me.api.tournaments.nearby({}))).toEqual([]);
+  await expectRefusal(me.api.tournaments.join({ id }), "NOT_FOUND");
+  await expectRefusal(me.api.invites.join({ code }), "UNAVAILABLE");
+  expect(await entrant.api.tournaments.leave({ id })).toMatchObject({
+    entrantCount: 0,
+  });
+
+  await moderation.restorePlayer({ id: organiser.id });
+  expect(idsOf(await me.api.tournaments.nearby({}))).toEqual([id]);
 });
 
 test("nearby tournaments come page by page, soonest first", async ({
