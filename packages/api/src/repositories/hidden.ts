@@ -9,12 +9,15 @@ import { matchRequests } from "@edgeball/db/schema/requests";
 
 import { latestFirst, type AgeSlice } from "./by-age";
 import type { GameRow } from "./games";
-import { placedTableColumns } from "./moderation-reviews";
+import { editColumns, placedTableColumns } from "./moderation-reviews";
 import { isOpen, type RequestRow } from "./requests";
 import { iso, type Operand } from "./sql";
 
 type HiddenTable = typeof hiddenTables.$inferSelect;
 type HiddenEdit = typeof hiddenEdits.$inferSelect;
+
+// Lets a search read the names from the index `locations_hidden`.
+const isHidden = sql`${locations.status} = 'hidden'`;
 
 const tableIsNamed = (name: string): SQL =>
   sql`strpos(${locations.searchName}, ${name}) > 0`;
@@ -48,7 +51,7 @@ export function selectHiddenTables(
     .select({ ...placedTableColumns, since: iso(hiddenAt) })
     .from(hiddenTables)
     .innerJoin(locations, eq(locations.id, id))
-    .where(and(tableIsNamed(name), onward))
+    .where(and(isHidden, tableIsNamed(name), onward))
     .orderBy(order)
     .limit(slice.limit);
 }
@@ -76,14 +79,11 @@ export function selectHiddenEdits(
   tableName: string,
   slice: AgeSlice,
 ): Promise<ListedEdit[]> {
-  const { id, changes, addressUnchecked, hiddenAt } = hiddenEdits;
+  const { id, hiddenAt } = hiddenEdits;
   const { onward, order } = latestFirst(hiddenAt, id, slice);
   return db
     .select({
-      id,
-      changes,
-      addressUnchecked,
-      table: placedTableColumns,
+      ...editColumns(hiddenEdits),
       confirmations: sql<number>`0`,
       since: iso(hiddenAt),
     })

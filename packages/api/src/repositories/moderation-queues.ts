@@ -15,14 +15,18 @@ import { reports } from "@edgeball/db/schema/reports";
 import { QUEUE_COUNT_CAP } from "@edgeball/rules/moderation";
 
 import { oldestFirst, type AgeSlice } from "./by-age";
-import { approvalColumns, placedTableColumns } from "./moderation-reviews";
+import {
+  approvalColumns,
+  editColumns,
+  placedTableColumns,
+} from "./moderation-reviews";
 import { playerColumns } from "./profiles";
 import { isOpenReport } from "./reports";
 import { iso, only } from "./sql";
 
 const isPending = sql`${locations.status} = 'pending'`;
 
-const editedTableIsShown = sql`${locations.id} = ${locationEdits.locationId} and ${locations.status} <> 'hidden'`;
+const editedTableIsShown = sql`not exists(select from locations hidden where hidden.id = ${locationEdits.locationId} and hidden.status = 'hidden')`;
 
 const openOnSameTarget = sql`from reports other where other.target_id = ${reports.targetId} and other.status = 'open'`;
 
@@ -30,14 +34,10 @@ const openOnSameTarget = sql`from reports other where other.target_id = ${report
 const isOldestOpen = sql`${isOpenReport} and not exists(select ${openOnSameTarget}
   and (other.created_at, other.id) < (${reports.createdAt}, ${reports.id}))`;
 
-const queuesTable = and(eq(reports.targetType, "location"), isOldestOpen);
+const isOnTable = eq(reports.targetType, "location");
 
-const queuesPlayerFor = (moderatorId: string): SQL | undefined =>
-  and(
-    eq(reports.targetType, "profile"),
-    ne(reports.targetId, moderatorId),
-    isOldestOpen,
-  );
+const isOnPlayerBesides = (moderatorId: string): SQL | undefined =>
+  and(eq(reports.targetType, "profile"), ne(reports.targetId, moderatorId));
 
 const complaintColumns = {
   since: iso(reports.createdAt),
@@ -51,11 +51,15 @@ export async function countQueues(
 ): Promise<QueueCounts> {
   const count = (rows: SQL): SQL =>
     sql`(select count(*)::int from (select from ${rows} limit ${QUEUE_COUNT_CAP}) waiting)`;
+  const countTargets = (condition: SQL | undefined): SQL =>
+    count(
+      sql`reports where ${and(isOpenReport, condition)} group by target_id order by target_id`,
+    );
   const { rows } = await db.execute<QueueCounts>(sql`select
     ${count(sql`locations where ${isPending}`)} as "pendingTables",
-    ${count(sql`location_edits join locations on ${editedTableIsShown}`)} as "pendingEdits",
-    ${count(sql`reports where ${queuesTable}`)} as "reportedTables",
-    ${count(sql`reports where ${queuesPlayerFor(moderatorId)}`)} as "reportedPlayers"`);
+    ${count(sql`location_edits where ${editedTableIsShown}`)} as "pendingEdits",
+    ${countTargets(isOnTable)} as "reportedTables",
+    ${countTargets(isOnPlayerBesides(moderatorId))} as "reportedPlayers"`);
   return only(rows);
 }
 
@@ -81,20 +85,17 @@ export function selectPendingEdits(
   db: Db,
   slice: AgeSlice,
 ): Promise<ListedEdit[]> {
-  const { id, changes, addressUnchecked, createdAt } = locationEdits;
+  const { id, createdAt } = locationEdits;
   const { onward, order } = oldestFirst(createdAt, id, slice);
   return db
     .select({
-      id,
-      changes,
-      addressUnchecked,
-      table: placedTableColumns,
+      ...editColumns(locationEdits),
       confirmations: sql<number>`(select count(*)::int from edit_confirmations where edit_id = ${id})`,
       since: iso(createdAt),
     })
     .from(locationEdits)
-    .innerJoin(locations, editedTableIsShown)
-    .where(onward)
+    .innerJoin(locations, eq(locations.id, locationEdits.locationId))
+    .where(and(editedTableIsShown, onward))
     .orderBy(order)
     .limit(slice.limit);
 }
@@ -109,7 +110,7 @@ export function selectReportedTables(
     .select({ ...placedTableColumns, ...complaintColumns })
     .from(reports)
     .innerJoin(locations, eq(locations.id, targetId))
-    .where(and(queuesTable, onward))
+    .where(and(isOnTable, isOldestOpen, onward))
     .orderBy(order)
     .limit(slice.limit);
 }
@@ -129,7 +130,7 @@ export function selectReportedPlayers(
     })
     .from(reports)
     .innerJoin(profiles, eq(profiles.id, targetId))
-    .where(and(queuesPlayerFor(moderatorId), onward))
+    .where(and(isOnPlayerBesides(moderatorId), isOldestOpen, onward))
     .orderBy(order)
     .limit(slice.limit);
 }

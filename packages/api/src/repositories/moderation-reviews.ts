@@ -22,6 +22,22 @@ export const placedTableColumns = {
     order by (place.lat - locations.lat) ^ 2 + ((place.lng - locations.lng) * cosd(locations.lat)) ^ 2 limit 1)`,
 };
 
+type ListedEditField = "id" | "changes" | "addressUnchecked";
+
+/** Selects from the edits that wait, or from the hidden ones. */
+export const editColumns = <Edits extends Record<ListedEditField, unknown>>({
+  id,
+  changes,
+  addressUnchecked,
+}: Edits): Pick<Edits, ListedEditField> & {
+  table: typeof placedTableColumns;
+} => ({
+  id,
+  changes,
+  addressUnchecked,
+  table: placedTableColumns,
+});
+
 export const approvalColumns = {
   confirmations: locations.confirmations,
   addressUnchecked: locations.addressUnchecked,

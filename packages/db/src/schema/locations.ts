@@ -58,6 +58,9 @@ export const locations = pgTable(
     index("locations_pending")
       .on(table.updatedAt, table.id)
       .where(sql`${table.status} = 'pending'`),
+    index("locations_hidden")
+      .on(table.id, table.searchName)
+      .where(sql`${table.status} = 'hidden'`),
     check("locations_table_count", sql`${table.tableCount} between 1 and 50`),
   ],
 );

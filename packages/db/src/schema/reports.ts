@@ -25,6 +25,9 @@ export const reports = pgTable(
   (table) => [
     index("reports_by_target").on(table.targetId),
     index("reports_by_reporter").on(table.reporterId),
+    index("reports_open_by_target")
+      .on(table.targetType, table.targetId)
+      .where(sql`${table.status} = 'open'`),
     index("reports_open")
       .on(table.targetType, table.createdAt)
       .where(sql`${table.status} = 'open'`),

@@ -7,10 +7,10 @@ import {
   insertGroupChat,
   selectChatMembers,
   selectMembership,
-  updateChatName,
 } from "../../repositories/chats";
 import { markStale } from "../live";
 import { postMessage } from "./messages";
+import { renameChat } from "./rename";
 
 // A league's or a tournament's chat follows the event. The caller holds the event's lock.
 
@@ -63,12 +63,6 @@ export async function renameEventChat(
   chatId: string,
   name: string,
 ): Promise<void> {
-  await updateChatName(ctx.db, chatId, name);
-  await postMessage(ctx, {
-    chatId,
-    kind: "renamed",
-    senderId: ctx.viewer.id,
-    text: name,
-  });
+  await renameChat(ctx, chatId, name);
   await refreshMembers(ctx, chatId);
 }

@@ -10,7 +10,6 @@ import {
   insertGroupChat,
   lockChat,
   selectChatMembers,
-  updateChatName,
 } from "../../repositories/chats";
 import { markStale } from "../live";
 import { assertAllFriends } from "../people/friends";
@@ -18,6 +17,7 @@ import { inTransaction } from "../transaction";
 import { memberChat } from "./access";
 import { readChat } from "./chats";
 import { postMessage } from "./messages";
+import { renameChat } from "./rename";
 
 export const startGroup = (
   outer: PlayerContext,
@@ -66,13 +66,7 @@ export async function renameGroup(
   name: string,
 ): Promise<Chat> {
   await changeGroup(outer, chatId, async (ctx) => {
-    await updateChatName(ctx.db, chatId, name);
-    await postMessage(ctx, {
-      chatId,
-      kind: "renamed",
-      senderId: ctx.viewer.id,
-      text: name,
-    });
+    await renameChat(ctx, chatId, name);
   });
   return readChat(outer, chatId);
 }

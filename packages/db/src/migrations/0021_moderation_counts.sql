@@ -1,0 +1,2 @@
+CREATE INDEX "locations_hidden" ON "locations" USING btree ("id","search_name") WHERE "locations"."status" = 'hidden';--> statement-breakpoint
+CREATE INDEX "reports_open_by_target" ON "reports" USING btree ("target_type","target_id") WHERE "reports"."status" = 'open';
