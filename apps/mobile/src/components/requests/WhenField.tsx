@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import dayjs from "dayjs";
 
@@ -7,7 +7,6 @@ import { after, DAY, MINUTE } from "@edgeball/rules/time";
 
 import { useNow } from "../../lib/clock";
 import { onDay, soonestStart, type When } from "../../lib/requests/when";
-import { useDevice } from "../../lib/runtime/hooks";
 import {
   clockTime,
   daysFromToday,
@@ -16,6 +15,7 @@ import {
 } from "../../lib/words/time";
 import { Choice } from "../Choice";
 import { ClockIcon } from "../icons";
+import { MomentPicker } from "../MomentPicker";
 import { PickerBox } from "../PickerBox";
 import { Section } from "../Section";
 import { Stepper } from "../Stepper";
@@ -31,13 +31,10 @@ export function WhenField({
   error?: string;
   onChange(when: When): void;
 }): ReactNode {
-  const { DatePicker } = useDevice();
   const now = useNow();
-  const [picking, setPicking] = useState<"date" | "time">();
   const { startsAt, length } = value;
   const day = Math.min(LATER, daysFromToday(startsAt, now));
   const moveTo = (start: Date): void => onChange({ startsAt: start, length });
-  const picker = { value: startsAt, onClose: () => setPicking(undefined) };
 
   function moveToDay(date: Date): void {
     const moved = onDay(date, startsAt);
@@ -45,60 +42,52 @@ export function WhenField({
   }
 
   return (
-    <Section label="When" error={error}>
-      <Choice
-        options={[
-          { value: 0, label: "Today" },
-          { value: 1, label: "Tomorrow" },
-          {
-            value: LATER,
-            label: day === LATER ? shortDate(startsAt) : "Pick a day",
-          },
-        ]}
-        value={day}
-        onChange={(days) =>
-          days === LATER
-            ? setPicking("date")
-            : moveToDay(dayjs(now).add(days, "day").toDate())
-        }
-      />
-      <View className="flex-row gap-2">
-        <View className="flex-2">
-          <PickerBox
-            name="Start time"
-            icon={ClockIcon}
-            text={clockTime(startsAt)}
-            invalid={Boolean(error)}
-            onPress={() => setPicking("time")}
+    <MomentPicker
+      value={startsAt}
+      lastDay={after(now, MAX_DAYS_AHEAD * DAY)}
+      onChange={(start, part) => (part === "date" ? moveToDay : moveTo)(start)}
+    >
+      {(pick) => (
+        <Section label="When" error={error}>
+          <Choice
+            options={[
+              { value: 0, label: "Today" },
+              { value: 1, label: "Tomorrow" },
+              {
+                value: LATER,
+                label: day === LATER ? shortDate(startsAt) : "Pick a day",
+              },
+            ]}
+            value={day}
+            onChange={(days) =>
+              days === LATER
+                ? pick("date")
+                : moveToDay(dayjs(now).add(days, "day").toDate())
+            }
           />
-        </View>
-        <View className="flex-3">
-          <Stepper
-            name="length"
-            {...WINDOW_LENGTH}
-            step={30 * MINUTE}
-            value={length}
-            text={lengthInWords(length)}
-            onChange={(next) => onChange({ startsAt, length: next })}
-          />
-        </View>
-      </View>
-      {picking === "date" && (
-        <DatePicker
-          {...picker}
-          mode="date"
-          minimumDate={now}
-          maximumDate={after(now, MAX_DAYS_AHEAD * DAY)}
-          onPick={moveToDay}
-        />
+          <View className="flex-row gap-2">
+            <View className="grow">
+              <PickerBox
+                name="Start time"
+                icon={ClockIcon}
+                text={clockTime(startsAt)}
+                invalid={Boolean(error)}
+                onPress={() => pick("time")}
+              />
+            </View>
+            <View className="shrink grow basis-40">
+              <Stepper
+                name="length"
+                {...WINDOW_LENGTH}
+                step={30 * MINUTE}
+                value={length}
+                text={lengthInWords(length)}
+                onChange={(next) => onChange({ startsAt, length: next })}
+              />
+            </View>
+          </View>
+        </Section>
       )}
-      {picking === "time" && (
-        <DatePicker
-          {...picker}
-          mode="time"
-          onPick={(time) => moveTo(onDay(startsAt, time))}
-        />
-      )}
-    </Section>
+    </MomentPicker>
   );
 }

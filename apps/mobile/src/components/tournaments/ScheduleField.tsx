@@ -1,14 +1,13 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { after, millis } from "@edgeball/rules/time";
 import { scheduleProblem, type Schedule } from "@edgeball/rules/tournaments";
 
-import { onDay } from "../../lib/requests/when";
-import { useDevice } from "../../lib/runtime/hooks";
 import type { DraftSchedule } from "../../lib/tournaments/draft";
 import { clockTime, dayName } from "../../lib/words/time";
 import { CalendarIcon, ClockIcon } from "../icons";
+import { MomentPicker } from "../MomentPicker";
 import { PickerBox } from "../PickerBox";
 import { Section } from "../Section";
 
@@ -23,47 +22,33 @@ function MomentField({
   error?: string;
   onChange(moment: Date): void;
 }): ReactNode {
-  const { DatePicker } = useDevice();
-  const [picking, setPicking] = useState<"date" | "time">();
-  const picker = { value, onClose: () => setPicking(undefined) };
   return (
-    <Section label={label} error={error}>
-      <View className="flex-row gap-2">
-        <View className="flex-3">
-          <PickerBox
-            name={`${label} day`}
-            icon={CalendarIcon}
-            text={dayName(value)}
-            invalid={Boolean(error)}
-            onPress={() => setPicking("date")}
-          />
-        </View>
-        <View className="flex-2">
-          <PickerBox
-            name={`${label} time`}
-            icon={ClockIcon}
-            text={clockTime(value)}
-            invalid={Boolean(error)}
-            onPress={() => setPicking("time")}
-          />
-        </View>
-      </View>
-      {picking === "date" && (
-        <DatePicker
-          {...picker}
-          mode="date"
-          minimumDate={new Date()}
-          onPick={(day) => onChange(onDay(day, value))}
-        />
+    <MomentPicker value={value} onChange={onChange}>
+      {(pick) => (
+        <Section label={label} error={error}>
+          <View className="flex-row gap-2">
+            <View className="flex-1">
+              <PickerBox
+                name={`${label} day`}
+                icon={CalendarIcon}
+                text={dayName(value)}
+                invalid={Boolean(error)}
+                onPress={() => pick("date")}
+              />
+            </View>
+            <View className="min-w-2/5">
+              <PickerBox
+                name={`${label} time`}
+                icon={ClockIcon}
+                text={clockTime(value)}
+                invalid={Boolean(error)}
+                onPress={() => pick("time")}
+              />
+            </View>
+          </View>
+        </Section>
       )}
-      {picking === "time" && (
-        <DatePicker
-          {...picker}
-          mode="time"
-          onPick={(time) => onChange(onDay(value, time))}
-        />
-      )}
-    </Section>
+    </MomentPicker>
   );
 }
 
