@@ -1,31 +1,22 @@
 import { useState, type ReactNode } from "react";
-import { useForm, useStore } from "@tanstack/react-form";
+import { useStore } from "@tanstack/react-form";
 
-import { profileForm, type Me, type ProfileForm } from "@edgeball/contract/me";
-import type { Place } from "@edgeball/contract/places";
+import type { Me, ProfileForm } from "@edgeball/contract/me";
 
-import { useAction } from "../../lib/action";
+import { useAction, type Action } from "../../lib/action";
 import { useMe, useSetMe } from "../../lib/auth/me";
-import { textProps } from "../../lib/forms";
+import { profileDraftOf, useProfileForm } from "../../lib/auth/profile-form";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import type { PickedPhoto } from "../../lib/photos";
 import { useRuntime } from "../../lib/runtime/hooks";
-import { ContactField, LevelField } from "../profile/ChoiceFields";
-import { HomeField } from "../profile/HomeField";
-import { PhotoField } from "../profile/PhotoField";
 import { Body, DetailScreen, Footer } from "../Screen";
-import { TextField } from "../TextField";
-
-interface Draft extends Omit<ProfileForm, "homePlaceId"> {
-  home: Pick<Place, "id" | "neighbourhood" | "city">;
-}
-
-const draftOf = (me: Me): Draft => ({
-  displayName: me.displayName,
-  home: { id: me.homePlaceId, neighbourhood: me.neighbourhood, city: me.city },
-  level: me.level,
-  contactPref: me.contactPref,
-});
+import { PhotoField } from "../setup/PhotoField";
+import {
+  ContactField,
+  HomeField,
+  LevelField,
+  NameField,
+} from "../setup/ProfileFields";
 
 export function EditProfileScreen(): ReactNode {
   const { api, overlays, queryClient } = useRuntime();
@@ -34,14 +25,12 @@ export function EditProfileScreen(): ReactNode {
   // Undefined leaves the photo as it is, and null removes it.
   const [photo, setPhoto] = useState<PickedPhoto | null>();
 
-  const form = useForm({
-    defaultValues: draftOf(me),
-    onSubmit: ({ value: { home, ...fields } }): void =>
-      save.run({ ...fields, homePlaceId: home.id }),
+  const form = useProfileForm(
+    profileDraftOf(me),
+    (fields) => fields && save.run(fields),
     // The name may have been scrolled out of sight.
-    onSubmitInvalid: () =>
-      overlays.toast({ text: "Check your display name.", tone: "problem" }),
-  });
+    () => overlays.toast({ text: "Check your display name.", tone: "problem" }),
+  );
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   const leave = useLeaveGuard(isEdited || photo !== undefined);
 
@@ -50,7 +39,7 @@ export function EditProfileScreen(): ReactNode {
     if (photo === null) await api.me.removePhoto.call();
     return api.me.update.call(fields);
   }
-  const save = useAction(write, {
+  const save: Action<ProfileForm> = useAction(write, {
     retry: form.handleSubmit,
     onDone(saved) {
       setMe(saved);
@@ -68,44 +57,13 @@ export function EditProfileScreen(): ReactNode {
           photoUrl={photo === undefined ? me.photoUrl : (photo?.uri ?? null)}
           onChange={setPhoto}
         />
-        <form.Field
-          name="displayName"
-          validators={{ onSubmit: profileForm.shape.displayName }}
-        >
-          {(field) => (
-            <TextField
-              {...textProps(field)}
-              label="Display name"
-              autoComplete="name"
-              autoCapitalize="words"
-            />
-          )}
-        </form.Field>
-        <form.Field name="home">
-          {(field) => (
-            <HomeField
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          )}
-        </form.Field>
-        <form.Field name="level">
-          {(field) => (
-            <LevelField
-              value={field.state.value}
-              hint={`Your rating stays ${me.rating}. Only matches change it.`}
-              onChange={field.handleChange}
-            />
-          )}
-        </form.Field>
-        <form.Field name="contactPref">
-          {(field) => (
-            <ContactField
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          )}
-        </form.Field>
+        <NameField form={form} />
+        <HomeField form={form} />
+        <LevelField
+          form={form}
+          hint={`Your rating stays ${me.rating}. Only matches change it.`}
+        />
+        <ContactField form={form} />
       </Body>
       <Footer
         label="Save"

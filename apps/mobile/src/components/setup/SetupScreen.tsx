@@ -1,22 +1,24 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useForm } from "@tanstack/react-form";
 
-import { profileForm, type ProfileForm } from "@edgeball/contract/me";
-import type { Place } from "@edgeball/contract/places";
+import type { ProfileForm } from "@edgeball/contract/me";
 
-import { useAction } from "../../lib/action";
+import { useAction, type Action } from "../../lib/action";
 import { useSetMe, useSignOut } from "../../lib/auth/me";
-import { fieldProps, required, textProps } from "../../lib/forms";
+import { BLANK_PROFILE, useProfileForm } from "../../lib/auth/profile-form";
 import type { PickedPhoto } from "../../lib/photos";
 import { useApi } from "../../lib/runtime/hooks";
-import { ContactField, LevelField } from "../profile/ChoiceFields";
-import { HomeField } from "../profile/HomeField";
-import { PhotoField } from "../profile/PhotoField";
+import { useSystemBack } from "../../lib/system-back";
 import { Body, Footer, Frame, OfflineStrip } from "../Screen";
 import { Text } from "../Text";
-import { TextField } from "../TextField";
 import { DeleteNewAccount } from "./DeleteNewAccount";
+import { PhotoField } from "./PhotoField";
+import {
+  ContactField,
+  HomeField,
+  LevelField,
+  NameField,
+} from "./ProfileFields";
 import { StepBoxes } from "./StepBoxes";
 
 const STEPS = [
@@ -25,33 +27,19 @@ const STEPS = [
   { name: "Level", headline: "How well do you play?" },
 ];
 
-interface Draft extends Omit<ProfileForm, "homePlaceId"> {
-  home: Place | null;
-}
-
-const BLANK: Draft = {
-  displayName: "",
-  home: null,
-  level: "intermediate",
-  contactPref: "chat_only",
-};
-
 export function SetupScreen(): ReactNode {
   const api = useApi();
   const signOut = useSignOut();
   const [step, setStep] = useState(0);
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);
   const isLast = step === STEPS.length - 1;
+  const stepBack = (): void => setStep(step - 1);
+  useSystemBack(stepBack, step > 0);
 
-  // Only the fields of the step that is shown are checked.
-  const form = useForm({
-    defaultValues: BLANK,
-    onSubmit({ value: { home, ...fields } }): void {
-      if (isLast && home) save.run({ ...fields, homePlaceId: home.id });
-      else setStep(step + 1);
-    },
-  });
-  const save = useAction(
+  const form = useProfileForm(BLANK_PROFILE, (fields) =>
+    isLast && fields ? save.run(fields) : setStep(step + 1),
+  );
+  const save: Action<ProfileForm> = useAction(
     async (fields: ProfileForm, options) => {
       const me = await api.me.create.call(fields, options);
       return photo ? api.me.setPhoto.call({ file: photo.file }) : me;
@@ -72,52 +60,18 @@ export function SetupScreen(): ReactNode {
         {step === 0 && (
           <>
             <PhotoField photoUrl={photo?.uri ?? null} onChange={setPhoto} />
-            <form.Field
-              name="displayName"
-              validators={{ onSubmit: profileForm.shape.displayName }}
-            >
-              {(field) => (
-                <TextField
-                  {...textProps(field)}
-                  label="Display name"
-                  hint="Shown on your requests and in the rankings."
-                  autoComplete="name"
-                  autoCapitalize="words"
-                  enterKeyHint="next"
-                  onSubmitEditing={() => form.handleSubmit()}
-                />
-              )}
-            </form.Field>
+            <NameField form={form} onEnter={() => form.handleSubmit()} />
             <DeleteNewAccount />
           </>
         )}
-        {step === 1 && (
-          <form.Field
-            name="home"
-            validators={required("Choose your home area.")}
-          >
-            {(field) => <HomeField {...fieldProps(field)} />}
-          </form.Field>
-        )}
+        {step === 1 && <HomeField form={form} />}
         {isLast && (
           <>
-            <form.Field name="level">
-              {(field) => (
-                <LevelField
-                  value={field.state.value}
-                  hint="This sets your first rating. Your matches take it from there."
-                  onChange={field.handleChange}
-                />
-              )}
-            </form.Field>
-            <form.Field name="contactPref">
-              {(field) => (
-                <ContactField
-                  value={field.state.value}
-                  onChange={field.handleChange}
-                />
-              )}
-            </form.Field>
+            <LevelField
+              form={form}
+              hint="This sets your first rating. Your matches take it from there."
+            />
+            <ContactField form={form} />
           </>
         )}
       </Body>
@@ -128,7 +82,7 @@ export function SetupScreen(): ReactNode {
         onPress={form.handleSubmit}
         secondary={
           step > 0
-            ? { label: "Back", onPress: () => setStep(step - 1) }
+            ? { label: "Back", onPress: stepBack }
             : { label: "Sign out", onPress: signOut }
         }
       />

@@ -53,7 +53,7 @@ interface Props {
   onChange(place: Place): void;
 }
 
-export function HomeField({ value, error, onChange }: Props): ReactNode {
+export function HomeSearch({ value, error, onChange }: Props): ReactNode {
   const search = useSearch();
 
   function choose(place: Place): void {

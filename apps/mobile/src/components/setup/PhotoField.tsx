@@ -9,11 +9,10 @@ import { Text } from "../Text";
 
 interface Props {
   photoUrl: string | null;
-  busy?: boolean;
   onChange(photo: PickedPhoto | null): void;
 }
 
-export function PhotoField({ photoUrl, busy, onChange }: Props): ReactNode {
+export function PhotoField({ photoUrl, onChange }: Props): ReactNode {
   const pick = usePhotoPicker(onChange);
   return (
     <View className="flex-row items-center gap-5">
@@ -27,7 +26,6 @@ export function PhotoField({ photoUrl, busy, onChange }: Props): ReactNode {
           label={photoUrl ? "Change photo" : "Add a photo"}
           icon={CameraIcon}
           variant="secondary"
-          busy={busy}
           onPress={pick}
         />
         {photoUrl ? (
