@@ -101,3 +101,28 @@ test("everything from setup can be changed, and the rating stays", async ({
   await tap(page, "Save");
   await expect.poll(() => ana.api.me.get()).toMatchObject({ photoUrl: null });
 });
+
+test("a sign-out while offline ends the server's session later, also after a restart", async ({
+  world,
+  open,
+}) => {
+  const ana = await world.player();
+  const page = await open(ana, { path: "/settings", failingCalls: true });
+  await see(page, "Edit profile");
+  await page.route(/\/api\//, (route) => route.abort());
+  await tap(page, "Sign out");
+  await tap(sheet(page), "Sign out");
+  await see(page, "Send code");
+  await page.reload();
+  await see(page, "Check your connection to sign in.");
+  expect(await ana.api.me.get()).toMatchObject({ id: ana.id });
+
+  await page.unrouteAll();
+
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
+    .not.toContain(ana.token);
+  await expect(ana.api.me.get()).rejects.toMatchObject({
+    code: "UNAUTHORIZED",
+  });
+});

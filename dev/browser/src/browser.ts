@@ -1,5 +1,5 @@
 import { createApiClient } from "@edgeball/contract/client";
-import type { Device } from "@edgeball/mobile/src/device/device";
+import type { Device, TokenStore } from "@edgeball/mobile/src/device/device";
 import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
 
 import { showBanner } from "./banner";
@@ -9,18 +9,19 @@ import { localIdentitySheets } from "./local-identity";
 import { localPush } from "./local-push";
 import { TestLogins } from "./TestLogins";
 
-const TOKEN_KEY = "edgeball.session";
+const tabStore = (key: string): TokenStore => ({
+  read: async () => sessionStorage.getItem(key),
+  write: async (token) => sessionStorage.setItem(key, token),
+  clear: async () => sessionStorage.removeItem(key),
+});
 
 /** A browser tab in the part of a phone. Its storage is its own, so each tab is another player. */
 export const browser = (serverUrl: string): Device => ({
   serverUrl,
   createApi: (currentToken) => createApiClient(serverUrl, currentToken),
   connectChat: socketChat(serverUrl),
-  tokenStore: {
-    read: async () => sessionStorage.getItem(TOKEN_KEY),
-    write: async (token) => sessionStorage.setItem(TOKEN_KEY, token),
-    clear: async () => sessionStorage.removeItem(TOKEN_KEY),
-  },
+  tokenStore: tabStore("edgeball.session"),
+  signedOutTokens: tabStore("edgeball.signed-out"),
   storage: sessionStorage,
   MapView: LeafletMap,
   DatePicker: HtmlDatePicker,

@@ -41,6 +41,8 @@ export interface Device {
   createApi(currentToken: () => string | null): Api;
   connectChat: ConnectChat;
   tokenStore: TokenStore;
+  /** For the sessions that the server has still to end. */
+  signedOutTokens: TokenStore;
   storage: KeyValueStorage;
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;

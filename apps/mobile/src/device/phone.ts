@@ -5,12 +5,16 @@ import * as SecureStore from "expo-secure-store";
 import { createApiClient } from "@edgeball/contract/client";
 
 import { AndroidDatePicker, IosDatePicker } from "./DatePickers";
-import type { Device } from "./device";
+import type { Device, TokenStore } from "./device";
 import { GoogleMap } from "./GoogleMap";
 import { identitySheets, type GoogleClients } from "./identity-sheets";
 import { socketChat } from "./socket-chat";
 
-const TOKEN_KEY = "edgeball.session";
+const secureStore = (key: string): TokenStore => ({
+  read: () => SecureStore.getItemAsync(key),
+  write: (token) => SecureStore.setItemAsync(key, token),
+  clear: () => SecureStore.deleteItemAsync(key),
+});
 
 export function phone(
   serverAddress: string | undefined,
@@ -26,11 +30,8 @@ export function phone(
     serverUrl,
     createApi: (currentToken) => createApiClient(serverUrl, currentToken),
     connectChat: socketChat(serverUrl),
-    tokenStore: {
-      read: () => SecureStore.getItemAsync(TOKEN_KEY),
-      write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
-      clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
-    },
+    tokenStore: secureStore("edgeball.session"),
+    signedOutTokens: secureStore("edgeball.signed-out"),
     storage: AsyncStorage,
     MapView: GoogleMap,
     DatePicker: Platform.OS === "ios" ? IosDatePicker : AndroidDatePicker,

@@ -43,10 +43,11 @@ export function useStage(): {
   stage: Stage;
   profile: UseQueryResult<Me | null>;
 } {
-  const { session } = useRuntime();
+  const { session, signOuts } = useRuntime();
   const { isRestored, token } = useStore(session.store);
   const profile = useProfile();
   useEffect(() => void session.restore(), [session]);
+  useEffect(() => signOuts.watch(), [signOuts]);
 
   if (!token) return { stage: isRestored ? "signedOut" : "starting", profile };
   if (profile.data === undefined) return { stage: "loadingProfile", profile };
@@ -68,15 +69,12 @@ export function useSignIn(): (answer: SignedIn) => Promise<void> {
   };
 }
 
-/** Signing out works offline too: the device forgets the token whatever the server says. */
+/** Signing out works offline too: the server is told once it can be reached. */
 export function useSignOut(): () => void {
-  const { device, session } = useRuntime();
+  const { session, signOuts } = useRuntime();
   return () => {
     const { token } = session.store.getState();
+    if (token) signOuts.add(token);
     session.end();
-    device
-      .createApi(() => token)
-      .auth.signOut()
-      .catch(() => undefined);
   };
 }

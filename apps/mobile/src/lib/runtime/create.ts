@@ -9,6 +9,7 @@ import type { Api } from "@edgeball/contract/client";
 
 import type { Device } from "../../device/device";
 import { createSession, type Session } from "../auth/session";
+import { createSignOuts, type SignOuts } from "../auth/sign-outs";
 import { createConversations, type Conversations } from "../chat/conversations";
 import { createOverlays, type Overlays } from "../overlays";
 import { createCache } from "./cache";
@@ -21,6 +22,7 @@ export interface Runtime {
   api: RouterUtils<Api>;
   queryClient: QueryClient;
   session: Session;
+  signOuts: SignOuts;
   preferences: Preferences;
   live: LiveLink;
   conversations: Conversations;
@@ -54,6 +56,7 @@ export function createRuntime(device: Device): Runtime {
     api,
     queryClient,
     session,
+    signOuts: createSignOuts(device),
     preferences,
     live,
     conversations,
