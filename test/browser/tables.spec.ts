@@ -29,10 +29,10 @@ test("acceptance check 6: an added table is approved by three other players, and
   await searchAddress(page, "wiener str 10", /^Wiener Straße 10,/);
   await see(page, "The pin is at Wiener Straße 10");
   await movePin(page, 180);
-  await see(page, /The pin is 13\d m from .* must be within 100 m/);
+  await see(page, /The pin is 13\d\sm from .* must be within 100\sm/);
   await expect(button(page, "The table is here")).toBeDisabled();
   await movePin(page, -105);
-  await see(page, /The pin is 5\d m from/);
+  await see(page, /The pin is 5\d\sm from/);
   await tap(page, "The table is here");
   await page.getByLabel("Name", { exact: true }).fill("Spreewaldplatz");
   await tap(page, "Increase number of tables");
@@ -99,7 +99,7 @@ test("a table beside the pin is offered first, and a photo that fails is retried
   await searchAddress(page, "munich", /^Munich, Bavaria/);
   await expect(page.getByRole("img", { name: /^Marienhof/ })).toBeVisible();
   await tap(page, "The table is here");
-  await expect(sheet(page)).toContainText(/Marienhof\d\d m from your pin/);
+  await expect(sheet(page)).toContainText(/Marienhof\d\d\sm from your pin/);
   await tap(page, "No, mine is another table");
   await page.getByLabel("Name", { exact: true }).fill("Rathaus");
   await choosePhoto(page, "Add a photo", await aPhotoWithGps());
@@ -137,7 +137,7 @@ test("an edit shows as a suggestion that others confirm", async ({
 
   const theirs = await open(ben, { path });
   await see(theirs, "Not known → Metal");
-  await see(theirs, /Moved by 2\d\d m/);
+  await see(theirs, /Moved by 2\d\d\sm/);
   await tap(theirs, "Confirm edit");
   await tap(theirs, "Yes, it's right");
   await see(theirs, "1 of 3 confirmations");

@@ -29,6 +29,10 @@
       * {
         scrollbar-width: none;
       }
+      /* As on a phone. */
+      svg {
+        flex-shrink: 0;
+      }
       input,
       textarea {
         outline: none;

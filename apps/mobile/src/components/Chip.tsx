@@ -4,6 +4,7 @@ import type { Icon } from "phosphor-react-native";
 
 import { palette } from "@edgeball/ui";
 
+import { useIsCramped } from "../lib/room";
 import { Text } from "./Text";
 import { Touch, type TouchProps } from "./Touch";
 
@@ -13,7 +14,7 @@ interface Props extends TouchProps {
   detail?: string;
   selected?: boolean;
   iconOnly?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a row with its neighbours: equally, or by its label where room is short. */
   fill?: boolean;
 }
 
@@ -26,6 +27,7 @@ export function Chip({
   fill,
   ...touch
 }: Props): ReactNode {
+  const share = useIsCramped() ? "grow" : "flex-1";
   const look = selected
     ? "border-accent bg-accent-tint"
     : "border-edge bg-card";
@@ -34,7 +36,7 @@ export function Chip({
       {...touch}
       label={detail ? `${label}, ${detail}` : label}
       hitSlop={2}
-      className={`min-h-10 items-center justify-center border ${detail === undefined ? "py-1" : "py-2"} ${fill ? "flex-1 px-1" : "px-3"} ${look}`}
+      className={`min-h-10 items-center justify-center border ${detail === undefined ? "py-1" : "py-2"} ${fill ? `${share} px-1` : "px-3"} ${look}`}
     >
       <View className="max-w-full flex-row items-center gap-1.5">
         {Icon && <Icon size={iconOnly ? 20 : 16} color={palette.ink} />}

@@ -24,7 +24,7 @@ export function Choice<Value extends string | number | boolean | null>({
   onChange,
 }: Props<Value, Value>): ReactNode {
   return (
-    <View role="radiogroup" className="flex-row gap-2">
+    <View role="radiogroup" className="flex-row flex-wrap gap-2">
       {options.map(({ value, ...chip }) => (
         <Chip
           key={String(value)}
@@ -47,7 +47,7 @@ export function MultiChoice<Value>({
   onChange,
 }: Props<Value, Value[]>): ReactNode {
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {options.map(({ value, label }) => {
         const isChosen = chosen.includes(value);
         return (

@@ -1,5 +1,7 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
+
+import { keptTogether } from "../lib/words/text";
 
 const SIZES = {
   xs: "text-xs",
@@ -34,6 +36,7 @@ export function Text({
   tone = "ink",
   medium,
   className = "",
+  children,
   ...props
 }: Props): ReactNode {
   return (
@@ -41,6 +44,10 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...props}
       className={`${medium ? "font-plex-medium" : "font-plex"} ${SIZES[size]} ${TONES[tone]} ${className}`}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === "string" ? keptTogether(child) : child,
+      )}
+    </NativeText>
   );
 }
