@@ -45,6 +45,9 @@ async function saveWhole(page, name) {
  * also goes in the committed gallery. No text may be cut, and axe must find nothing serious.
  */
 export async function capture(page, name, { gallery, loading } = {}) {
+  await expect(page.locator("body")).toContainText(/\w/, {
+    useInnerText: true,
+  });
   if (!loading)
     await expect(
       page.getByRole("progressbar", { name: "Loading", exact: true }),

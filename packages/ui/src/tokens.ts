@@ -49,3 +49,6 @@ export const typeScale = {
 } as const;
 
 export const GUTTER = 20;
+
+/** The one shadow, for what floats over a list. */
+export const FLOATING = { boxShadow: "0 4px 24px 4px #000000b3" } as const;

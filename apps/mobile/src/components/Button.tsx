@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { palette } from "@edgeball/ui";
+import { FLOATING, palette } from "@edgeball/ui";
 
 import type { Command } from "../lib/overlays";
 import { useIsOnline } from "../lib/runtime/connectivity";
@@ -17,8 +17,8 @@ const LOOKS = {
 } satisfies Record<string, [string, Tone]>;
 
 const SIZES = {
-  regular: "min-h-12 px-4",
-  footer: "min-h-13.5 px-4",
+  regular: "min-h-12 px-3",
+  footer: "min-h-13.5 px-2",
   card: "min-h-11 px-2",
 };
 
@@ -55,6 +55,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
+      style={variant === "floating" && FLOATING}
       className={`flex-row items-center justify-center gap-2 border py-1 ${SIZES[size]} ${box} ${className}`}
     >
       {busy ? (
@@ -69,14 +70,19 @@ export function Button({
   );
 }
 
-export function LinkButton({ label, onPress }: Command): ReactNode {
+export function LinkButton({
+  label,
+  spoken = label,
+  tone = "accent",
+  onPress,
+}: Command & { spoken?: string; tone?: Tone }): ReactNode {
   return (
     <Touch
-      label={label}
+      label={spoken}
       onPress={onPress}
       className="min-h-11 min-w-11 items-center justify-center"
     >
-      <Text size="sm" medium tone="accent">
+      <Text size="sm" medium tone={tone}>
         {label}
       </Text>
     </Touch>

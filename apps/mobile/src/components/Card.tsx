@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
-import { Text } from "./Text";
+import { Text, type Tone } from "./Text";
 
 export function Card({ className = "", ...props }: ViewProps): ReactNode {
   return (
@@ -16,20 +16,22 @@ export function Card({ className = "", ...props }: ViewProps): ReactNode {
 export function StatTiles({
   stats,
 }: {
-  stats: [label: string, value: string | null | undefined][];
+  stats: [label: string, value: string | null | undefined, tone?: Tone][];
 }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {stats.map(([label, value]) =>
+      {stats.map(([label, value, tone]) =>
         value ? (
           <View
             key={label}
-            className="grow basis-2/5 border border-hairline bg-card px-3.5 py-2.5"
+            className="grow basis-2/5 justify-between border border-hairline bg-card px-3.5 py-2.5"
           >
             <Text size="xs" tone="muted">
               {label}
             </Text>
-            <Text medium>{value}</Text>
+            <Text medium={tone !== "muted"} tone={tone}>
+              {value}
+            </Text>
           </View>
         ) : null,
       )}

@@ -11,15 +11,33 @@ interface Props extends Omit<RowProps, "trailing" | "selected"> {
   checked: boolean;
 }
 
-export function CheckRow({ checked, ...row }: Props): ReactNode {
-  const mark = (
+function Box({ checked }: Pick<Props, "checked">): ReactNode {
+  return (
     <View
       className={`size-6 items-center justify-center border ${checked ? "border-accent bg-accent" : "border-outline"}`}
     >
       {checked && <CheckIcon size={16} weight="bold" color={palette.page} />}
     </View>
   );
+}
+
+/** Has no box, which would say that several can be chosen. */
+function Tick({ checked }: Pick<Props, "checked">): ReactNode {
   return (
-    <Row {...row} aria-checked={checked} selected={checked} trailing={mark} />
+    <View className="size-6">
+      {checked && <CheckIcon size={24} weight="bold" color={palette.accent} />}
+    </View>
+  );
+}
+
+export function CheckRow({ checked, ...row }: Props): ReactNode {
+  const Mark = row.role === "radio" ? Tick : Box;
+  return (
+    <Row
+      {...row}
+      aria-checked={checked}
+      selected={checked}
+      trailing={<Mark checked={checked} />}
+    />
   );
 }

@@ -12,7 +12,8 @@ import { GUTTER, palette } from "@edgeball/ui";
 import type { Pages } from "../lib/pages";
 import { useIsOnline } from "../lib/runtime/connectivity";
 import { Button } from "./Button";
-import { Unloaded, type SkeletonProps } from "./States";
+import type { SkeletonProps } from "./Skeleton";
+import { Unloaded } from "./States";
 import { Text } from "./Text";
 
 interface Props<Item> extends Pick<

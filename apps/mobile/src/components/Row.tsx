@@ -4,6 +4,7 @@ import type { Icon } from "phosphor-react-native";
 
 import { palette, type ColorName } from "@edgeball/ui";
 
+import { useIsCramped } from "../lib/room";
 import { CaretRightIcon } from "./icons";
 import { Text, type Tone } from "./Text";
 import { Touch, type TouchProps } from "./Touch";
@@ -11,13 +12,14 @@ import { Touch, type TouchProps } from "./Touch";
 export interface RowProps extends Pick<TouchProps, "role" | "aria-checked"> {
   title: string;
   subtitle?: string | null;
+  subtitleLines?: number;
   tone?: Tone;
   icon?: Icon;
   iconColor?: ColorName;
   leading?: ReactNode;
   /** Inside the pressable part. A caret, unless there are `actions`. */
   trailing?: ReactNode;
-  /** Controls of their own, beside the pressable part. */
+  /** Controls of their own, beside the pressable part, or below it where they would crowd it. */
   actions?: ReactNode;
   spoken?: string;
   selected?: boolean;
@@ -27,6 +29,7 @@ export interface RowProps extends Pick<TouchProps, "role" | "aria-checked"> {
 export function Row({
   title,
   subtitle,
+  subtitleLines = 4,
   tone,
   icon: Icon,
   iconColor = "muted",
@@ -37,15 +40,17 @@ export function Row({
   selected,
   ...touch
 }: RowProps): ReactNode {
-  const caret = !actions && <CaretRightIcon size={18} color={palette.muted} />;
+  const caret = !useIsCramped() && !actions && (
+    <CaretRightIcon size={18} color={palette.muted} />
+  );
   return (
     <View
-      className={`flex-row items-center border ${selected ? "border-accent bg-accent-tint" : "border-hairline bg-card"}`}
+      className={`flex-row flex-wrap items-center justify-end border ${selected ? "border-accent bg-accent-tint" : "border-hairline bg-card"}`}
     >
       <Touch
         {...touch}
         label={spoken ?? (subtitle ? `${title}, ${subtitle}` : title)}
-        className={`flex-1 flex-row items-center gap-3 py-2 pl-4 ${actions ? "pr-1" : "pr-4"} ${subtitle ? "min-h-15.5" : "min-h-12"}`}
+        className={`flex-1 flex-row items-center gap-3 py-2 pl-4 ${actions ? "min-w-46 pr-1" : "pr-4"} ${subtitle ? "min-h-15.5" : "min-h-12"}`}
       >
         {Icon ? <Icon size={24} color={palette[iconColor]} /> : leading}
         <View className="flex-1">
@@ -53,7 +58,7 @@ export function Row({
             {title}
           </Text>
           {subtitle ? (
-            <Text size="sm" tone="muted" numberOfLines={3}>
+            <Text size="sm" tone="muted" numberOfLines={subtitleLines}>
               {subtitle}
             </Text>
           ) : null}
@@ -61,7 +66,7 @@ export function Row({
         {trailing === undefined ? caret : trailing}
       </Touch>
       {actions && (
-        <View className="flex-row items-center gap-1 pr-2">{actions}</View>
+        <View className="flex-row items-center gap-1 py-2 pr-2">{actions}</View>
       )}
     </View>
   );

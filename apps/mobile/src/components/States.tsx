@@ -7,9 +7,11 @@ import { palette, type ColorName } from "@edgeball/ui";
 
 import { causeOf } from "../lib/action";
 import { goBack } from "../lib/navigation";
+import { useIsShort } from "../lib/room";
 import { useIsOnline } from "../lib/runtime/connectivity";
 import { Button } from "./Button";
 import { WarningCircleIcon, WifiSlashIcon } from "./icons";
+import { Skeleton, type SkeletonProps } from "./Skeleton";
 import { Text } from "./Text";
 
 interface EmptyProps {
@@ -28,11 +30,12 @@ export function Empty({
   text,
   children,
 }: EmptyProps): ReactNode {
+  const isShort = useIsShort();
   return (
-    <View className="gap-5 py-12">
-      <View className="items-center gap-2 px-5">
+    <View className={`gap-5 ${isShort ? "py-4" : "py-12"}`}>
+      <View className={`items-center gap-2 ${isShort ? "" : "px-5"}`}>
         <View className="pb-2">
-          <Icon size={56} color={palette[color]} />
+          <Icon size={isShort ? 40 : 56} color={palette[color]} />
         </View>
         <Text size="xl" medium className="text-center">
           {title}
@@ -42,35 +45,6 @@ export function Empty({
         </Text>
       </View>
       {children && <View className="gap-2.5">{children}</View>}
-    </View>
-  );
-}
-
-export interface SkeletonProps {
-  count?: number;
-  /** Of a card. Left out, the shapes are rows. */
-  height?: number;
-}
-
-export function Skeleton({ count = 5, height }: SkeletonProps): ReactNode {
-  return (
-    <View role="progressbar" aria-label="Loading" className="gap-2.5">
-      {Array.from({ length: count }, (_, index) => (
-        <View
-          key={index}
-          className="justify-between border border-hairline bg-card px-4 py-3"
-          style={{ height }}
-        >
-          <View className="flex-row items-center gap-3">
-            <View className="size-9 rounded-full bg-raised" />
-            <View className="flex-1 gap-2">
-              <View className="h-3.5 w-1/2 bg-raised" />
-              <View className="h-3 w-1/3 bg-raised" />
-            </View>
-          </View>
-          {height ? <View className="h-1/3 bg-raised" /> : null}
-        </View>
-      ))}
     </View>
   );
 }
@@ -96,7 +70,7 @@ export function Unloaded({
         icon={WifiSlashIcon}
         color="amber"
         title="You're offline"
-        text="This loads by itself once Edgeball can be reached."
+        text="This loads as soon as you're back."
       />
     );
   }

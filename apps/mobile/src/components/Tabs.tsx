@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import type { Option } from "./Choice";
 import { Text } from "./Text";
@@ -11,12 +11,17 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
+/** Four tabs just fill it. */
+const NARROWEST_SCREEN = 320;
+
 /** Underlined tabs across the whole screen. */
 export function Tabs<Value extends string>({
   options,
   value: current,
   onChange,
 }: Props<Value>): ReactNode {
+  const { width } = useWindowDimensions();
+  const isFull = options.length > 3;
   return (
     <View className="border-b border-hairline">
       <ScrollView
@@ -26,7 +31,7 @@ export function Tabs<Value extends string>({
       >
         <View
           role="tablist"
-          className={`grow flex-row px-5 ${options.length > 3 ? "justify-between gap-3" : "gap-7"}`}
+          className={`grow flex-row px-5 ${isFull ? "justify-between gap-2" : "gap-7"}`}
         >
           {options.map(({ value, label }) => (
             <Touch
@@ -34,11 +39,14 @@ export function Tabs<Value extends string>({
               role="tab"
               label={label}
               aria-selected={value === current}
-              hitSlop={{ left: 6, right: 6 }}
+              hitSlop={{ left: 8, right: 8 }}
               onPress={() => onChange(value)}
               className="min-h-12 justify-center"
             >
               <Text
+                maxFontSizeMultiplier={
+                  isFull ? Math.max(1, width / NARROWEST_SCREEN) : 2
+                }
                 medium={value === current}
                 tone={value === current ? "ink" : "muted"}
               >

@@ -34,6 +34,7 @@ export function TextBox({
       {leading}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={2}
         keyboardAppearance="dark"
         placeholderTextColor={palette.muted}
         selectionColor={palette.accent}

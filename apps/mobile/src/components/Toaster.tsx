@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { SECOND } from "@edgeball/rules/time";
-import { GUTTER, palette } from "@edgeball/ui";
+import { FLOATING, GUTTER, palette } from "@edgeball/ui";
 
+import { useIsCramped } from "../lib/room";
 import { useOverlays } from "../lib/runtime/hooks";
 import { LinkButton } from "./Button";
 import { IconButton } from "./IconButton";
@@ -18,6 +19,7 @@ export function Toaster(): ReactNode {
   const { store, dismiss } = useOverlays();
   const toast = useStore(store, (state) => state.toast);
   const { bottom } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
 
   useEffect(() => {
     if (!toast) return;
@@ -42,9 +44,10 @@ export function Toaster(): ReactNode {
     >
       <View
         role="alert"
+        style={FLOATING}
         className="flex-row items-center gap-2 border border-outline bg-raised py-1 pl-3.5"
       >
-        {toast.tone === "problem" && (
+        {toast.tone === "problem" && !isCramped && (
           <WarningCircleIcon size={20} color={palette.red} />
         )}
         <Text size="sm" className="flex-1 py-1.5">

@@ -1,10 +1,17 @@
 import { useWindowDimensions } from "react-native";
 
-/** Narrower than the smallest phone at the usual text size. */
-const CRAMPED_BELOW = 320;
+// In points at the usual text size, since larger text has the effect of a smaller screen.
+const CRAMPED_BELOW = 290;
+const SHORT_BELOW = 600;
 
-/** Whether large text leaves too little width for what usually stands side by side. */
+/** Whether there is too little width for what usually stands side by side. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < CRAMPED_BELOW;
+}
+
+/** Whether what is docked would crowd out the content. */
+export function useIsShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < SHORT_BELOW;
 }

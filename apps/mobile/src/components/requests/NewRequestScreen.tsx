@@ -5,7 +5,7 @@ import { useAgenda } from "../../lib/play/queries";
 import { blankDraft, draftLike } from "../../lib/requests/draft";
 import { useApi } from "../../lib/runtime/hooks";
 import { Body, DetailScreen } from "../Screen";
-import { Skeleton } from "../States";
+import { Skeleton } from "../Skeleton";
 import { RequestForm } from "./RequestForm";
 
 export type NewRequestParams = {
@@ -54,7 +54,7 @@ export function NewRequestScreen({
         />
       ) : (
         <Body>
-          <Skeleton />
+          <Skeleton shape="form" />
         </Body>
       )}
     </DetailScreen>

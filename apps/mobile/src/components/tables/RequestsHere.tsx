@@ -19,7 +19,8 @@ import { Note } from "../Note";
 import { RequestCard } from "../requests/RequestCard";
 import { Row } from "../Row";
 import { Section } from "../Section";
-import { Skeleton, type Loadable } from "../States";
+import { Skeleton } from "../Skeleton";
+import type { Loadable } from "../States";
 
 const AT_A_TIME = 5;
 
