@@ -78,7 +78,11 @@ test("everything from setup can be changed, and the rating stays", async ({
   await choosePhoto(page, "Add a photo", photo);
   await expect(button(page, "Remove photo")).toBeVisible();
   await page.getByLabel("Display name").fill("Ana Souza");
+  await tap(page, "Kreuzberg, Berlin, Change");
   await page.getByLabel("Neighbourhood or town").fill("potsdam");
+  await tap(page, "Save");
+  await see(page, "Choose your home area.");
+  await tap(page, "Dismiss");
   await page.getByRole("button", { name: /^Potsdam,/ }).click();
   await page.getByRole("radio", { name: /^Advanced/ }).click();
   await page.getByRole("radio", { name: /^Friends only/ }).click();

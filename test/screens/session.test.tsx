@@ -22,13 +22,14 @@ test("a refused code keeps the form, shows the reason, and can be corrected", as
   await press("Send code");
   await see("We sent a code to alex@example.com.");
 
-  await type("Code", "000000");
+  await type("Code", "000");
   await press("Sign in");
+  await screen.findByText(/six.digit/);
+  await type("Code", "000000");
   await see("That code has expired.");
   expect(screen.getByLabelText("Code")).toHaveDisplayValue("000000");
 
   await type("Code", "123 456");
-  await press("Sign in");
   await see("1216 ELO");
 });
 
@@ -93,7 +94,6 @@ test("a profile that fails to load after the code was accepted can be retried", 
   await type("E-mail", "alex@example.com");
   await press("Send code");
   await type("Code", "123456");
-  await press("Sign in");
 
   await press("Retry");
 

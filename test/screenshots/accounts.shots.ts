@@ -44,6 +44,7 @@ test("settings", async ({ world, open }) => {
   await tap(page, `${player.displayName}, Edit profile`);
   await capture(page, "edit-profile");
   await page.getByLabel("Display name").fill("A");
+  await tap(page, /Change$/);
   await page.getByLabel("Neighbourhood or town").fill("neuk");
   await see(page, "Neukölln");
   await tap(page, "Save");

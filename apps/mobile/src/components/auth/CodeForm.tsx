@@ -49,6 +49,11 @@ export function CodeForm({
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
+            onChangeText={(code) => {
+              field.handleChange(code);
+              if (codeForm.safeParse({ code }).success)
+                void form.handleSubmit();
+            }}
             onSubmitEditing={() => form.handleSubmit()}
           />
         )}

@@ -20,9 +20,9 @@ export function AccountSection(): ReactNode {
       <View className="min-h-15.5 flex-row items-center gap-3 border border-hairline px-4 py-2">
         <EnvelopeIcon size={24} color={palette.muted} />
         <View className="flex-1">
-          <Text selectable>{email}</Text>
-          <Text size="sm" tone="muted">
-            Other players never see it.
+          <Text>Signed in as</Text>
+          <Text size="sm" tone="muted" selectable>
+            {email}
           </Text>
         </View>
       </View>

@@ -35,7 +35,8 @@ function OutsideLink({
       role="link"
       icon={isMail ? EnvelopeIcon : ArrowSquareOutIcon}
       iconColor="accent"
-      title={label}
+      title={isMail ? "Send an e-mail" : "Open the website"}
+      subtitle={label}
       trailing={null}
       onPress={() =>
         Linking.openURL(url).catch(() =>
@@ -67,7 +68,7 @@ function ArticleBody({ topic }: { topic: AboutTopic }): ReactNode {
     useApi().system.about.queryOptions({ input: { topic } }),
   );
   return (
-    <Loaded query={query}>
+    <Loaded query={query} skeleton={{ shape: "text" }}>
       {({ lead, sections }) => (
         <Body>
           <Text size="lg">{lead}</Text>

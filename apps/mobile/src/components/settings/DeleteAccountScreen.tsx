@@ -58,7 +58,7 @@ export function DeleteAccountScreen(): ReactNode {
 
   return (
     <DetailScreen title="Delete account">
-      <Loaded query={guide}>
+      <Loaded query={guide} skeleton={{ shape: "text" }}>
         {({ lead, sections }) => (
           <>
             <Body>

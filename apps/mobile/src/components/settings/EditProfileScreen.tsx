@@ -28,8 +28,12 @@ export function EditProfileScreen(): ReactNode {
   const form = useProfileForm(
     profileDraftOf(me),
     (fields) => fields && save.run(fields),
-    // The name may have been scrolled out of sight.
-    () => overlays.toast({ text: "Check your display name.", tone: "problem" }),
+    // They may have been scrolled out of sight.
+    () =>
+      overlays.toast({
+        text: "Check your name and home area.",
+        tone: "problem",
+      }),
   );
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   const leave = useLeaveGuard(isEdited || photo !== undefined);

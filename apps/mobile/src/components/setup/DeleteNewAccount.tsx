@@ -19,7 +19,7 @@ export function DeleteNewAccount(): ReactNode {
     });
   return (
     <View className="grow justify-end">
-      <LinkButton label="Delete this account" onPress={ask} />
+      <LinkButton label="Delete this account" tone="muted" onPress={ask} />
     </View>
   );
 }

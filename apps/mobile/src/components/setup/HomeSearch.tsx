@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import type { Place } from "@edgeball/contract/places";
 
+import type { Home } from "../../lib/auth/profile-form";
 import { useApi } from "../../lib/runtime/hooks";
 import { useSearch } from "../../lib/search";
 import { homeArea, placeContext } from "../../lib/words/places";
@@ -48,16 +49,17 @@ function Matches({
 }
 
 interface Props {
-  value: Pick<Place, "neighbourhood" | "city"> | null;
+  value: Home | null;
   error?: string;
-  onChange(place: Place): void;
+  onChange(home: Home | null): void;
 }
 
 export function HomeSearch({ value, error, onChange }: Props): ReactNode {
   const search = useSearch();
+  const [before, setBefore] = useState<Home>();
 
-  function choose(place: Place): void {
-    onChange(place);
+  function choose(home: Home): void {
+    onChange(home);
     search.setText("");
     Keyboard.dismiss();
   }
@@ -67,16 +69,31 @@ export function HomeSearch({ value, error, onChange }: Props): ReactNode {
       label="Home area"
       hint="Your profile shows only your city. Choosing a neighbourhood puts you in its ranking, where others can see it."
     >
-      <SearchBox
-        label="Neighbourhood or town"
-        search={search}
-        autoFocus={!value}
-      />
-      {error ? <FieldError message={error} /> : null}
-      {search.q ? (
-        <Matches q={search.q} onChoose={choose} />
+      {value ? (
+        <Row
+          icon={HouseIcon}
+          iconColor="accent"
+          title={homeArea(value)}
+          subtitle="Change"
+          onPress={() => {
+            setBefore(value);
+            onChange(null);
+          }}
+        />
       ) : (
-        value && <Note icon={HouseIcon} color="accent" text={homeArea(value)} />
+        <>
+          <SearchBox label="Neighbourhood or town" search={search} autoFocus />
+          {error ? <FieldError message={error} /> : null}
+          {search.q ? <Matches q={search.q} onChoose={choose} /> : null}
+          {before && (
+            <Row
+              icon={HouseIcon}
+              title={`Keep ${homeArea(before)}`}
+              trailing={null}
+              onPress={() => choose(before)}
+            />
+          )}
+        </>
       )}
     </Section>
   );

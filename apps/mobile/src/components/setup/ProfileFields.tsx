@@ -4,7 +4,7 @@ import { profileForm } from "@edgeball/contract/me";
 import type { ContactPref, Level } from "@edgeball/rules/players";
 
 import type { ProfileFormApi } from "../../lib/auth/profile-form";
-import { fieldProps, required, textProps } from "../../lib/forms";
+import { fieldProps, textProps } from "../../lib/forms";
 import type { Option } from "../Choice";
 import { OptionList } from "../OptionList";
 import { TextField } from "../TextField";
@@ -67,7 +67,12 @@ export function NameField({
 
 export function HomeField({ form }: Props): ReactNode {
   return (
-    <form.Field name="home" validators={required("Choose your home area.")}>
+    <form.Field
+      name="home"
+      validators={{
+        onSubmit: ({ value }) => (value ? undefined : "Choose your home area."),
+      }}
+    >
       {(field) => <HomeSearch {...fieldProps(field)} />}
     </form.Field>
   );

@@ -59,8 +59,8 @@ export function SetupScreen(): ReactNode {
         </View>
         {step === 0 && (
           <>
-            <PhotoField photoUrl={photo?.uri ?? null} onChange={setPhoto} />
             <NameField form={form} onEnter={() => form.handleSubmit()} />
+            <PhotoField photoUrl={photo?.uri ?? null} onChange={setPhoto} />
             <DeleteNewAccount />
           </>
         )}

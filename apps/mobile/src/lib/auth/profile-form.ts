@@ -4,8 +4,10 @@ import { useForm } from "@tanstack/react-form";
 import type { Me, ProfileForm } from "@edgeball/contract/me";
 import type { Place } from "@edgeball/contract/places";
 
+export type Home = Pick<Place, "id" | "neighbourhood" | "city">;
+
 interface ProfileDraft extends Omit<ProfileForm, "homePlaceId"> {
-  home: Pick<Place, "id" | "neighbourhood" | "city"> | null;
+  home: Home | null;
 }
 
 export const BLANK_PROFILE: ProfileDraft = {
