@@ -21,7 +21,7 @@ export function LayerChips({
   const { unconfirmed } = layers;
   return (
     <ChipStrip>
-      <View role="radiogroup" className="flex-row gap-2">
+      <View role="radiogroup" className="flex-row gap-1">
         {KINDS.map(({ kind, label }) => (
           <Chip
             key={label}

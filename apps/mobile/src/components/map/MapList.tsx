@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { FlashList } from "@shopify/flash-list";
 
 import type { Box } from "@edgeball/rules/geo";
@@ -38,19 +38,19 @@ export function MapList({ state, box, onAdd }: Props): ReactNode {
 
   if (tables.length + unlisted === 0)
     return (
-      <View className="flex-1 overflow-hidden px-5">
+      <ScrollView className="flex-1" contentContainerClassName="px-5 pb-24">
         {isKnown ? (
           <Empty
             icon={PingPongIcon}
             title="No tables in this area"
-            text="Move the map, or add a table that you know."
+            text="Move the map, or add one you know."
           >
             <Button label="Add the first table" onPress={onAdd} />
           </Empty>
         ) : (
           <Unloaded query={{ ...state, data: undefined }} />
         )}
-      </View>
+      </ScrollView>
     );
 
   return (

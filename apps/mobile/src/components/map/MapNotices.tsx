@@ -44,7 +44,7 @@ export function MapNotices({ state }: { state: AreaState }): ReactNode {
           <Note
             icon={HouseIcon}
             color="amber"
-            text="Location is off, so the map starts at home."
+            text="Location is off. Showing home."
             action={{ label: "Settings", onPress: openSettings }}
           />
         </View>

@@ -8,9 +8,10 @@ import { palette } from "@edgeball/ui";
 
 import { openScreen } from "../../lib/navigation";
 import { useDistanceTo, useWhereabouts } from "../../lib/position";
+import { useIsShort } from "../../lib/room";
 import { useNearestTable } from "../../lib/tables/area";
 import { useRequestsAt } from "../../lib/tables/requests-at";
-import { tableLine } from "../../lib/words/places";
+import { distanceInWords, tableLine } from "../../lib/words/places";
 import { dotted } from "../../lib/words/text";
 import { CaretRightIcon, PingPongIcon } from "../icons";
 import { Row } from "../Row";
@@ -23,15 +24,27 @@ function TableCard({ table }: { table: Table }): ReactNode {
   const heading = useWhereabouts().isHome
     ? "Nearest table to home"
     : "Nearest table";
+  const km = useDistanceTo(table);
   // Without the light, the line fits beside the requests.
-  const facts = tableLine({ ...table, lit: null }, useDistanceTo(table));
+  const facts = tableLine({ ...table, lit: null }, km);
   const count = useRequestsAt(table).data?.length;
   const requests = count ? counted(count, "request") : null;
+  const open = (): void => openScreen("table", table.id);
 
+  if (useIsShort())
+    return (
+      <Row
+        icon={Icon}
+        iconColor={color}
+        title={table.name}
+        subtitle={dotted("Nearest", distanceInWords(km))}
+        onPress={open}
+      />
+    );
   return (
     <Touch
       label={`${heading}: ${table.name}, ${dotted(facts, requests)}`}
-      onPress={() => openScreen("table", table.id)}
+      onPress={open}
       className="flex-row items-center gap-3 border border-hairline bg-card px-4 py-3.5"
     >
       <Icon size={28} color={palette[color]} />
@@ -68,7 +81,7 @@ export function NearestTableCard({
       icon={PingPongIcon}
       iconColor="accent"
       title={`No ${kind ? `${kind} tables` : "tables"} near you yet`}
-      subtitle="Know one? Add it to the map."
+      subtitle="Know one? Add it."
       onPress={onAdd}
     />
   );

@@ -38,7 +38,7 @@ export function ChooseTableScreen(): ReactNode {
         <IconButton icon={PlusIcon} label="Add a table" onPress={addTable} />
       }
     >
-      <View className="px-5 pt-3">
+      <View className="px-5 pt-3 pb-2">
         <SearchBox label="Search tables by name" search={search} />
       </View>
       <PagedList

@@ -18,7 +18,7 @@ export function EditTableScreen({ id }: { id: string }): ReactNode {
     return (
       <DetailScreen title="Edit table">
         <Body>
-          <Unloaded query={query} />
+          <Unloaded query={query} skeleton={{ shape: "form" }} />
         </Body>
       </DetailScreen>
     );

@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Image } from "expo-image";
 
-import { Button, LinkButton } from "../Button";
+import { Button } from "../Button";
 import { Sheet } from "../Sheet";
+
+const LANDSCAPE = 4 / 3;
 
 interface Props {
   tableName: string;
@@ -19,6 +21,7 @@ export function PhotoSheet({
   onRemove,
   onClose,
 }: Props): ReactNode {
+  const [aspectRatio, setAspectRatio] = useState(LANDSCAPE);
   return (
     <Sheet title={tableName} onClose={onClose}>
       {(closeThen) => (
@@ -27,7 +30,12 @@ export function PhotoSheet({
             source={uri}
             accessibilityLabel={`A photo of ${tableName}`}
             contentFit="contain"
-            style={{ aspectRatio: 1 }}
+            onLoad={({ source }) =>
+              setAspectRatio(
+                Math.max(1 / LANDSCAPE, source.width / source.height),
+              )
+            }
+            style={{ aspectRatio }}
           />
           {onRemove && (
             <Button
@@ -37,7 +45,7 @@ export function PhotoSheet({
               onPress={() => closeThen(onRemove)}
             />
           )}
-          <LinkButton label="Done" onPress={closeThen} />
+          <Button variant="secondary" label="Done" onPress={closeThen} />
         </>
       )}
     </Sheet>

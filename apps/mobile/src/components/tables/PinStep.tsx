@@ -118,7 +118,7 @@ export function PinStep({
               ? { ...place, metres: ADDRESS_REACH_METRES }
               : undefined
           }
-          inset={40}
+          inset={4}
           onMove={setPin}
           onSettle={(settled) => {
             setPin(settled);
@@ -131,21 +131,19 @@ export function PinStep({
           <View role="status" aria-live="polite">
             <Verdict check={check} />
           </View>
-          <Overlay className="gap-4">
-            <Overlay className="items-end">
-              <IconButton
-                variant="secondary"
-                icon={CrosshairIcon}
-                label="Put the pin where I am"
-                onPress={moveToPlayer}
-              />
-            </Overlay>
-            <Text size="xs" tone="muted" className="text-center">
-              Drag or tap the map to put the pin on the table.
-            </Text>
+          <Overlay className="items-end">
+            <IconButton
+              variant="secondary"
+              icon={CrosshairIcon}
+              label="Put the pin where I am"
+              onPress={moveToPlayer}
+            />
           </Overlay>
         </Overlay>
       </View>
+      <Text size="xs" tone="muted" className="px-5 py-2 text-center">
+        Drag or tap the map to move the pin.
+      </Text>
       <Footer
         label="The table is here"
         needsServer

@@ -8,6 +8,7 @@ import type { TableDetail, TableFacts } from "@edgeball/contract/locations";
 import { useAction } from "../../lib/action";
 import { openReport } from "../../lib/people/actions";
 import { useDistanceTo, useWhereabouts } from "../../lib/position";
+import { useIsCramped } from "../../lib/room";
 import { useIsOnline } from "../../lib/runtime/connectivity";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { openDirections } from "../../lib/tables/directions";
@@ -22,7 +23,7 @@ import { FlagIcon, NavigationArrowIcon, PencilSimpleIcon } from "../icons";
 import { ReviewRow } from "../moderation/ReviewRow";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Loaded } from "../States";
-import { Text } from "../Text";
+import { Text, type Tone } from "../Text";
 import { EditCard, PendingCard } from "./ApprovalCards";
 import { KIND_LOOKS } from "./kind-looks";
 import { RequestsHere } from "./RequestsHere";
@@ -39,7 +40,7 @@ function Title({ table }: { table: TableFacts }): ReactNode {
   const from = useWhereabouts().isHome ? "from home" : "away";
   return (
     <View className="flex-row items-center gap-4">
-      <IconAvatar icon={Icon} color={color} size={64} />
+      {!useIsCramped() && <IconAvatar icon={Icon} color={color} size={64} />}
       <View className="flex-1 gap-1">
         <Text size="xl" medium role="heading">
           {table.name}
@@ -53,9 +54,10 @@ function Title({ table }: { table: TableFacts }): ReactNode {
 }
 
 function Facts({ table }: { table: TableFacts }): ReactNode {
-  const stat = (fact: keyof typeof FACT_LABELS): [string, string] => [
+  const stat = (fact: keyof typeof FACT_LABELS): [string, string, Tone] => [
     FACT_LABELS[fact],
     factInWords(table[fact]),
+    table[fact] === null ? "muted" : "ink",
   ];
   const notes = [stat("openingHours"), stat("accessNote")];
   return (
@@ -161,7 +163,10 @@ export function TableScreen({ id }: { id: string }): ReactNode {
 
   return (
     <DetailScreen title="Table">
-      <Loaded query={{ data: known, error, refetch }}>
+      <Loaded
+        query={{ data: known, error, refetch }}
+        skeleton={{ shape: "detail" }}
+      >
         {(table) => (
           <>
             <Body>

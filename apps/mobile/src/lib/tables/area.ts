@@ -84,13 +84,13 @@ export function useNearestTable(
   const { point } = useWhereabouts();
   const isOnline = useIsOnline();
   const kept = useKeptTables().tables;
-  const { data } = useQuery(
+  const { data, isError } = useQuery(
     useApi().locations.list.queryOptions({
       input: { ...point, kind, limit: 1 },
       placeholderData: keepPreviousData,
     }),
   );
-  if (isOnline) return data && (data.items[0] ?? null);
+  if (isOnline && !isError) return data && (data.items[0] ?? null);
   return nearestFirst(
     point,
     kept.filter((table) => isInLayers(table, { kind, unconfirmed: false })),
