@@ -46,6 +46,7 @@ test("post, live appearance, Join, chat, new time, Can't go, and the request reo
   await tap(alex, "Accept");
   await see(mara, "Alex agreed to the new time");
   await expect(text(mara, "Tomorrow 19:15 – 20:45")).toHaveCount(2);
+  await tap(mara, "Options for the game with Alex");
   await tap(mara, "Share my plan");
   await see(mara, /with Alex Kern .* at Böcklerpark, .* 19:15 – 20:45/);
 
@@ -135,6 +136,7 @@ test("players find each other, become friends through the inbox, and start a gro
   await expect(button(ana, "Remove friend")).toBeVisible();
 
   await ana.goto("/chats");
+  await tap(ana, "New chat");
   await tap(ana, "New group");
   await ana.getByLabel("Group name").fill("Sunday doubles");
   await ana.getByRole("checkbox", { name: "Jörg Müller" }).click();

@@ -174,6 +174,9 @@ test("Join warns of a clash, and a player out of range can ask anyway", async ({
   const page = await open(ana);
 
   await tap(page, `Ask anyway, ${cem.displayName}`);
+  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue(
+    /could I join you at Böcklerpark\?/,
+  );
   await see(page, "Say hello");
   expect(await cem.api.requests.get({ id: picky.id })).toMatchObject({
     status: "open",

@@ -83,7 +83,7 @@ test("in a town with no tables, a player adds one from the request form and post
 
   const theirs = await open(ben);
   await tap(theirs, /Marienhof.*Anyone\?/);
-  await tap(theirs, "Marienhof, Unconfirmed table");
+  await tap(theirs, /^Marienhof, Unconfirmed/);
   await see(theirs, "Address unchecked");
 });
 

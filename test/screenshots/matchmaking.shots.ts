@@ -1,3 +1,5 @@
+import { DAY } from "@edgeball/rules/time";
+
 import { see, sheet, tap } from "../support/browser-test";
 import { POTSDAM } from "../support/places";
 import { capture, captureUnloaded, test } from "../support/screenshot-test";
@@ -10,12 +12,11 @@ test("sign-in and setup", async ({ world, open }) => {
   await page.getByLabel("E-mail").fill("ana@example.com");
   await tap(page, "Send code");
   await page.getByLabel("Code", { exact: true }).fill("000 001");
-  await tap(page, "Sign in");
+  await see(page, "That code is wrong");
   await capture(page, "sign-in-code");
   await page
     .getByLabel("Code", { exact: true })
     .fill(world.mailbox.latestCode("ana@example.com"));
-  await tap(page, "Sign in");
 
   await page.getByLabel("Display name").fill("Ana Lima");
   await capture(page, "setup-name");
@@ -23,6 +24,7 @@ test("sign-in and setup", async ({ world, open }) => {
   await page.getByLabel("Neighbourhood or town").fill("fried");
   await capture(page, "setup-home");
   await tap(page, /^Friedrichshain/);
+  await capture(page, "setup-home-chosen");
   await tap(page, "Continue");
   await capture(page, "setup-level");
 });
@@ -99,6 +101,60 @@ test("chats and people", async ({ demo, open }) => {
   await capture(page, "report");
 });
 
+test("long names, limits and blocks", async ({ world, open }) => {
+  const [me, max, wolf] = await Promise.all(
+    [
+      "Alex Kern",
+      "Maximiliane von Hohenberg-Roth",
+      "Wolfgang Schimmelpfennig-Lange",
+    ].map((displayName) => world.player({ displayName })),
+  );
+  const { id: locationId } = await world.table({
+    name: "Sporthalle der Carl-von-Ossietzky-Schule",
+    openingHours: "Mo–Fr 16:00–22:00",
+    accessNote: "Ring at the side door, and bring indoor shoes.",
+  });
+  const { id } = await world.post(me, { locationId });
+  const { chatId } = await max.api.requests.join({ id });
+  for (const days of [1, 2, 3])
+    await world.post(me, { locationId, ...world.window(days * DAY) });
+  const wanted = await world.post(wolf, { locationId, minRating: 1300 });
+  await wolf.api.friends.add({ profileId: me.id });
+  const socket = await max.socket();
+  await socket.emitWithAck("match:propose", {
+    chatId,
+    locationId,
+    ...world.window(5 * DAY),
+  });
+
+  const page = await open(me, { path: `/chat/${chatId}` });
+  await capture(page, "chat-long-name");
+  await tap(page, /^Options for the game/);
+  await capture(page, "game-menu");
+  for (const [name, path] of [
+    ["request-joined", `request/${id}`],
+    ["request-out-of-range", `request/${wanted.id}`],
+    ["request-limit", "request/new"],
+    ["table-long-name", `table/${locationId}`],
+    ["friends-long-name", "friends"],
+    ["play-my-games", "/"],
+  ]) {
+    await page.goto(path);
+    await capture(page, name);
+  }
+  await tap(page, "Filters");
+  await capture(page, "play-filters-home");
+  await page.getByRole("checkbox", { name: "Training" }).click();
+  await page.getByRole("radio", { name: "Custom" }).click();
+  await capture(page, "play-filters-custom");
+
+  await me.api.blocks.add({ profileId: max.id });
+  await page.goto(`chat/${chatId}`);
+  await capture(page, "chat-blocked");
+  await page.goto("settings/blocked");
+  await capture(page, "blocked-long-name");
+});
+
 test("empty and unloaded states", async ({ world, open }) => {
   await world.post(
     await world.player({ displayName: "Maximiliane von Hohenberg-Roth" }),
@@ -116,6 +172,7 @@ test("empty and unloaded states", async ({ world, open }) => {
   const page = await open(await world.player({ home: POTSDAM }), {
     failingCalls: true,
   });
+  await see(page, "Nobody within");
   await capture(page, "play-empty");
   await tap(page, /^Show 1 request/);
   await capture(page, "play-long-name");

@@ -72,7 +72,7 @@ export function ChatScreen({ id }: { id: string }): ReactNode {
       title={data ? <ChatHeader chat={data} /> : "Chat"}
       action={menu}
     >
-      <Loaded query={query} skeleton={{ count: 4 }}>
+      <Loaded query={query} skeleton={{ shape: "chat", count: 3 }}>
         {(chat) => (
           <View className="flex-1 border-t border-hairline">
             {game && <PinnedGame game={game} />}
@@ -81,7 +81,7 @@ export function ChatScreen({ id }: { id: string }): ReactNode {
             )}
             <Loaded
               query={{ data: messages, error, refetch: conversation.sync }}
-              skeleton={{ count: 4 }}
+              skeleton={{ shape: "chat", count: 3 }}
             >
               {(loaded) => (
                 <MessageList

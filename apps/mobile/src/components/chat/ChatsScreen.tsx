@@ -9,13 +9,13 @@ import { inOneLine } from "../../lib/chat/lines";
 import { openScreen } from "../../lib/navigation";
 import { usePages } from "../../lib/pages";
 import { KEPT_OFFLINE } from "../../lib/runtime/cache";
-import { useApi } from "../../lib/runtime/hooks";
+import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { firstName } from "../../lib/words/players";
 import { dotted } from "../../lib/words/text";
 import { whenItWas } from "../../lib/words/time";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
-import { ChatCircleTextIcon, PlusIcon } from "../icons";
+import { ChatCircleTextIcon, PlusIcon, UserIcon, UsersIcon } from "../icons";
 import { PagedList } from "../PagedList";
 import { DetailScreen } from "../Screen";
 import { Empty } from "../States";
@@ -74,15 +74,25 @@ function ChatRow({ chat }: { chat: ChatPreview }): ReactNode {
 
 export function ChatsScreen(): ReactNode {
   const pages = usePages(useApi().chats.list, {}, KEPT_OFFLINE);
+  const { menu } = useOverlays();
+  const offerNewChat = (): void =>
+    menu("New chat", [
+      {
+        label: "Message a player",
+        icon: UserIcon,
+        onPress: () => router.push("/friends"),
+      },
+      {
+        label: "New group",
+        icon: UsersIcon,
+        onPress: () => router.push("/chat/new-group"),
+      },
+    ]);
   return (
     <DetailScreen
       title="Chats"
       action={
-        <IconButton
-          icon={PlusIcon}
-          label="New group"
-          onPress={() => router.push("/chat/new-group")}
-        />
+        <IconButton icon={PlusIcon} label="New chat" onPress={offerNewChat} />
       }
     >
       <PagedList

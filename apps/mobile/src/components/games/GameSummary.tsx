@@ -13,19 +13,26 @@ import { Text } from "../Text";
 export function GameSummary({
   game,
   tag,
+  action,
 }: {
   game: Game;
-  tag: TagProps;
+  tag?: TagProps;
+  action?: ReactNode;
 }): ReactNode {
   const km = useDistanceTo(game.location);
   return (
     <View className="gap-0.5">
-      <Text medium>{dayAndSpan(game)}</Text>
+      <View className="flex-row items-start gap-2">
+        <Text medium className="flex-1">
+          {dayAndSpan(game)}
+        </Text>
+        {tag && <Tag {...tag} />}
+      </View>
       <View className="flex-row items-center gap-2">
         <Text size="sm" tone="muted" className="flex-1">
           {dotted(game.location.name, distanceInWords(km))}
         </Text>
-        <Tag {...tag} />
+        {action}
       </View>
     </View>
   );

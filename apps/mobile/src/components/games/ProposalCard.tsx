@@ -13,7 +13,7 @@ import { useApi } from "../../lib/runtime/hooks";
 import { firstName } from "../../lib/words/players";
 import { Button } from "../Button";
 import { Card } from "../Card";
-import type { TagProps } from "../Tag";
+import { Tag, type TagProps } from "../Tag";
 import { Text } from "../Text";
 import { GameSummary } from "./GameSummary";
 
@@ -46,11 +46,14 @@ export function ProposalCard({ game }: { game: Game }): ReactNode {
 
   return (
     <Card className="gap-1">
-      <Text size="xs" tone="muted">
-        {game.proposedByMe ? "You" : firstName(game.partner)} proposed{" "}
-        {game.replacesId ? "a new time" : "a game"}
-      </Text>
-      <GameSummary game={game} tag={TAGS[state]} />
+      <View className="flex-row items-center gap-2">
+        <Text size="xs" tone="muted" className="flex-1">
+          {game.proposedByMe ? "You" : firstName(game.partner)} proposed{" "}
+          {game.replacesId ? "a new time" : "a game"}
+        </Text>
+        <Tag {...TAGS[state]} />
+      </View>
+      <GameSummary game={game} />
       {state === "proposed" && (
         <View className="flex-row gap-2.5 pt-2">
           {game.proposedByMe ? (

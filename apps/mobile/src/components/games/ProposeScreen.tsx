@@ -107,7 +107,7 @@ export function ProposeScreen({
 }): ReactNode {
   return (
     <DetailScreen title={replaces ? "New time" : "Propose a game"}>
-      <Loaded query={useChat(id)} skeleton={{ count: 3 }}>
+      <Loaded query={useChat(id)} skeleton={{ shape: "form", count: 2 }}>
         {(chat) => <ProposalForm chat={chat} replacesId={replaces} />}
       </Loaded>
     </DetailScreen>

@@ -52,7 +52,7 @@ function NameForm({ chat: { id, name } }: { chat: Chat }): ReactNode {
 export function RenameGroupScreen({ id }: { id: string }): ReactNode {
   return (
     <DetailScreen title="Rename group">
-      <Loaded query={useChat(id)} skeleton={{ count: 1 }}>
+      <Loaded query={useChat(id)} skeleton={{ shape: "form", count: 1 }}>
         {(chat) => <NameForm chat={chat} />}
       </Loaded>
     </DetailScreen>

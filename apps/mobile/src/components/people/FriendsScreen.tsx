@@ -4,14 +4,24 @@ import { keepPreviousData } from "@tanstack/react-query";
 
 import type { Friend } from "@edgeball/contract/people";
 
+import { useOpenChat } from "../../lib/chat/hooks";
+import { openRecordMatch } from "../../lib/matches/actions";
 import { usePages } from "../../lib/pages";
 import { usePeopleActions } from "../../lib/people/actions";
-import { useApi } from "../../lib/runtime/hooks";
+import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { useSearch } from "../../lib/search";
 import { dotted } from "../../lib/words/text";
 import { Button } from "../Button";
+import { MenuButton } from "../Header";
 import { IconButton } from "../IconButton";
-import { MagnifyingGlassIcon, UserMinusIcon, UsersIcon, XIcon } from "../icons";
+import {
+  ChatCircleTextIcon,
+  MagnifyingGlassIcon,
+  PingPongIcon,
+  UserMinusIcon,
+  UsersIcon,
+  XIcon,
+} from "../icons";
 import { PagedList } from "../PagedList";
 import { DetailScreen } from "../Screen";
 import { Empty } from "../States";
@@ -25,18 +35,37 @@ const HEADINGS = {
   none: "",
 };
 
-function FriendButtons({ friend }: { friend: Friend }): ReactNode {
+function FriendMenu({ friend }: { friend: Friend }): ReactNode {
+  const { menu } = useOverlays();
+  const { unfriend } = usePeopleActions();
+  const openChat = useOpenChat();
+  const open = (): void =>
+    menu(friend.displayName, [
+      {
+        label: "Message",
+        icon: ChatCircleTextIcon,
+        onPress: () => openChat.run({ profileId: friend.id }),
+      },
+      {
+        label: "Record match",
+        icon: PingPongIcon,
+        onPress: () => openRecordMatch(friend),
+      },
+      {
+        label: "Remove friend",
+        icon: UserMinusIcon,
+        destructive: true,
+        onPress: () => unfriend(friend),
+      },
+    ]);
+  return (
+    <MenuButton label={`Options for ${friend.displayName}`} onPress={open} />
+  );
+}
+
+function RequestButtons({ friend }: { friend: Friend }): ReactNode {
   const people = usePeopleActions();
   const name = friend.displayName;
-  if (friend.friendship === "friends")
-    return (
-      <IconButton
-        icon={UserMinusIcon}
-        label={`Remove ${name}`}
-        onPress={() => people.unfriend(friend)}
-      />
-    );
-
   const isAsking = friend.friendship === "received";
   return (
     <>
@@ -69,7 +98,13 @@ function Friends(): ReactNode {
       renderItem={(friend) => (
         <PlayerRow
           player={friend}
-          actions={<FriendButtons friend={friend} />}
+          actions={
+            friend.friendship === "friends" ? (
+              <FriendMenu friend={friend} />
+            ) : (
+              <RequestButtons friend={friend} />
+            )
+          }
         />
       )}
       empty={
@@ -115,7 +150,7 @@ export function FriendsScreen(): ReactNode {
   const search = useSearch();
   return (
     <DetailScreen title="Friends">
-      <View className="px-5 pt-3">
+      <View className="px-5 pt-3 pb-2">
         <SearchBox label="Find a player by name" search={search} />
       </View>
       {search.q ? <FoundPlayers q={search.q} /> : <Friends />}

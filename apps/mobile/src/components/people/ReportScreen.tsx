@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useForm, useStore } from "@tanstack/react-form";
+import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { prose } from "@edgeball/contract/fields";
 
@@ -40,9 +41,24 @@ function whatIsShared({ messageId, requestId }: ReportSubject): string {
     : "Only moderators see your report.";
 }
 
+/** Names who or what is reported, once that is known. */
+function useQuestion({ targetType, targetId: id }: ReportSubject): string {
+  const { locations, profiles } = useApi();
+  const isTable = targetType === "location";
+  const table = useQuery(
+    locations.get.queryOptions({ input: isTable ? { id } : skipToken }),
+  ).data;
+  const player = useQuery(
+    profiles.get.queryOptions({ input: isTable ? skipToken : { id } }),
+  ).data;
+  if (player) return `What happened with ${player.displayName}?`;
+  return table ? `What is wrong at ${table.name}?` : "What is wrong?";
+}
+
 export function ReportScreen(subject: ReportSubject): ReactNode {
   const { toast } = useOverlays();
   const isTable = subject.targetType === "location";
+  const question = useQuestion(subject);
   const form = useForm({
     defaultValues: { reason: "", details: "" },
     onSubmit: ({ value }): void =>
@@ -69,7 +85,7 @@ export function ReportScreen(subject: ReportSubject): ReactNode {
           {(field) => (
             <OptionList
               {...fieldProps(field)}
-              label="What is wrong?"
+              label={question}
               options={plainOptions(isTable ? TABLE_REASONS : PLAYER_REASONS)}
             />
           )}
@@ -79,6 +95,7 @@ export function ReportScreen(subject: ReportSubject): ReactNode {
             <TextField
               {...textProps(field)}
               label="Details (optional)"
+              placeholder="When, and what exactly?"
               multiline
             />
           )}

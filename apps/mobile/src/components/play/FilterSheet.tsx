@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { RADII_KM } from "@edgeball/rules/requests";
 import { counted } from "@edgeball/rules/text";
 
-import { useMe } from "../../lib/auth/me";
 import {
   DEFAULT_FILTERS,
+  narrowsTypes,
   usePlayFilters,
   type PlayFilters,
 } from "../../lib/play/filters";
@@ -13,8 +13,7 @@ import { useRadiusCounts } from "../../lib/play/queries";
 import { useWhereabouts } from "../../lib/position";
 import { Button, LinkButton } from "../Button";
 import { Choice, MultiChoice } from "../Choice";
-import { HouseIcon } from "../icons";
-import { Note } from "../Note";
+import { NavigationArrowIcon } from "../icons";
 import { BandField } from "../requests/BandField";
 import { TYPE_OPTIONS } from "../requests/RequestType";
 import { Section } from "../Section";
@@ -26,7 +25,6 @@ const SORT_OPTIONS = [
 ] as const;
 
 export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
-  const me = useMe();
   const { isHome, locate } = useWhereabouts();
   const [filters, setFilters] = usePlayFilters();
   const change = (changes: Partial<PlayFilters>): void =>
@@ -62,14 +60,16 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
               onChange={(radiusKm) => change({ radiusKm })}
             />
             {isHome && (
-              <Note
-                icon={HouseIcon}
-                text={me.neighbourhood ?? me.city}
-                action={{ label: "Use my position", onPress: locate }}
+              <Button
+                label="Use my position"
+                icon={NavigationArrowIcon}
+                variant="secondary"
+                size="card"
+                onPress={locate}
               />
             )}
           </Section>
-          <Section label="Type">
+          <Section label="Type" aside={!narrowsTypes(filters) && "showing all"}>
             <MultiChoice
               options={TYPE_OPTIONS}
               value={filters.types}

@@ -7,78 +7,36 @@ import { MAX_OPEN_REQUESTS } from "@edgeball/rules/requests";
 import { hasEnded } from "@edgeball/rules/time";
 
 import { useNow } from "../../lib/clock";
-import { useGameActions } from "../../lib/games/actions";
 import { openRecordMatch, proposeRematch } from "../../lib/matches/actions";
 import { openScreen } from "../../lib/navigation";
 import { useAgenda } from "../../lib/play/queries";
 import { useRequestActions } from "../../lib/requests/actions";
 import { useOverlays } from "../../lib/runtime/hooks";
-import { openDirections } from "../../lib/tables/directions";
 import { firstName } from "../../lib/words/players";
 import { capitalised, dotted } from "../../lib/words/text";
 import { dayAndTime } from "../../lib/words/time";
 import { Avatar, IconAvatar } from "../Avatar";
+import { useGameMenu } from "../games/game-menu";
 import { MenuButton } from "../Header";
 import { IconButton } from "../IconButton";
 import {
-  ClockIcon,
   HourglassIcon,
-  NavigationArrowIcon,
   PencilSimpleIcon,
   RepeatIcon,
   ShareNetworkIcon,
-  UserMinusIcon,
   XIcon,
 } from "../icons";
 import { Row } from "../Row";
 import { Section } from "../Section";
 
 function GameRow({ game }: { game: Game }): ReactNode {
-  const { menu } = useOverlays();
-  const actions = useGameActions();
-  const name = firstName(game.partner);
-  const openMenu = (): void =>
-    menu(`Game with ${name}`, [
-      {
-        label: "Directions",
-        icon: NavigationArrowIcon,
-        onPress: () => openDirections(game.location),
-      },
-      {
-        label: "New time",
-        icon: ClockIcon,
-        onPress: () => actions.newTime(game),
-      },
-      {
-        label: "Share my plan",
-        icon: ShareNetworkIcon,
-        onPress: () => actions.sharePlan(game),
-      },
-      game.isMyRequest && {
-        label: `Release ${name}`,
-        icon: UserMinusIcon,
-        destructive: true,
-        onPress: () => actions.release(game),
-      },
-      {
-        label: "Can't go",
-        icon: XIcon,
-        destructive: true,
-        onPress: () => actions.callOff(game),
-      },
-    ]);
-
   return (
     <Row
       leading={<Avatar player={game.partner} size={36} />}
       title={dayAndTime(game.startsAt)}
-      subtitle={dotted(`With ${name}`, game.location.name)}
-      actions={
-        <MenuButton
-          label={`Options for the game with ${name}`}
-          onPress={openMenu}
-        />
-      }
+      subtitleLines={1}
+      subtitle={dotted(`With ${firstName(game.partner)}`, game.location.name)}
+      actions={<MenuButton {...useGameMenu(game)} />}
       onPress={() => openScreen("chat", game.chatId)}
     />
   );
@@ -91,6 +49,7 @@ function FinishedGameRow({ game }: { game: Game }): ReactNode {
       leading={<Avatar player={game.partner} size={36} />}
       title="Record match"
       tone="accent"
+      subtitleLines={1}
       subtitle={dotted(`You played ${name}`, game.location.name)}
       actions={
         <IconButton
@@ -136,6 +95,7 @@ function OpenRequestRow({ request }: { request: MatchRequest }): ReactNode {
     <Row
       leading={<IconAvatar icon={HourglassIcon} color="amber" size={36} />}
       title={dayAndTime(request.startsAt)}
+      subtitleLines={1}
       subtitle={dotted("Open", request.location.name)}
       actions={
         <MenuButton label="Options for your request" onPress={openMenu} />
@@ -180,6 +140,7 @@ export function MyGames(): ReactNode {
           <Row
             leading={<IconAvatar icon={RepeatIcon} color="accent" size={36} />}
             title="Post again"
+            subtitleLines={1}
             subtitle={dotted(
               capitalised(repeatable.type),
               repeatable.location.name,

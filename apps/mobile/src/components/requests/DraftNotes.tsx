@@ -1,12 +1,15 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 
 import type { Table } from "@edgeball/contract/locations";
-import { WANTS } from "@edgeball/rules/requests";
+import { MAX_OPEN_REQUESTS, WANTS } from "@edgeball/rules/requests";
+import { hasEnded } from "@edgeball/rules/time";
 
 import { useMe } from "../../lib/auth/me";
+import { useNow } from "../../lib/clock";
 import { openScreen } from "../../lib/navigation";
+import { useAgenda } from "../../lib/play/queries";
 import { useClash } from "../../lib/requests/clash";
 import type { RequestDraft } from "../../lib/requests/draft";
 import { windowOf, type When } from "../../lib/requests/when";
@@ -57,6 +60,24 @@ export function ClashNote({
   const clash = useClash(windowOf(when), exceptId);
   return clash ? (
     <Note icon={WarningCircleIcon} color="amber" text={clash} />
+  ) : null;
+}
+
+/** Says so before the form is filled in vain. */
+export function LimitNote(): ReactNode {
+  const now = useNow();
+  const open = useAgenda().data?.openRequests ?? [];
+  const isAtLimit =
+    open.filter((request) => !hasEnded(request, now)).length >=
+    MAX_OPEN_REQUESTS;
+  // Posting the last one that is allowed must not bring it up.
+  const [wasAtLimit] = useState(isAtLimit);
+  return wasAtLimit && isAtLimit ? (
+    <Note
+      icon={WarningCircleIcon}
+      color="amber"
+      text={`All ${MAX_OPEN_REQUESTS} of your requests are still open. Cancel one under My games to post another.`}
+    />
   ) : null;
 }
 

@@ -11,7 +11,7 @@ export function EditRequestScreen({ id }: { id: string }): ReactNode {
   const query = useQuery(useApi().requests.get.queryOptions({ input: { id } }));
   return (
     <DetailScreen title="Edit request">
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={{ shape: "form" }}>
         {(request) => (
           <RequestForm draft={draftOf(request)} editing={request} />
         )}

@@ -25,16 +25,9 @@ function Terms({ request }: { request: MatchRequest }): ReactNode {
   const fits = request.eligibility !== "out_of_range";
   return (
     <>
-      <View className="flex-1">
-        <Text size="sm" tone="muted">
-          {range ? `Wants ${range}` : "Any level"}
-        </Text>
-        {!fits && (
-          <Text size="xs" tone="amber">
-            Your {rating} is outside this range
-          </Text>
-        )}
-      </View>
+      <Text size="sm" tone="muted" className="flex-1">
+        {range ? `Wants ${range}` : "Any level"}
+      </Text>
       <Button
         {...answer}
         spoken={`${answer.label}, ${request.creator.displayName}`}
@@ -42,6 +35,11 @@ function Terms({ request }: { request: MatchRequest }): ReactNode {
         size="card"
         className={fits ? "min-w-22" : "min-w-26"}
       />
+      {!fits && (
+        <Text size="xs" tone="amber" className="w-full">
+          Your {rating} is outside this range
+        </Text>
+      )}
     </>
   );
 }
@@ -98,9 +96,9 @@ export function RequestCard({
           </Text>
         ) : null}
       </Touch>
-      <View className="min-h-14.25 flex-row items-center gap-3 border-t border-hairline pt-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 border-t border-hairline pt-3">
         {isGone ? (
-          <Text size="sm" tone="muted">
+          <Text size="sm" tone="muted" className="py-3">
             No longer open
           </Text>
         ) : (

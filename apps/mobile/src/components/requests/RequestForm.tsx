@@ -24,7 +24,7 @@ import { Section } from "../Section";
 import { TableField } from "../tables/TableField";
 import { TextField } from "../TextField";
 import { BandField } from "./BandField";
-import { DraftNotes } from "./DraftNotes";
+import { DraftNotes, LimitNote } from "./DraftNotes";
 import { TYPE_OPTIONS } from "./RequestType";
 import { WhenField } from "./WhenField";
 
@@ -68,7 +68,7 @@ export function RequestForm({
         toast({
           text: editing
             ? "Your request is updated."
-            : "Posted. You are told when someone joins.",
+            : "Posted. We'll tell you when someone joins.",
         });
       },
     },
@@ -77,6 +77,7 @@ export function RequestForm({
   return (
     <>
       <Body ref={body}>
+        {!editing && <LimitNote />}
         <form.Field name="type">
           {(field) => (
             <Section label="Type">

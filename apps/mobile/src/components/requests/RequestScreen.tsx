@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useQuery } from "@tanstack/react-query";
 
 import type { RequestDetail } from "@edgeball/contract/requests";
@@ -10,51 +11,59 @@ import { useMe } from "../../lib/auth/me";
 import { useNow } from "../../lib/clock";
 import { openScreen } from "../../lib/navigation";
 import { openReport } from "../../lib/people/actions";
-import { useDistanceTo } from "../../lib/position";
+import { useAgenda } from "../../lib/play/queries";
 import { useRequestActions } from "../../lib/requests/actions";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { openDirections } from "../../lib/tables/directions";
-import { distanceInWords } from "../../lib/words/places";
 import { rangeInWords } from "../../lib/words/players";
-import { dayAndSpan, lengthInWords } from "../../lib/words/time";
+import { lengthInWords, playDay, timeSpan } from "../../lib/words/time";
 import { Button } from "../Button";
 import { Card, StatTiles } from "../Card";
 import { MenuButton } from "../Header";
 import {
+  CheckCircleIcon,
+  ClockIcon,
   FlagIcon,
   InfoIcon,
-  MapPinIcon,
   NavigationArrowIcon,
   ShareNetworkIcon,
 } from "../icons";
 import { Note } from "../Note";
-import { Row } from "../Row";
 import { Body, DetailScreen } from "../Screen";
 import { Section } from "../Section";
 import { Loaded } from "../States";
-import { TableFactTiles } from "../tables/TableFactTiles";
+import { TableRow } from "../tables/TableRow";
 import { Text } from "../Text";
 import { RequestFooter } from "./RequestFooter";
 import { RequestHead } from "./RequestHead";
 
-function stateInWords(request: RequestDetail, now: Date): string | null {
+function stateInWords(
+  request: RequestDetail,
+  now: Date,
+  joiner = "Someone",
+): string | null {
   const { eligibility, status } = request;
   if (status === "matched" && hasEnded(request, now))
     return WHY_NOT_JOINABLE.expired;
   if (eligibility === "eligible") return null;
   if (eligibility === "joined") return "You joined this request. Game on.";
   if (eligibility !== "own") return WHY_NOT_JOINABLE[eligibility];
-  if (status === "open") return "Open. You are told as soon as someone joins.";
+  if (status === "open")
+    return "Open. We'll tell you as soon as someone joins.";
   return status === "matched"
-    ? "Someone joined. Game on."
+    ? `${joiner} joined. Game on.`
     : WHY_NOT_JOINABLE[status];
 }
 
 function Details({ request }: { request: RequestDetail }): ReactNode {
   const me = useMe();
+  const now = useNow();
   const { location, creator, note } = request;
-  const km = useDistanceTo(location);
-  const state = stateInWords(request, useNow());
+  const game = useAgenda().data?.games.find(
+    ({ requestId }) => requestId === request.id,
+  );
+  const state = stateInWords(request, now, game?.partner.displayName);
+  const isOn = game && !hasEnded(request, now);
   const chance =
     creator.id !== me.id
       ? `${Math.round(100 * winChance(me.rating, creator.rating))}%`
@@ -62,12 +71,23 @@ function Details({ request }: { request: RequestDetail }): ReactNode {
 
   return (
     <Body>
-      {state ? <Note icon={InfoIcon} color="amber" text={state} /> : null}
+      {state ? (
+        <Note
+          icon={isOn ? CheckCircleIcon : InfoIcon}
+          color={isOn ? "green" : "amber"}
+          text={state}
+        />
+      ) : null}
       <Card className="gap-3">
         <RequestHead request={request} />
-        <Text size="xl" medium>
-          {dayAndSpan(request)}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-1.5">
+          <Text size="xl" medium>
+            {playDay(request.startsAt)}
+          </Text>
+          <Text size="xl" medium>
+            {timeSpan(request)}
+          </Text>
+        </View>
         {note ? <Text size="sm">{note}</Text> : null}
       </Card>
       <StatTiles
@@ -78,15 +98,17 @@ function Details({ request }: { request: RequestDetail }): ReactNode {
             : ["Length", lengthInWords(lengthOf(request))],
         ]}
       />
-      <Section label="Table" aside={distanceInWords(km)}>
-        <Row
-          icon={MapPinIcon}
-          iconColor="accent"
-          title={location.name}
-          subtitle={location.status === "pending" ? "Unconfirmed table" : null}
+      <Section label="Table">
+        <TableRow
+          table={location}
           onPress={() => openScreen("table", location.id)}
         />
-        <TableFactTiles table={location} />
+        {location.openingHours ? (
+          <Note icon={ClockIcon} text={location.openingHours} />
+        ) : null}
+        {location.accessNote ? (
+          <Note icon={InfoIcon} text={location.accessNote} />
+        ) : null}
         <Button
           label="Directions"
           icon={NavigationArrowIcon}

@@ -14,6 +14,7 @@ import { useAction, type Action } from "../action";
 import { openScreen } from "../navigation";
 import { useIsOnline } from "../runtime/connectivity";
 import { useApi, usePreference, useRuntime } from "../runtime/hooks";
+import type { Preference } from "../runtime/preferences";
 import type { Conversation, ConversationState } from "./conversation";
 import { refreshUnread } from "./unread";
 
@@ -55,15 +56,25 @@ export function useConversation(
   return [state, conversation];
 }
 
+const draftIn = (chatId: string): Preference<string> => ({
+  key: `draft.${chatId}`,
+  fallback: "",
+});
+
 export function useDraft(chatId: string): [string, (text: string) => void] {
-  const [draft, setDraft] = usePreference({
-    key: `draft.${chatId}`,
-    fallback: "",
-  });
+  const [draft, setDraft] = usePreference(draftIn(chatId));
   return [draft, (text) => setDraft(text || undefined)];
 }
 
-export const useOpenChat = (): Action<{ profileId: string }> =>
-  useAction(useApi().chats.open.call, {
-    onDone: ({ id }) => openScreen("chat", id),
+/** `opener` waits in the box, unless the player has typed there already. */
+export function useOpenChat(opener?: string): Action<{ profileId: string }> {
+  const { api, preferences } = useRuntime();
+  return useAction(api.chats.open.call, {
+    onDone({ id }) {
+      const draft = draftIn(id);
+      if (opener && !preferences.read(draft))
+        preferences.write(draft.key, opener);
+      openScreen("chat", id);
+    },
   });
+}

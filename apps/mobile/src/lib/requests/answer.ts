@@ -5,6 +5,7 @@ import { useOpenChat } from "../chat/hooks";
 import { openScreen } from "../navigation";
 import type { Command } from "../overlays";
 import { useApi } from "../runtime/hooks";
+import { dayAndTime } from "../words/time";
 import { useClashGuard } from "./clash";
 
 /** The button that answers an open request: Join, or "Ask anyway" from outside its range. */
@@ -12,7 +13,9 @@ export function useAnswer(
   request: MatchRequest,
 ): Command & { busy: boolean; needsServer: true } {
   const unlessClashing = useClashGuard(request);
-  const openChat = useOpenChat();
+  const openChat = useOpenChat(
+    `Hi! I'm outside your rating range, but could I join you at ${request.location.name}? (${dayAndTime(request.startsAt)})`,
+  );
   const join = useAction(useApi().requests.join.call, {
     refresh: ["requests", "games", "chats"],
     onDone: ({ chatId }) => openScreen("chat", chatId),
