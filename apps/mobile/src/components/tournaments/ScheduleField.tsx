@@ -64,20 +64,24 @@ export function ScheduleField({
   onChange(schedule: DraftSchedule): void;
 }): ReactNode {
   const atFault = error && scheduleProblem(value, new Date(), before)?.field;
-  // The deadline moves with the start.
-  const lead = millis(value.startsAt) - millis(value.entryDeadline);
+
+  /** The deadline moves with the start, unless that would put it in the past. */
+  function moveStart(startsAt: Date): void {
+    const lead = millis(value.startsAt) - millis(value.entryDeadline);
+    const moved = after(startsAt, -Math.max(0, lead));
+    onChange({
+      startsAt,
+      entryDeadline: moved > new Date() ? moved : startsAt,
+    });
+  }
+
   return (
     <>
       <MomentField
         label="Start"
         value={value.startsAt}
         error={atFault === "startsAt" ? error : undefined}
-        onChange={(startsAt) =>
-          onChange({
-            startsAt,
-            entryDeadline: after(startsAt, -Math.max(0, lead)),
-          })
-        }
+        onChange={moveStart}
       />
       <MomentField
         label="Entry deadline"
