@@ -1,17 +1,24 @@
 process.env.TZ = "Europe/Berlin";
 
-const SHIPPED_UNCOMPILED = [
+// These need Flow or Expo's Babel plugins, and are compiled as the app is.
+const FOR_BABEL = [
   "react-native",
   "@react-native",
   "expo",
   "@expo",
   "jest-expo",
-  "standard-navigation",
+];
+
+// These need neither, and Babel would spend half of its time on them.
+const FOR_ESBUILD = [
   "@orpc",
-  "phosphor-react-native",
-  "@shopify",
-  "supercluster",
+  "expo-router/build/(?!testing-library)",
   "kdbush",
+  "phosphor-react-native",
+  "react-native/Libraries/Renderer/implementations",
+  "react-native-(gesture-handler|reanimated|screens|svg|worklets)/(?!jestSetup)",
+  "standard-navigation",
+  "supercluster",
 ];
 
 const project = (platform) => ({
@@ -25,23 +32,24 @@ const project = (platform) => ({
     "<rootDir>/support/native-map.cjs",
   ],
   transform: {
-    "\\.[jt]sx?$": babel(platform),
-    "\\.[cm]js$": babel(platform),
+    [`/node_modules/(${FOR_ESBUILD.join("|")}).*\\.[cm]?[jt]sx?$`]: [
+      "<rootDir>/support/esbuild-transformer.cjs",
+      { platform },
+    ],
+    "\\.[cm]?[jt]sx?$": [
+      "babel-jest",
+      {
+        presets: ["babel-preset-expo"],
+        caller: { name: "metro", bundler: "metro", engine: "hermes", platform },
+        babelrc: false,
+        configFile: false,
+      },
+    ],
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!${SHIPPED_UNCOMPILED.join("|")})`,
+    `/node_modules/(?!${[...FOR_BABEL, ...FOR_ESBUILD].join("|")})`,
   ],
 });
-
-function babel(platform) {
-  return [
-    "babel-jest",
-    {
-      presets: ["babel-preset-expo"],
-      caller: { name: "metro", bundler: "metro", platform },
-    },
-  ];
-}
 
 module.exports = {
   projects: [project("ios"), project("android")],
