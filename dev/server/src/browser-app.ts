@@ -7,6 +7,12 @@ import { CommandError } from "@edgeball/server/command";
 
 export const BROWSER_ENTRY = new URL("../../browser/", import.meta.url);
 
+/** Node's arguments for Expo's CLI. Babel's syntax trees outgrow the default space for new objects. */
+export const EXPO_CLI = [
+  "--max-semi-space-size=64",
+  createRequire(BROWSER_ENTRY).resolve("expo/bin/cli"),
+];
+
 /** The browser entry needs nothing of Expo's services. */
 export const EXPO_SETTINGS = {
   EXPO_OFFLINE: "1",
@@ -28,10 +34,9 @@ export async function startBrowserApp(
   port: number,
   serverUrl: string,
 ): Promise<void> {
-  const expoCli = createRequire(BROWSER_ENTRY).resolve("expo/bin/cli");
   const expo = spawn(
     process.execPath,
-    [expoCli, "start", "--port", `${port}`],
+    [...EXPO_CLI, "start", "--port", `${port}`],
     {
       cwd: BROWSER_ENTRY,
       stdio: ["ignore", "ignore", "pipe"],

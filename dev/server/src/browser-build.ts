@@ -1,4 +1,4 @@
-import { execSync } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { fileURLToPath } from "node:url";
@@ -9,7 +9,7 @@ import type { ServerOptions } from "@edgeball/server";
 import { CommandError } from "@edgeball/server/command";
 
 import { basemapRoutes } from "./basemap";
-import { BROWSER_ENTRY, EXPO_SETTINGS } from "./browser-app";
+import { BROWSER_ENTRY, EXPO_CLI, EXPO_SETTINGS } from "./browser-app";
 import { withDevRoutes, type DevRoutes } from "./dev-routes";
 
 const SERVER_PATH = /^\/(api|open|about)\//;
@@ -33,7 +33,8 @@ export function findChromium(): string {
 /** The browser entry as static files, for tests and the benchmark. With KEEP_BUILD set, the last build serves again. */
 export function buildBrowserApp(): void {
   if (process.env.KEEP_BUILD) return;
-  execSync("npx expo export --platform web --no-minify", {
+  const command = [...EXPO_CLI, "export", "--platform", "web", "--no-minify"];
+  execFileSync(process.execPath, command, {
     cwd: BROWSER_ENTRY,
     stdio: ["ignore", "ignore", "inherit"],
     env: {
