@@ -77,7 +77,7 @@ function isSound(draw, fixture) {
   if (next && next[slot % 2 ? "b" : "a"] !== winner) return false;
   if (outcome) return winner === null || playsIn(fixture, winner);
   const waitsOnAbsentee =
-    a && b && draw.absent.some((seed) => playsIn(fixture, seed));
+    a && b && (draw.absent.includes(a) || draw.absent.includes(b));
   return winner === null && !waitsOnAbsentee && !next?.outcome;
 }
 
