@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto";
+
+import { expect } from "@playwright/test";
+
+import { test as base, see, tap, text } from "../support/browser-test";
+
+const ROWS = 1000;
+const MOST_MOUNTED = 100;
+
+/** Ana, who has one of everything. */
+const test = base.extend({
+  async scene({ world }, use) {
+    const ana = await world.player();
+    const ben = await world.player({ displayName: "Ben Roth" });
+    await world.befriend(ben, ana);
+    await ben.api.requests.join({ id: (await world.post(ana)).id });
+    const request = await world.post(ben, { note: "Bring a bat" });
+    const chat = await ana.api.chats.open({ profileId: ben.id });
+    const socket = await ben.socket();
+    await socket.emitWithAck("message:send", { chatId: chat.id, text: "Hoi" });
+    await use({ ana, request, chat });
+  },
+});
+
+const routeOf = (url) => new URL(url).pathname.replace("/api", "");
+
+test("no screen waits for one answer before it asks for the next", async ({
+  scene: { ana, request, chat },
+  open,
+}) => {
+  const table = `/locations/${request.locationId}`;
+  const screens = [
+    ["/", ["/match-requests", "/match-requests/counts"], "1 open near home"],
+    ["/map", ["/locations/map", "/locations"], "Nearest table"],
+    [`/table/${request.locationId}`, [table, "/match-requests"], "Bring a bat"],
+    [`/request/${request.id}`, [`/match-requests/${request.id}`], "Join"],
+    [
+      `/request/new?locationId=${request.locationId}`,
+      [table, "/me/agenda"],
+      "Post request",
+    ],
+    ["/chats", ["/chats"], "Hoi"],
+    [
+      `/chat/${chat.id}`,
+      [`/chats/${chat.id}`, `/chats/${chat.id}/messages`],
+      "Hoi",
+    ],
+    ["/inbox", ["/notifications"], "Ben Roth"],
+    ["/friends", ["/friends"], "Ben Roth"],
+  ];
+  const page = await open(ana, { path: "/map" });
+  await expect
+    .poll(() => page.evaluate(() => sessionStorage.getItem("edgeball.cache")))
+    .toContain(request.locationId);
+
+  let held = [];
+  await page.route(/\/api\//, (route) =>
+    held.push([routeOf(route.request().url()), route]),
+  );
+  for (const [path, calls, content] of screens) {
+    held = [];
+    await page.goto(path);
+    await expect
+      .poll(() => held.map(([call]) => call), path)
+      .toEqual(expect.arrayContaining(calls));
+
+    await expect(async () => {
+      for (const [call, route] of held.splice(0))
+        if (calls.includes(call)) await route.continue();
+      await expect(text(page, content).first()).toBeVisible({ timeout: 500 });
+    }, path).toPass({ timeout: 20_000 });
+  }
+});
+
+test("lists of 1,000 keep few rows mounted", async ({
+  scene: { ana, chat },
+  open,
+}) => {
+  const lists = [
+    ["/", "/match-requests", "note"],
+    ["/chats", "/chats", "name"],
+    [`/chat/${chat.id}`, `/chats/${chat.id}/messages`, "text", -1],
+    ["/inbox", "/notifications", "text"],
+    ["/friends", "/friends", "displayName"],
+    ["/table/choose", "/locations", "name"],
+    ["/map", "/locations/map", "name"],
+  ];
+  const page = await open(ana, { path: "/settings" });
+  const rows = page.getByText(/Row \d+/);
+
+  for (const [path, call, field, direction = 1] of lists) {
+    await page.route(
+      (url) => routeOf(url) === call && url.pathname.startsWith("/api"),
+      async (route) => {
+        const json = await (await route.fetch()).json();
+        const list = json.items ? "items" : "tables";
+        const [model] = json[list];
+        json[list] = Array.from({ length: model ? ROWS : 0 }, (_, index) => ({
+          ...model,
+          id: randomUUID(),
+          seq: ROWS - index,
+          [field]: `Row ${index}`,
+        }));
+        await route.fulfill({ json });
+      },
+    );
+    await page.goto(path);
+    if (path === "/map") await tap(page, "List");
+    await see(page, /Row \d+/);
+
+    await page.mouse.move(200, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 3000 * direction);
+      expect((await rows.allTextContents()).join()).toMatch(/Row [2-9]\d\d/);
+    }, path).toPass({ intervals: [100], timeout: 30_000 });
+
+    expect(await rows.count(), path).toBeLessThan(MOST_MOUNTED);
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+  }
+});
