@@ -114,3 +114,16 @@ test("a shared link opens the app and reveals nothing", async ({ world }) => {
     (await fetch(`${world.url}/open/request/%22%3E%3Cscript%3E`)).status,
   ).toBe(404);
 });
+
+test("a read takes its path's fields over the query's, and sends only what the contract names", async ({
+  world,
+}) => {
+  const [ana, ben] = await world.players(2);
+  const [, profile] = await call(
+    world,
+    ana,
+    `/profiles/${ben.id}/?id=${ana.id}`,
+  );
+  expect(profile.id).toBe(ben.id);
+  expect(profile).not.toHaveProperty("isBlocked");
+});

@@ -11,7 +11,8 @@ export interface TimeWindow {
   endsAt: Instant;
 }
 
-export const millis = (instant: Instant): number => new Date(instant).getTime();
+export const millis = (instant: Instant): number =>
+  typeof instant === "string" ? Date.parse(instant) : instant.getTime();
 
 export const after = (instant: Instant, duration: number): Date =>
   new Date(millis(instant) + duration);

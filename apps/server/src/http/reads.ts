@@ -33,7 +33,7 @@ function compileRead(procedure: AnyProcedure, context: Context): Read {
       ...procedure["~orpc"],
       outputSchema: z.compile(outputSchema),
     }),
-    { context: (call: Call) => ({ ...context, call }) },
+    { context: (call: Call) => ({ call, ...context }) },
   );
   return (input, call) =>
     client(coercer.coerce(shape, input), { context: call });

@@ -49,12 +49,12 @@ const passesFilters = sql`(${matchRequests.type} = any(${param("types")})
   and ${matchRequests.creatorRating} between ${param("minRating")} and ${param("maxRating")})`;
 
 const searchParams = (search: PlaySearch): Record<string, unknown> => ({
-  ...circleParams(search.circle),
   viewerId: search.viewerId,
   endsAfter: search.endsAfter,
   types: search.types?.length ? search.types : REQUEST_TYPES,
   minRating: search.minRating ?? 0,
   maxRating: search.maxRating ?? 2 ** 31 - 1,
+  ...circleParams(search.circle),
 });
 
 const playList = (sort: PlayQuery["sort"]) =>
@@ -110,11 +110,11 @@ export const selectPlayPage = (
   page: PlayPage,
 ): Promise<(ViewedRequest & { km: number })[]> =>
   playLists[page.sort](db, {
-    ...searchParams(search),
     startsBefore: page.startsBefore ? new Date(page.startsBefore) : "infinity",
     afterKey: page.after?.[0],
     afterId: page.after?.[1],
     limit: page.limit,
+    ...searchParams(search),
   });
 
 const ringCounts = prepared("play_ring_counts", (db) =>

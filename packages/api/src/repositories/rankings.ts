@@ -106,7 +106,7 @@ export const selectPlacing = (
   { scope, area }: Ladder,
   key: RankKey,
 ): Promise<{ ahead: number; total: number }> =>
-  placing[scope](db, { ...key, area }).then(only);
+  placing[scope](db, { area, ...key }).then(only);
 
 const ownEntry = prepared("own_ranking_entry", (db) =>
   db

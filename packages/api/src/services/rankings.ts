@@ -23,12 +23,13 @@ const toRankKey = ([rating, ratedMatches, reachedAt, id]: z.infer<
 
 export async function readRanking(
   { db, viewer }: PlayerContext,
-  { scope, ...paging }: RankingQuery,
+  { scope, limit, cursor }: RankingQuery,
 ): Promise<Ranking> {
   const {
     contender: me,
     areas,
-    ...home
+    neighbourhood,
+    city,
   } = await selectRankingEntry(db, viewer.id);
   const area = areas[scope];
   if (!area)
@@ -41,7 +42,7 @@ export async function readRanking(
 
   const ladder = { scope, area };
   const { items, nextCursor } = await pageByKey(
-    paging,
+    { limit, cursor },
     cursorKey,
     (after, limit) =>
       selectContenders(db, ladder, after && toRankKey(after), limit),
@@ -49,22 +50,20 @@ export async function readRanking(
   );
   // Counted afresh, since players above may have moved since the last page.
   const above =
-    paging.cursor && items[0]
-      ? (await selectPlacing(db, ladder, items[0])).ahead
-      : 0;
+    cursor && items[0] ? (await selectPlacing(db, ladder, items[0])).ahead : 0;
   const { ahead, total } = await selectPlacing(db, ladder, me);
   const isRanked = me.ratedMatches >= MATCHES_TO_BE_RANKED;
   return {
     items: items.map((player, row) => ({
-      ...player,
       position: above + row + 1,
+      ...player,
     })),
     nextCursor,
     total,
     areaName:
       scope === "country"
         ? countryName(area)
-        : { ...home, friends: null }[scope],
-    me: { ...me, position: isRanked ? ahead + 1 : null },
+        : { friends: null, neighbourhood, city }[scope],
+    me: { position: isRanked ? ahead + 1 : null, ...me },
   };
 }

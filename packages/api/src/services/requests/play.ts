@@ -36,7 +36,7 @@ const searchOf = (
   from?: string,
 ): PlaySearch => ({
   viewerId: ctx.viewer.id,
-  circle: { ...originOf(ctx, query), radiusKm },
+  circle: { radiusKm, ...originOf(ctx, query) },
   endsAfter: new Date(Math.max(ctx.now().getTime(), from ? millis(from) : 0)),
   types: query.types,
   minRating: query.minRating,
