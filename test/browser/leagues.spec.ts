@@ -101,7 +101,7 @@ test("a shared link opens the preview after sign-up, and joining opens the leagu
 
   await see(page, "1 of 50");
   await tap(page, "Join league");
-  await tap(page, "League chat");
+  await tap(page, "Group chat");
   await say(page, "When do we start?");
 
   await see(await open(ana, { path: `/chat/${chatId}` }), "When do we start?");

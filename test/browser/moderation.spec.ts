@@ -69,6 +69,8 @@ test("a reported table loses its photo, is hidden, and is restored", async ({
   await see(page, "Resolved reports");
   await tap(page, "Hide");
   await tap(sheet(page), "Hide table");
+  await see(page, /Table hidden by Mod Meyer/);
+  await tap(page, "Back");
   await see(page, "All clear");
 
   await tap(page, "Back");
@@ -95,7 +97,7 @@ test("a suspended player's open app signs out and says why", async ({
   await tap(page, /^Rocco Stahl/);
   await tap(page, "Suspend");
   await page.getByRole("radio", { name: "Not showing up for games" }).click();
-  await page.getByLabel("Details (optional)").fill("Three times this week.");
+  await page.getByLabel("Details").fill("Three times this week.");
   await tap(page, "Suspend player");
 
   await see(

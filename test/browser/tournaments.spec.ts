@@ -77,7 +77,7 @@ test("an organiser creates, recruits, postpones, removes and cancels", async ({
   await tap(page, "Decrease maximum players");
   await page.getByRole("switch", { name: /They can then see it/ }).click();
   await tap(page, "Create tournament");
-  await see(page, "Böcklerpark · Round robin · 0 of 7 players");
+  await see(page, "Private · Round robin · 0 of 7 players");
   await see(page, "Edgeball is recruiting");
 
   await world.runJobs();
@@ -146,7 +146,7 @@ test("a 13-player knockout with a no-show, a corrected score and a dispute runs 
   const onlooker = await open(await world.player(), { path });
 
   await tap(desk, /Seed4 v Seed13/);
-  await inSheets(desk, "Seed13 absent", "Award walkover");
+  await inSheets(desk, "Someone is absent", "Seed13", "Award walkover");
   await expect(button(onlooker, /Walkover. Seed4 won/)).toBeVisible();
 
   await enter(9, 8);
@@ -165,14 +165,16 @@ test("a 13-player knockout with a no-show, a corrected score and a dispute runs 
   await inSheets(desk, "Correct result");
   await typeScore(desk, "Seed5", "Seed12");
   await tap(desk, "Save result");
-  await tap(five, "Back");
+  await tap(five, "Go to the tournament");
 
   await tap(five, "Enter result against Seed4");
   await typeScore(five, "You", "Seed4");
   await tap(five, "Send for confirmation");
+  await see(five, "Waiting for Seed4 to confirm the result.");
   await tap(desk, "Review 1 result");
   await inSheets(desk, "Accept result");
   await expect(button(five, /^Semi-final: To be decided v You/)).toBeVisible();
+  await see(five, "Waiting for your next opponent.");
 
   for (const [winner, loser] of [
     [6, 11],
@@ -184,8 +186,8 @@ test("a 13-player knockout with a no-show, a corrected score and a dispute runs 
     [2, 3],
   ])
     await enter(winner, loser);
-  await tap(desk, /^Final: Seed5 v Seed2/);
-  await inSheets(desk, "Enter result");
+  await expect(button(desk, /^Final: Seed5 v Seed2/)).toBeVisible();
+  await tap(desk, "Enter a result");
   await typeScore(desk, "Seed5", "Seed2");
   await tap(desk, "Save result");
 

@@ -65,6 +65,16 @@ test("the QR code and Share carry the link, and Copy the code", async () => {
   expect(screen.queryByLabelText("Renew the code")).toBeNull();
 });
 
+test("in a league of two, recording starts at the score", async () => {
+  const data = someData();
+  const league = aLeague([lena, data.me]);
+  render(data, [league], `/league/${league.id}`);
+
+  await press("Record league match");
+
+  await screen.findByLabelText("Game 1, Lena");
+});
+
 test("a wrong code is explained beside the field, and the right one joins", async () => {
   render(someData(), [aLeague([lena])], "/events");
   await press("Enter code");
@@ -129,6 +139,11 @@ test("a new league with no name says so beside the field and above the button", 
   await waitFor(() =>
     expect(screen.getAllByText(/name has 2 to 40/)).toHaveLength(2),
   );
+
+  await type("League name", "Sunday Spinners");
+  await press("Create league");
+  await see("Waiting for players");
+  expect(screen.queryByText(/name has/)).toBeNull();
 });
 
 test("a new league that cannot be sent keeps its form, and Retry creates it", async () => {

@@ -51,6 +51,53 @@ test("a player enters a result from the bracket, and it shows as waiting", async
       "Semi-final: Lena Roth v You, 0–2. Awaiting confirmation",
     ),
   ).toBeVisible();
+  await see("Waiting for Lena to confirm the result.");
+});
+
+test("the viewer's column comes first, also as a fixture's second player", async () => {
+  const data = someData();
+  show(data, started(aTournament(olga, [...three, data.me])));
+
+  await press("Enter result against Lena");
+
+  const [first] = await screen.findAllByLabelText(/^Game 1, /);
+  expect(first).toHaveAccessibleName("Game 1, You");
+});
+
+test("an organiser picks the match to score, and namesakes are told apart", async () => {
+  const data = someData();
+  show(data, started(aTournament(data.me, [...three, aPlayer("Lena Ott")])));
+
+  await press("Enter a result");
+  await press("Lena Roth v Lena Ott");
+
+  await screen.findByLabelText("Game 1, Lena Roth");
+  await screen.findByLabelText("Game 1, Lena Ott");
+});
+
+test("a player who has lost reads where they went out", async () => {
+  const data = someData();
+  const tournament = started(aTournament(olga, [...three, data.me]));
+  Object.assign(tournament.fixtures[0], { outcome: "walkover", winner: 1 });
+  show(data, tournament);
+
+  await see("You went out in the semi-final.");
+});
+
+test("an organiser with too few entrants at the deadline, and no table, is offered both ways out", async () => {
+  const data = someData();
+  show(
+    data,
+    aTournament(data.me, three, {
+      entryDeadline: new Date(0).toISOString(),
+      location: { ...aTable("Yard"), status: "hidden" },
+    }),
+  );
+
+  await see("This table was taken off the map.");
+  await screen.findByRole("button", { name: "Move" });
+  await press("Reopen entries");
+  await see("Save new time");
 });
 
 test("an onlooker's table follows the results", async () => {

@@ -32,6 +32,11 @@ test("moderating players", async ({ demo, open }) => {
     [/^Bat Bargains/, "player-suspended"],
   );
   await visit(page, ["Action log", "log"]);
+
+  await page.goto(`/player/${(await demo("Tomek Lis")).id}`);
+  await see(page, "Review as moderator");
+  await capture(page, "moderation-row-player");
+  await visit(page, ["Review as moderator", "player-unreported"]);
 });
 
 test("moderating tables", async ({ demo, open }) => {
@@ -67,6 +72,10 @@ test("moderating tables", async ({ demo, open }) => {
     .getByLabel("Hide the edit to Lausitzer Platz")
     .scrollIntoViewIfNeeded();
   await capture(page, "moderation-edit-pin");
+
+  await page.goto(`/table/${stableId("Sporthalle Urbanstraße")}`);
+  await page.getByLabel("Review as moderator").scrollIntoViewIfNeeded();
+  await capture(page, "moderation-row-table");
 });
 
 test("a queue with nothing to show", async ({ world, open }) => {

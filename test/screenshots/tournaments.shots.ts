@@ -3,7 +3,7 @@ import { PLAYER_NAMES } from "@edgeball/dev-server/demo/players";
 import { openTab, see, sheet, tap } from "../support/browser-test";
 import { games } from "../support/results";
 import { capture, captureUnloaded, test } from "../support/screenshot-test";
-import { underWay } from "../support/tournaments";
+import { announce, underWay } from "../support/tournaments";
 
 async function pathTo(world, name) {
   const [{ id }] = await world.sql(
@@ -60,6 +60,59 @@ test("a new tournament", async ({ world, open }) => {
   await tap(page, "Create tournament");
   await page.getByRole("textbox").scrollIntoViewIfNeeded();
   await capture(page, "tournament-new");
+});
+
+test("a round robin with long names, whose leader is removed", async ({
+  world,
+  open,
+}) => {
+  const { id, organiser, seed, enter } = await underWay(world, 4, {
+    name: "Betriebssportgemeinschaft Tempelhof Open",
+    format: "round_robin",
+    bestOf: 5,
+    names: [
+      "Lena Roth",
+      "Maximiliane von Hohenberg-Roth",
+      "Alex Kern",
+      "Lena Ott",
+    ],
+  });
+  const five = { games: games("9-11 12-10 26-28 11-4 12-10") };
+  await enter(1, 3, five);
+  await enter(1, 2, five);
+  await organiser.api.tournaments.remove({ id, profileId: seed(1).id });
+  await enter(2, 3, { ...five, by: seed(2) });
+
+  const page = await open(seed(3), { path: `/tournament/${id}` });
+  await see(page, "Removed");
+  await capture(page, "tournament-removed");
+  await openTab(page, "Entrants");
+  await capture(page, "tournament-entrants");
+  await openTab(page, "Rounds");
+  await page.getByRole("radio", { name: "Your matches" }).click();
+  await capture(page, "tournament-own-matches");
+  await tap(page, /^Round 1: Maximiliane/);
+  await capture(page, "tournament-own-fixture");
+});
+
+test("an organiser with no entrants, and then no table", async ({
+  world,
+  open,
+}) => {
+  const organiser = await world.player();
+  const { id } = await announce(world, organiser, {
+    visibility: "private",
+    minRating: 1100,
+    maxRating: 1400,
+  });
+  const page = await open(organiser, { path: `/tournament/${id}` });
+  await see(page, "No entrants");
+  await capture(page, "tournament-empty");
+  await world.sql("update tournaments set entry_deadline = now()");
+  await world.sql("update locations set status = 'hidden'");
+  await page.reload();
+  await see(page, "Reopen entries");
+  await capture(page, "tournament-stuck");
 });
 
 test("a bracket of 64", async ({ world, open }) => {

@@ -84,19 +84,16 @@ export const afterVoid = (draw: Draw, fixture: Fixture): Fixture => ({
   matchId: null,
 });
 
+/** Both players are known, and it has no result yet. */
+export const isPlayable = ({ a, b, outcome, matchId }: Fixture): boolean =>
+  a !== null && b !== null && !outcome && !matchId;
+
 /** The first fixture that this player can go and play. */
 export const nextToPlay = <Item extends Fixture>(
   fixtures: Item[],
   seed: Seed | null,
 ): Item | undefined =>
-  fixtures.find(
-    (fixture) =>
-      playsIn(fixture, seed) &&
-      fixture.a &&
-      fixture.b &&
-      !fixture.outcome &&
-      !fixture.matchId,
-  );
+  fixtures.find((fixture) => playsIn(fixture, seed) && isPlayable(fixture));
 
 /** Those with a claim to the title, best first. */
 function contenders({ format, fixtures }: Draw, absent: Seed[]): Seed[] {

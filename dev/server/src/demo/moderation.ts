@@ -70,7 +70,7 @@ async function addOpenReports(ctx: Context): Promise<void> {
 
 async function addEarlierDecisions(ctx: Context): Promise<void> {
   const name = "Schulhof Reichenberger Straße";
-  const lastWeek = await actAs(ctx, MODERATOR, 6 * DAY);
+  const lastWeek = await actAs(ctx, MODERATOR, 6.4 * DAY);
   const schoolyard = await insertLocation(ctx.db, {
     name,
     searchName: toSearchKey(name),
@@ -88,7 +88,7 @@ async function addEarlierDecisions(ctx: Context): Promise<void> {
     name: "Cheap bats at bats.example",
   });
   for (const edit of edits)
-    await hideEdit(await actAs(ctx, MODERATOR, 4 * DAY), edit.id);
+    await hideEdit(await actAs(ctx, MODERATOR, 4.6 * DAY), edit.id);
 
   await reportMessage(
     ctx,
@@ -96,7 +96,7 @@ async function addEarlierDecisions(ctx: Context): Promise<void> {
     [spammer, "Pro bats for 9 euros, today only. Pay first at bats.example"],
     ["Mateo Ruiz", "Spam or scam"],
   );
-  await suspendPlayer(await actAs(ctx, MODERATOR, 3 * DAY), {
+  await suspendPlayer(await actAs(ctx, MODERATOR, 3.7 * DAY), {
     id: await idOf(ctx, spammer),
     reason: "Spam or scams.",
   });

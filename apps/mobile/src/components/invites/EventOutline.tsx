@@ -7,14 +7,18 @@ import { POINTS_FOR_A_WIN } from "@edgeball/rules/leagues";
 import { dayAndTime } from "../../lib/words/time";
 import { IconAvatar } from "../Avatar";
 import { Card, StatTiles } from "../Card";
-import { RankingIcon, TrophyIcon, WarningCircleIcon } from "../icons";
+import { EVENT_ICONS } from "../events/event-looks";
+import { WarningCircleIcon } from "../icons";
 import { Note } from "../Note";
 import { PlayerRow } from "../people/PlayerRow";
 import { Body } from "../Screen";
 import { Section } from "../Section";
 import { Text } from "../Text";
 
-export const EVENT_ICONS = { league: RankingIcon, tournament: TrophyIcon };
+export { EVENT_ICONS };
+
+/** At the size of a title, it would break on a small phone. */
+const LONG_WORD = /\S{13}/;
 
 /** What a player sees of a league or a tournament before joining it. */
 export function EventOutline({
@@ -33,7 +37,13 @@ export function EventOutline({
           <Text size="sm" tone="muted" className="text-center">
             {caption}
           </Text>
-          <Text size="title" medium role="heading" className="text-center">
+          <Text
+            size={LONG_WORD.test(event.name) ? "lg" : "title"}
+            maxFontSizeMultiplier={1.15}
+            medium
+            role="heading"
+            className="text-center"
+          >
             {event.name}
           </Text>
         </View>

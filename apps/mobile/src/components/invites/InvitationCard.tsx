@@ -10,9 +10,9 @@ import { capitalised, dotted } from "../../lib/words/text";
 import { dayAndTime } from "../../lib/words/time";
 import { IconAvatar } from "../Avatar";
 import { Button } from "../Button";
+import { EVENT_ICONS } from "../events/event-looks";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
-import { EVENT_ICONS } from "./EventOutline";
 
 export function InvitationCard({
   invitation,

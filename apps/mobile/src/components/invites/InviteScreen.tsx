@@ -1,19 +1,16 @@
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
 import { useQuery } from "@tanstack/react-query";
 
-import type { EventRef, GuestList } from "@edgeball/contract/invites";
-import { counted } from "@edgeball/rules/text";
+import type { EventRef } from "@edgeball/contract/invites";
 
 import { useAction } from "../../lib/action";
+import { useFriends } from "../../lib/people/friends";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { IconButton } from "../IconButton";
 import { ArrowClockwiseIcon } from "../icons";
-import { FriendChecklist } from "../people/FriendChecklist";
-import { DetailScreen, Footer } from "../Screen";
-import { Section } from "../Section";
+import { DetailScreen } from "../Screen";
 import { Loaded } from "../States";
-import { CodeCard } from "./CodeCard";
+import { CodeAndFriends } from "./CodeAndFriends";
 
 function RenewButton({ event }: { event: EventRef }): ReactNode {
   const { confirm, toast } = useOverlays();
@@ -38,69 +35,27 @@ function RenewButton({ event }: { event: EventRef }): ReactNode {
   );
 }
 
-function CodeAndFriends({
-  event,
-  guestList: { name, code, joinedIds, invitedIds },
-}: {
-  event: EventRef;
-  guestList: GuestList;
-}): ReactNode {
-  const { toast } = useOverlays();
-  const [ticked, setTicked] = useState<string[]>([]);
-  const exceptIds = [...joinedIds, ...invitedIds];
-  const profileIds = ticked.filter((id) => !exceptIds.includes(id));
-  const send = useAction(useApi().invites.send.call, {
-    refresh: ["invites"],
-    onDone(_, sent) {
-      setTicked([]);
-      toast({ text: `${counted(sent.profileIds.length, "invitation")} sent.` });
-    },
-  });
-
-  return (
-    <>
-      <FriendChecklist
-        value={profileIds}
-        exceptIds={exceptIds}
-        onChange={setTicked}
-        header={
-          <View className="gap-5 pb-2">
-            <CodeCard name={name} code={code} />
-            <Section
-              label="Invite friends"
-              aside={
-                invitedIds.length > 0 && `${invitedIds.length} yet to answer`
-              }
-            />
-          </View>
-        }
-      />
-      {profileIds.length > 0 && (
-        <Footer
-          label={`Invite ${counted(profileIds.length, "friend")}`}
-          needsServer
-          busy={send.isBusy}
-          onPress={() => send.run({ ...event, profileIds })}
-        />
-      )}
-    </>
-  );
-}
-
-/** A league's or a tournament's code, and the friends who can still be invited. */
+/** A league's or a tournament's code, and the viewer's friends to invite. */
 export function InviteScreen({ kind, id }: EventRef): ReactNode {
   const event = { kind, id };
   const query = useQuery(
     // Read afresh, since a decline is silent.
     useApi().invites.guestList.queryOptions({ input: event, staleTime: 0 }),
   );
+  const friends = useFriends();
   return (
     <DetailScreen
       title="Invite players"
       action={query.data?.mayRenew && <RenewButton event={event} />}
     >
       <Loaded query={query} skeleton={{ count: 1, height: 380 }}>
-        {(guestList) => <CodeAndFriends event={event} guestList={guestList} />}
+        {(guestList) => (
+          <CodeAndFriends
+            event={event}
+            guestList={guestList}
+            friends={friends}
+          />
+        )}
       </Loaded>
     </DetailScreen>
   );

@@ -61,7 +61,7 @@ function Preview({ code }: { code: string }): ReactNode {
   );
   return (
     <DetailScreen title="Invitation">
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={{ shape: "detail" }}>
         {(event) => (
           <>
             <EventOutline

@@ -47,7 +47,7 @@ function EditForm({
 export function EditLeagueScreen({ id }: { id: string }): ReactNode {
   return (
     <DetailScreen title="Edit league">
-      <Loaded query={useLeague(id)} skeleton={{ count: 2 }}>
+      <Loaded query={useLeague(id)} skeleton={{ shape: "form", count: 2 }}>
         {(league) => <EditForm league={league} />}
       </Loaded>
     </DetailScreen>

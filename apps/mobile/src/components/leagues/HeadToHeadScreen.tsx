@@ -7,7 +7,7 @@ import { rivalriesOf } from "@edgeball/rules/leagues";
 
 import { useMe } from "../../lib/auth/me";
 import { useLeague } from "../../lib/leagues/queries";
-import { nameOrYou } from "../../lib/leagues/words";
+import { nameOrYou } from "../../lib/matches/names";
 import { Chip, ChipStrip } from "../Chip";
 import { Body, DetailScreen } from "../Screen";
 import { Section } from "../Section";

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { router } from "expo-router";
 
 import type { Player } from "@edgeball/contract/profiles";
 import { MAX_LEAGUE_MEMBERS } from "@edgeball/rules/leagues";
 
 import { useAction } from "../../lib/action";
 import { useMe } from "../../lib/auth/me";
+import { openInvite } from "../../lib/invites/invitations";
 import { useLeague } from "../../lib/leagues/queries";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { IconButton } from "../IconButton";
@@ -78,7 +78,7 @@ export function LeagueMembersScreen({ id }: { id: string }): ReactNode {
             </Body>
             <Footer
               label="Invite players"
-              onPress={() => router.push(`/league/${id}/invite`)}
+              onPress={() => openInvite("league", id)}
             />
           </>
         )}

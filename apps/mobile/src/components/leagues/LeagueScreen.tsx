@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { router } from "expo-router";
 
 import { Refusal } from "@edgeball/contract/errors";
 import type { League } from "@edgeball/contract/leagues";
 import { MIN_LEAGUE_MEMBERS } from "@edgeball/rules/leagues";
 
-import { useInvitations } from "../../lib/invites/invitations";
+import { openInvite, useInvitations } from "../../lib/invites/invitations";
 import { useLeague } from "../../lib/leagues/queries";
-import { openScreen } from "../../lib/navigation";
-import { Button } from "../Button";
-import { ChatCircleTextIcon, HourglassIcon, QrCodeIcon } from "../icons";
+import { inviteAndChat } from "../events/event-looks";
+import { EventButtons } from "../events/EventButtons";
+import { HourglassIcon } from "../icons";
 import { InvitationScreen } from "../invites/InvitationScreen";
 import { Note } from "../Note";
 import { Body, DetailScreen, Footer } from "../Screen";
@@ -42,9 +41,8 @@ function Waiting({ league }: { league: League }): ReactNode {
 }
 
 function LeagueBody({ league }: { league: League }): ReactNode {
-  const { id, description, chatId, members } = league;
+  const { id, description, members } = league;
   const isWaiting = members.length < MIN_LEAGUE_MEMBERS;
-  const invite = (): void => router.push(`/league/${id}/invite`);
   return (
     <>
       <Body>
@@ -53,28 +51,14 @@ function LeagueBody({ league }: { league: League }): ReactNode {
             {description}
           </Text>
         ) : null}
-        <View className="flex-row gap-2.5">
-          <Button
-            label="Invite"
-            icon={QrCodeIcon}
-            variant="secondary"
-            size="card"
-            className="flex-1"
-            onPress={invite}
-          />
-          <Button
-            label="League chat"
-            icon={ChatCircleTextIcon}
-            variant="secondary"
-            size="card"
-            className="flex-1"
-            onPress={() => openScreen("chat", chatId)}
-          />
-        </View>
+        <EventButtons commands={inviteAndChat("league", league)} />
         {isWaiting ? <Waiting league={league} /> : <Season league={league} />}
       </Body>
       {isWaiting ? (
-        <Footer label="Invite players" onPress={invite} />
+        <Footer
+          label="Invite players"
+          onPress={() => openInvite("league", id)}
+        />
       ) : (
         <Footer
           label="Record league match"

@@ -4,6 +4,7 @@ import { useForm, useStore } from "@tanstack/react-form";
 import { router } from "expo-router";
 
 import { leagueForm, type LeagueForm } from "@edgeball/contract/leagues";
+import { counted } from "@edgeball/rules/text";
 
 import { useAction } from "../../lib/action";
 import { useLeaveGuard } from "../../lib/leave-guard";
@@ -34,7 +35,15 @@ export function NewLeagueScreen(): ReactNode {
   const create = useAction(useApi().leagues.create.call, {
     refresh: ["leagues"],
     retry: form.handleSubmit,
-    onDone: ({ id }) => leave(() => router.replace(`/league/${id}`)),
+    onDone({ id }) {
+      leave(() => router.replace(`/league/${id}`));
+      toast({
+        text:
+          inviteeIds.length > 0
+            ? `${counted(inviteeIds.length, "invitation")} sent.`
+            : "Created. Now invite the others.",
+      });
+    },
   });
 
   return (

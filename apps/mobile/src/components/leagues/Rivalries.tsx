@@ -5,7 +5,7 @@ import type { LeagueLine } from "@edgeball/contract/leagues";
 import type { Rivalry } from "@edgeball/rules/leagues";
 
 import { useMe } from "../../lib/auth/me";
-import { nameOrYou } from "../../lib/leagues/words";
+import { nameOrYou } from "../../lib/matches/names";
 import { openScreen } from "../../lib/navigation";
 import { PingPongIcon } from "../icons";
 import { Note } from "../Note";

@@ -11,15 +11,16 @@ import {
 import { counted } from "@edgeball/rules/text";
 
 import { useMe } from "../../lib/auth/me";
+import { useStandingsLayout } from "../../lib/events/standings";
 import { recordInWords } from "../../lib/leagues/words";
 import { LinkButton } from "../Button";
 import { StatTiles } from "../Card";
+import { StandingsHeading, StandingsLine } from "../events/Standings";
 import { PingPongIcon } from "../icons";
 import { MatchRow } from "../matches/MatchRow";
 import { Note } from "../Note";
 import { Section } from "../Section";
 import { Rivalries } from "./Rivalries";
-import { Standings } from "./Standings";
 
 const SHOWN_RIVALRIES = 5;
 
@@ -35,6 +36,7 @@ export function Season({ league }: { league: League }): ReactNode {
   const { id, members, standings, longestWinStreak, mostMatches, recent } =
     league;
   const me = useMe();
+  const layout = useStandingsLayout(standings);
   const inWords = (record: LeagueRecord | null): string | null =>
     record && recordInWords(record, standings, me.id);
 
@@ -52,7 +54,16 @@ export function Season({ league }: { league: League }): ReactNode {
             : undefined
         }
       >
-        <Standings lines={standings} />
+        <View>
+          <StandingsHeading layout={layout} />
+          {standings.map((line) => (
+            <StandingsLine
+              key={line.id}
+              layout={layout}
+              line={line.isMember ? line : { ...line, departure: "Has left" }}
+            />
+          ))}
+        </View>
       </Section>
       {mostMatches ? (
         <>

@@ -3,17 +3,14 @@ import { useRef, type ReactNode } from "react";
 import type { Match } from "@edgeball/contract/matches";
 
 import { useAction } from "../../lib/action";
-import { useMe } from "../../lib/auth/me";
 import { MATCH_RESOURCES } from "../../lib/matches/actions";
 import { useMatch } from "../../lib/matches/queries";
-import { shortName } from "../../lib/matches/words";
 import { useApi } from "../../lib/runtime/hooks";
 import { DetailScreen } from "../Screen";
 import { Loaded } from "../States";
 import { ScoreForm, type ScoreFormHandle } from "./ScoreForm";
 
 function Correction({ match }: { match: Match }): ReactNode {
-  const me = useMe();
   const form = useRef<ScoreFormHandle>(null);
   const save = useAction(useApi().matches.correct.call, {
     refresh: MATCH_RESOURCES,
@@ -27,10 +24,7 @@ function Correction({ match }: { match: Match }): ReactNode {
   return (
     <ScoreForm
       ref={form}
-      names={{
-        a: shortName(match.playerA, me.id),
-        b: shortName(match.playerB, me.id),
-      }}
+      players={{ a: match.playerA, b: match.playerB }}
       bestOf={match.context === "tournament" ? match.bestOf : undefined}
       initial={match}
       note={`The 72 hours to confirm or dispute start again.${stakes}`}
@@ -44,7 +38,7 @@ function Correction({ match }: { match: Match }): ReactNode {
 export function CorrectMatchScreen({ id }: { id: string }): ReactNode {
   return (
     <DetailScreen title="Correct result">
-      <Loaded query={useMatch(id)}>
+      <Loaded query={useMatch(id)} skeleton={{ shape: "form", count: 3 }}>
         {(match) => <Correction match={match} />}
       </Loaded>
     </DetailScreen>

@@ -5,7 +5,7 @@ import type { MatchSummary } from "@edgeball/contract/matches";
 import { gamesWon } from "@edgeball/rules/scores";
 
 import { useMe } from "../../lib/auth/me";
-import { bothSides, shortName } from "../../lib/matches/words";
+import { actorName, bothSides } from "../../lib/matches/words";
 import { Text } from "../Text";
 
 /** A line for each player, as on a score card: the points of each game, then the games won. */
@@ -16,7 +16,7 @@ export function GameTable({ match }: { match: MatchSummary }): ReactNode {
       {bothSides(match, me.id).map(({ player, games, won }) => (
         <View key={player.id} className="flex-row items-center">
           <Text medium={won} numberOfLines={1} className="flex-1">
-            {shortName(player, me.id)}
+            {actorName(match, player.id, me.id)}
           </Text>
           {games.map(({ a, b }, index) => (
             <Text
@@ -32,7 +32,7 @@ export function GameTable({ match }: { match: MatchSummary }): ReactNode {
           <Text
             size="lg"
             medium
-            tone={won ? "accent" : "muted"}
+            tone={won && match.status !== "void" ? "accent" : "muted"}
             className="min-w-8 text-right"
           >
             {gamesWon(games).a}

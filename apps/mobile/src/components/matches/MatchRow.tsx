@@ -6,9 +6,10 @@ import { signed } from "@edgeball/rules/rating";
 import { gamesText, gamesWon, scoreText } from "@edgeball/rules/scores";
 
 import { useMe } from "../../lib/auth/me";
-import { actorName, outcomeFor } from "../../lib/matches/words";
+import { sideNames } from "../../lib/matches/names";
+import { briefDate, outcomeFor } from "../../lib/matches/words";
 import { openScreen } from "../../lib/navigation";
-import { firstName } from "../../lib/words/players";
+import { useIsCramped } from "../../lib/room";
 import { Avatar } from "../Avatar";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
@@ -23,14 +24,16 @@ interface Props {
 
 export function MatchRow({ match, seenBy }: Props): ReactNode {
   const me = useMe();
+  const isCramped = useIsCramped();
   const { player, opponent, won, games, ratingDelta } = outcomeFor(
     match,
     seenBy ?? match.winnerId,
   );
   const score = scoreText(gamesWon(games));
+  const names = sideNames(player, opponent, me.id);
   const title = seenBy
     ? opponent.displayName
-    : `${actorName(match, match.winnerId, me.id)} beat ${opponent.id === me.id ? "you" : firstName(opponent)}`;
+    : `${names.a} beat ${opponent.id === me.id ? "you" : names.b}`;
   const headline = seenBy ? `${won ? "Won" : "Lost"} against ${title}` : title;
   const effect =
     ratingDelta === null ? "not confirmed" : `rating ${signed(ratingDelta)}`;
@@ -38,7 +41,12 @@ export function MatchRow({ match, seenBy }: Props): ReactNode {
   function renderEnd(): ReactNode {
     if (ratingDelta === null) return <StatusTag match={match} short />;
     return seenBy ? (
-      <RatingDelta medium change={ratingDelta} />
+      <View className="items-end">
+        <RatingDelta medium change={ratingDelta} />
+        <Text size="xs" tone="muted">
+          {briefDate(match.playedAt)}
+        </Text>
+      </View>
     ) : (
       <Text medium>{score}</Text>
     );
@@ -55,7 +63,7 @@ export function MatchRow({ match, seenBy }: Props): ReactNode {
           {won ? "W" : "L"}
         </Text>
       ) : null}
-      <Avatar player={seenBy ? opponent : player} size={36} />
+      {!isCramped && <Avatar player={seenBy ? opponent : player} size={36} />}
       <View className="flex-1">
         <Text numberOfLines={1}>{title}</Text>
         <Text size="xs" tone="muted">

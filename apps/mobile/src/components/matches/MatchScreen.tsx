@@ -1,45 +1,25 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useQuery } from "@tanstack/react-query";
 
 import type { Match } from "@edgeball/contract/matches";
-import {
-  answerDeadline,
-  isUnconfirmed,
-  playersOf,
-  TIME_TO_ANSWER,
-} from "@edgeball/rules/matches";
-import { ratingChange } from "@edgeball/rules/rating";
 
 import { useMe } from "../../lib/auth/me";
-import { useNow } from "../../lib/clock";
-import { useMatchActions, useRematch } from "../../lib/matches/actions";
+import { useMatchActions } from "../../lib/matches/actions";
 import { useMatch } from "../../lib/matches/queries";
-import {
-  actorName,
-  outcomeFor,
-  statusInWords,
-  timeLeft,
-} from "../../lib/matches/words";
+import { actorName, statusInWords } from "../../lib/matches/words";
 import { openScreen } from "../../lib/navigation";
-import { useApi } from "../../lib/runtime/hooks";
 import { capitalised } from "../../lib/words/text";
 import { clockTime, dayName } from "../../lib/words/time";
 import { Button } from "../Button";
-import { Card, StatTiles } from "../Card";
-import {
-  CheckCircleIcon,
-  ProhibitIcon,
-  RepeatIcon,
-  WarningCircleIcon,
-} from "../icons";
-import { EVENT_ICONS } from "../invites/EventOutline";
+import { StatTiles } from "../Card";
+import { EVENT_ICONS } from "../events/event-looks";
+import { CheckCircleIcon, ProhibitIcon, WarningCircleIcon } from "../icons";
 import { Note } from "../Note";
 import { Row } from "../Row";
-import { Body, DetailScreen, Footer } from "../Screen";
+import { Body, DetailScreen } from "../Screen";
 import { Loaded } from "../States";
-import { Text } from "../Text";
-import { RatingDelta } from "./RatingDelta";
+import { Countdown } from "./Countdown";
+import { MatchFooter } from "./MatchFooter";
 import { Scoreboard } from "./Scoreboard";
 
 const NOTE_LOOKS = {
@@ -48,83 +28,10 @@ const NOTE_LOOKS = {
   void: { icon: ProhibitIcon, color: "muted" },
 } as const;
 
-function Countdown({ match }: { match: Match }): ReactNode {
-  const me = useMe();
-  const now = useNow();
-  const { opponent, won } = outcomeFor(match, me.id);
-  const share =
-    (answerDeadline(match).getTime() - now.getTime()) / TIME_TO_ANSWER;
-  return (
-    <Card className="gap-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text medium tone="amber">
-          {timeLeft(match, now)}
-        </Text>
-        {playersOf(match).includes(me.id) && (
-          <Text size="sm" tone="muted">
-            <RatingDelta
-              size="sm"
-              medium
-              change={ratingChange(me, opponent, won)}
-            />{" "}
-            once confirmed
-          </Text>
-        )}
-      </View>
-      <View className="h-1 bg-raised">
-        <View
-          className="h-1 bg-amber"
-          style={{ width: `${100 * Math.min(1, Math.max(0, share))}%` }}
-        />
-      </View>
-      <Text size="sm" tone="muted">
-        {statusInWords(match, me.id)}
-      </Text>
-    </Card>
-  );
-}
-
-/** Left out where the opponent cannot be written to: blocked, deleted, or for friends only. */
-function RematchFooter({ id }: { id: string }): ReactNode {
-  const { profiles } = useApi();
-  const opponent = useQuery(profiles.get.queryOptions({ input: { id } })).data;
-  const rematch = useRematch();
-  if (opponent?.contactBar) return null;
-  return (
-    <Footer
-      label="Rematch"
-      icon={RepeatIcon}
-      needsServer
-      busy={rematch.isBusy}
-      onPress={() => rematch.run({ profileId: id })}
-    />
-  );
-}
-
 function MatchDetail({ match }: { match: Match }): ReactNode {
   const me = useMe();
   const actions = useMatchActions(match);
   const { status, context, contextId, contextName } = match;
-  const button = { needsServer: true, disabled: actions.isBusy };
-
-  function renderFooter(): ReactNode {
-    if (status === "awaiting_confirmation" && match.confirmerId === me.id)
-      return (
-        <Footer
-          {...button}
-          label="Confirm"
-          onPress={actions.confirm}
-          secondary={{ ...button, label: "Dispute", onPress: actions.dispute }}
-        />
-      );
-    if (
-      !playersOf(match).includes(me.id) ||
-      context === "tournament" ||
-      status === "disputed"
-    )
-      return null;
-    return <RematchFooter id={outcomeFor(match, me.id).opponent.id} />;
-  }
 
   return (
     <>
@@ -136,21 +43,17 @@ function MatchDetail({ match }: { match: Match }): ReactNode {
           ) : (
             <Note {...NOTE_LOOKS[status]} text={statusInWords(match, me.id)} />
           )}
-          {isUnconfirmed(status) && match.recordedBy === me.id && (
+          {status === "awaiting_confirmation" && match.recordedBy === me.id && (
             <View className="flex-row gap-2.5">
               <Button
-                {...button}
-                label="Correct"
-                variant={status === "disputed" ? "primary" : "secondary"}
-                className="flex-1"
-                onPress={actions.correct}
-              />
-              <Button
-                {...button}
-                label="Withdraw"
+                {...actions.correct}
                 variant="secondary"
                 className="flex-1"
-                onPress={actions.withdraw}
+              />
+              <Button
+                {...actions.withdraw}
+                variant="secondary"
+                className="flex-1"
               />
             </View>
           )}
@@ -177,7 +80,7 @@ function MatchDetail({ match }: { match: Match }): ReactNode {
           ) : null}
         </View>
       </Body>
-      {renderFooter()}
+      <MatchFooter match={match} actions={actions} />
     </>
   );
 }
@@ -185,7 +88,7 @@ function MatchDetail({ match }: { match: Match }): ReactNode {
 export function MatchScreen({ id }: { id: string }): ReactNode {
   return (
     <DetailScreen title="Match">
-      <Loaded query={useMatch(id)}>
+      <Loaded query={useMatch(id)} skeleton={{ shape: "detail" }}>
         {(match) => <MatchDetail match={match} />}
       </Loaded>
     </DetailScreen>

@@ -5,7 +5,6 @@ import { router } from "expo-router";
 
 import type { Player } from "@edgeball/contract/profiles";
 
-import { useMe } from "../../lib/auth/me";
 import { usePages } from "../../lib/pages";
 import { useApi } from "../../lib/runtime/hooks";
 import { useSearch } from "../../lib/search";
@@ -73,16 +72,13 @@ export function FriendlyOpponents(choice: Props): ReactNode {
 }
 
 export function LeagueOpponents({
-  members,
+  rivals,
   ...choice
-}: Props & { members: Player[] }): ReactNode {
-  const me = useMe();
+}: Props & { rivals: Player[] }): ReactNode {
   return (
     <Body>
       <Section label={QUESTION}>
-        {members
-          .filter(({ id }) => id !== me.id)
-          .map((player) => renderChoice(player, choice))}
+        {rivals.map((player) => renderChoice(player, choice))}
       </Section>
     </Body>
   );

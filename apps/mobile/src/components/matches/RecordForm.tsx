@@ -6,7 +6,9 @@ import type { NewResult } from "@edgeball/contract/matches";
 import type { Player } from "@edgeball/contract/profiles";
 
 import { useAction } from "../../lib/action";
+import { useMe } from "../../lib/auth/me";
 import { MATCH_RESOURCES } from "../../lib/matches/actions";
+import { useShowMatch } from "../../lib/matches/queries";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { firstName } from "../../lib/words/players";
 import { OpponentField } from "./OpponentField";
@@ -17,11 +19,12 @@ import { TwinSheet } from "./TwinSheet";
 interface Props {
   opponent?: Player;
   /** For a league match. Saving then returns to the league, whose standings count it at once. */
-  league?: { id: string; name: string; members: Player[] };
+  league?: { id: string; name: string; rivals: Player[] };
 }
 
 /** Records the viewer's own match: first the opponent, then the score. */
 export function RecordForm({ opponent: given, league }: Props): ReactNode {
+  const me = useMe();
   const { store, toast, dismiss } = useOverlays();
   const form = useRef<ScoreFormHandle>(null);
   const [opponent, setOpponent] = useState(given);
@@ -32,10 +35,12 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
 
   const leaveFor = (matchId: string): void =>
     form.current?.leave(() => router.replace(`/match/${matchId}`));
+  const show = useShowMatch();
   const save = useAction(useApi().matches.create.call, {
     refresh: MATCH_RESOURCES,
     retry: () => form.current?.submit(),
     onDone(match) {
+      show(match);
       if (!league) return leaveFor(match.id);
       form.current?.leave();
       toast({ text: `Sent to ${firstName(match.playerB)} to confirm.` });
@@ -58,7 +63,7 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
     },
   };
   const chooser = league ? (
-    <LeagueOpponents {...choice} members={league.members} />
+    <LeagueOpponents {...choice} rivals={league.rivals} />
   ) : (
     <FriendlyOpponents {...choice} />
   );
@@ -71,7 +76,7 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
         <View style={{ flex: 1, display: isChoosing ? "none" : "flex" }}>
           <ScoreForm
             ref={form}
-            names={{ a: "You", b: firstName(opponent) }}
+            players={{ a: me, b: opponent }}
             header={
               <OpponentField
                 opponent={opponent}

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-import { useQuery } from "@tanstack/react-query";
 
 import { WHY_NO_OPPONENT } from "@edgeball/rules/matches";
 
-import { useOpponentBar } from "../../lib/matches/queries";
-import { useApi } from "../../lib/runtime/hooks";
+import { useOpponentBar, useProfile } from "../../lib/matches/queries";
 import { firstName } from "../../lib/words/players";
 import { LockIcon } from "../icons";
 import { ContactButtons } from "../people/PlayerActions";
@@ -13,12 +11,11 @@ import { Empty, Loaded } from "../States";
 import { RecordForm } from "./RecordForm";
 
 function AgainstPlayer({ id }: { id: string }): ReactNode {
-  const { profiles } = useApi();
-  const profile = useQuery(profiles.get.queryOptions({ input: { id } }));
+  const profile = useProfile(id);
   const bar = useOpponentBar(id);
 
   return (
-    <Loaded query={profile}>
+    <Loaded query={profile} skeleton={{ shape: "form", count: 3 }}>
       {(player) =>
         bar ? (
           <Body>

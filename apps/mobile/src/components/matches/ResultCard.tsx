@@ -20,22 +20,11 @@ import { GameTable } from "./GameTable";
 import { StatusTag } from "./StatusTag";
 
 function Answers({ match }: { match: Match }): ReactNode {
-  const actions = useMatchActions(match);
-  const button = {
-    size: "card",
-    needsServer: true,
-    disabled: actions.isBusy,
-    className: "flex-1",
-  } as const;
+  const { confirm, dispute } = useMatchActions(match);
   return (
     <View className="flex-row gap-2.5">
-      <Button {...button} label="Confirm" onPress={actions.confirm} />
-      <Button
-        {...button}
-        label="Dispute"
-        variant="secondary"
-        onPress={actions.dispute}
-      />
+      <Button {...confirm} size="card" className="flex-1" />
+      <Button {...dispute} size="card" variant="secondary" className="flex-1" />
     </View>
   );
 }

@@ -3,16 +3,20 @@ import { useForm, useStore } from "@tanstack/react-form";
 import { useIsFocused } from "expo-router";
 
 import { scoreSchema, type Score } from "@edgeball/contract/matches";
+import type { Player } from "@edgeball/contract/profiles";
 import {
   BEST_OF,
   gamesWon,
+  otherSide,
   scoreText,
   seenFrom,
   type BestOf,
   type Side,
 } from "@edgeball/rules/scores";
 
+import { useMe } from "../../lib/auth/me";
 import { useLeaveGuard } from "../../lib/leave-guard";
+import { sideNames } from "../../lib/matches/names";
 import { readSheet, scoreOf, typedGames } from "../../lib/matches/score-sheet";
 import { usePreference } from "../../lib/runtime/hooks";
 import { Choice } from "../Choice";
@@ -30,35 +34,33 @@ export const BEST_OF_OPTIONS = BEST_OF.map((value) => ({
 
 const USUAL_FORMAT = { key: "matches.bestOf", fallback: 3 as BestOf };
 
-/** Leaves the form without asking: back, or else by the given step. */
-export type Leave = (step?: () => void) => void;
-
 /** For an action's `retry` and `onDone`. */
 export interface ScoreFormHandle {
   submit(): void;
-  leave: Leave;
+  /** Without asking: back, or else by the given step. */
+  leave(step?: () => void): void;
 }
 
 interface Props {
   ref?: Ref<ScoreFormHandle>;
-  /** Above the two columns: "You", or a first name. */
-  names: Record<Side, string>;
+  /** The viewer's column comes first on either side, so that habit never swaps the winner. */
+  players: Record<Side, Player>;
   /** Fixes the format. Left out, the player chooses it. */
   bestOf?: BestOf;
   initial?: Partial<Score>;
   header?: ReactNode;
   /** What happens once it is sent. */
-  note?: string;
+  note: string;
   submitLabel: string;
   busy: boolean;
-  /** Gets only a whole, legal match. Call `leave` once it is saved. */
-  onSubmit(score: Score, leave: Leave): void;
+  /** Gets only a whole, legal match. */
+  onSubmit(score: Score): void;
 }
 
 /** The body and footer of every screen on which a result is typed. */
 export function ScoreForm({
   ref,
-  names,
+  players,
   bestOf: fixedFormat,
   initial,
   header,
@@ -67,12 +69,15 @@ export function ScoreForm({
   busy,
   onSubmit,
 }: Props): ReactNode {
+  const me = useMe();
+  const first = players.b.id === me.id ? "b" : "a";
+  const names = sideNames(players[first], players[otherSide(first)], me.id);
   const [usualFormat, setUsualFormat] = usePreference(USUAL_FORMAT);
   const isInFront = useIsFocused();
   const [showsMissing, setShowsMissing] = useState(false);
   const [defaultValues] = useState({
     bestOf: fixedFormat ?? initial?.bestOf ?? usualFormat,
-    games: typedGames(initial?.games),
+    games: typedGames(seenFrom(first, initial?.games ?? [])),
   });
 
   const form = useForm({
@@ -84,7 +89,8 @@ export function ScoreForm({
         games: rows.map(({ game }) => scoreOf(game)),
       });
       setShowsMissing(!score.success);
-      if (score.success) onSubmit(score.data, leave);
+      if (score.success)
+        onSubmit({ bestOf, games: seenFrom(first, score.data.games) });
     },
   });
   const { bestOf, games } = useStore(form.store, (state) => state.values);
@@ -130,11 +136,9 @@ export function ScoreForm({
             text={`${names[winner]} won ${scoreText(gamesWon(seenFrom(winner, sheet.games)))}.`}
           />
         )}
-        {note ? (
-          <Text size="sm" tone="muted">
-            {note}
-          </Text>
-        ) : null}
+        <Text size="sm" tone="muted">
+          {note}
+        </Text>
       </Body>
       <Footer
         label={submitLabel}

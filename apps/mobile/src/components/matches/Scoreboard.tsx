@@ -24,7 +24,7 @@ function Corner({ player, ratingDelta }: Outcome): ReactNode {
         className="w-full items-center gap-2"
       >
         <Avatar player={player} size={64} />
-        <Text size="sm" medium numberOfLines={2} className="text-center">
+        <Text size="sm" medium numberOfLines={1} className="max-w-full">
           {player.displayName}
         </Text>
       </Touch>
@@ -53,17 +53,19 @@ export function Scoreboard({ match }: { match: Match }): ReactNode {
         </Text>
         <StatusTag match={match} />
       </View>
-      <View className="flex-row items-start gap-1">
+      <View className="-mx-2 flex-row gap-5">
+        {/* It floats between the avatars, so that each name has half the card. */}
+        <View className="absolute right-0 left-0 h-16 items-center justify-center">
+          <Text
+            size="display"
+            medium
+            tone={isVoid ? "muted" : "ink"}
+            allowFontScaling={false}
+          >
+            {scoreText(gamesWon(left.games))}
+          </Text>
+        </View>
         <Corner {...left} />
-        <Text
-          size="display"
-          medium
-          tone={isVoid ? "muted" : "ink"}
-          maxFontSizeMultiplier={1.2}
-          className="pt-2.5"
-        >
-          {scoreText(gamesWon(left.games))}
-        </Text>
         <Corner {...right} />
       </View>
       <View className="border-t border-hairline pt-3">

@@ -54,7 +54,7 @@ export function OpenReports({ file }: { file: CaseFile }): ReactNode {
       toast({ text: `${counted(ids.length, "report")} resolved.` }),
   });
   const open = file.reports.filter(({ status }) => status === "open");
-  if (open.length === 0) return null;
+  if (open.length === 0) return <Section label="Open reports" aside="None" />;
 
   return (
     <Section

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import type { PlayerReview } from "@edgeball/contract/moderation";
 
 import { useDecision } from "../../lib/moderation/decisions";
-import { useApi } from "../../lib/runtime/hooks";
+import { usePlayerReview } from "../../lib/moderation/queues";
 import { ratingLine } from "../../lib/words/players";
 import { dotted } from "../../lib/words/text";
 import { ProhibitIcon, ShieldCheckIcon } from "../icons";
@@ -65,12 +64,9 @@ function Findings({ player }: { player: PlayerReview }): ReactNode {
 }
 
 export function PlayerReviewScreen({ id }: { id: string }): ReactNode {
-  const query = useQuery(
-    useApi().moderation.player.queryOptions({ input: { id }, staleTime: 0 }),
-  );
   return (
     <DetailScreen title="Review player">
-      <Loaded query={query}>
+      <Loaded query={usePlayerReview(id)}>
         {(player) => (
           <>
             <Findings player={player} />

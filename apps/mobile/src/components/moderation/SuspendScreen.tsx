@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useForm, useStore } from "@tanstack/react-form";
-import { useQuery } from "@tanstack/react-query";
 
 import { prose } from "@edgeball/contract/fields";
 import type { Player } from "@edgeball/contract/profiles";
@@ -9,6 +8,7 @@ import { useAction } from "../../lib/action";
 import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { MODERATED } from "../../lib/moderation/decisions";
+import { usePlayerReview } from "../../lib/moderation/queues";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { WarningCircleIcon } from "../icons";
 import { Note } from "../Note";
@@ -56,7 +56,7 @@ function SuspendForm({ player }: { player: Player }): ReactNode {
         <Note
           icon={WarningCircleIcon}
           color="amber"
-          text={`${player.displayName} is signed out, and leaves Play and the rankings. Their coming games are called off.`}
+          text={`${player.displayName} will be signed out, and leave Play and the rankings. Their coming games will be called off.`}
         />
         <form.Field name="reason" validators={required("Choose a reason.")}>
           {(field) => (
@@ -71,7 +71,8 @@ function SuspendForm({ player }: { player: Player }): ReactNode {
           {(field) => (
             <TextField
               {...textProps(field)}
-              label="Details (optional)"
+              label="Details"
+              aside="Optional"
               hint="They read this, so give no clue to who reported them."
               multiline
             />
@@ -90,12 +91,12 @@ function SuspendForm({ player }: { player: Player }): ReactNode {
 }
 
 export function SuspendScreen({ id }: { id: string }): ReactNode {
-  const query = useQuery(
-    useApi().moderation.player.queryOptions({ input: { id } }),
-  );
   return (
     <DetailScreen title="Suspend player">
-      <Loaded query={query}>
+      <Loaded
+        query={usePlayerReview(id)}
+        skeleton={{ shape: "form", count: 3 }}
+      >
         {(player) => <SuspendForm player={player} />}
       </Loaded>
     </DetailScreen>

@@ -66,7 +66,8 @@ function Spot({ table }: { table: Table }): ReactNode {
 
 function Verdicts({ table: { id, status } }: { table: Table }): ReactNode {
   const approve = useDecision("approveTable", goBack);
-  const hide = useDecision("hideTable", goBack);
+  // It does not go back, since the screen behind may be the table that has just gone.
+  const hide = useDecision("hideTable");
   const restore = useDecision("restoreTable");
   const hiding = {
     ...hide(id),
@@ -86,7 +87,7 @@ export function TableReviewScreen({ id }: { id: string }): ReactNode {
   );
   return (
     <DetailScreen title="Review table">
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={{ shape: "detail" }}>
         {(table) => (
           <>
             <Body>

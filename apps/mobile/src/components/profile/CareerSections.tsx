@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { Career, Tally } from "@edgeball/contract/matches";
 import type { Player } from "@edgeball/contract/profiles";
 import { winChance } from "@edgeball/rules/rating";
+import { millis } from "@edgeball/rules/time";
 
 import { useMe } from "../../lib/auth/me";
 import { useCareer } from "../../lib/matches/queries";
@@ -59,6 +60,10 @@ function RatedCareer({
   career: Career;
 }): ReactNode {
   const { wins, losses, bestRating } = career;
+  // They come in the order of their confirmation, which can be days after the match.
+  const recent = [...career.recent].sort(
+    (a, b) => millis(b.playedAt) - millis(a.playedAt),
+  );
   return (
     <>
       <HeadToHead player={player} tally={career.headToHead} />
@@ -72,7 +77,7 @@ function RatedCareer({
         />
       </View>
       <Section label="Recent matches">
-        {career.recent.map((match) => (
+        {recent.map((match) => (
           <MatchRow key={match.id} match={match} seenBy={player.id} />
         ))}
       </Section>

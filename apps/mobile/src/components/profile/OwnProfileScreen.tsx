@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-
-import { MAX_PAGE_SIZE } from "@edgeball/contract/fields";
 
 import { useMe } from "../../lib/auth/me";
 import { openRecordMatch } from "../../lib/matches/actions";
 import { usePages } from "../../lib/pages";
+import { useFriends } from "../../lib/people/friends";
 import { useCityPosition } from "../../lib/rankings/queries";
 import { useApi } from "../../lib/runtime/hooks";
 import { homeArea } from "../../lib/words/places";
@@ -22,16 +20,12 @@ import { CareerSections } from "./CareerSections";
 import { IdentityCard } from "./IdentityCard";
 
 function FriendsButton(): ReactNode {
-  const friends = useQuery(
-    useApi().friends.list.queryOptions({
-      input: { only: "friends", limit: MAX_PAGE_SIZE },
-    }),
-  ).data;
+  const { data: friends, hasNextPage } = useFriends();
   return (
     <Button
       label={
         friends?.items.length
-          ? `Friends · ${friends.items.length}${friends.nextCursor ? "+" : ""}`
+          ? `Friends · ${friends.items.length}${hasNextPage ? "+" : ""}`
           : "Friends"
       }
       spoken="Friends"

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useQuery } from "@tanstack/react-query";
 
 import { useMe } from "../../lib/auth/me";
 import { openRecordMatch } from "../../lib/matches/actions";
-import { useOpponentBar } from "../../lib/matches/queries";
-import { useApi } from "../../lib/runtime/hooks";
+import { useOpponentBar, useProfile } from "../../lib/matches/queries";
 import { ReviewRow } from "../moderation/ReviewRow";
 import { ContactButtons, PlayerMenu } from "../people/PlayerActions";
 import { Body, DetailScreen, Footer } from "../Screen";
@@ -14,7 +12,7 @@ import { CareerSections } from "./CareerSections";
 import { IdentityCard } from "./IdentityCard";
 
 export function PlayerScreen({ id }: { id: string }): ReactNode {
-  const query = useQuery(useApi().profiles.get.queryOptions({ input: { id } }));
+  const query = useProfile(id);
   const isOther = useMe().id !== id && !query.data?.isDeleted;
   const isOpponent = useOpponentBar(id) === null;
 
@@ -23,7 +21,7 @@ export function PlayerScreen({ id }: { id: string }): ReactNode {
       title="Player"
       action={isOther && query.data && <PlayerMenu player={query.data} />}
     >
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={{ shape: "detail" }}>
         {(player) => (
           <>
             <Body>

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { View, type GestureResponderEvent } from "react-native";
-import dayjs from "dayjs";
 import Svg, {
   Circle,
   G,
@@ -18,6 +17,7 @@ import {
   ratingTicks,
   type ChartPoint,
 } from "../../lib/matches/chart";
+import { briefDate } from "../../lib/matches/words";
 import { matchCount } from "../../lib/words/players";
 import { dayName } from "../../lib/words/time";
 import { Card } from "../Card";
@@ -32,9 +32,6 @@ const LABEL = {
   fontFamily: fonts.plex,
   fontSize: typeScale.xs[0],
 };
-
-const axisDate = ({ at }: ChartPoint): string =>
-  dayjs(at).format(dayjs().diff(at, "month") < 10 ? "D MMM" : "MMM YYYY");
 
 const gapBetween = (points: ChartPoint[], width: number): number =>
   (width - MARGIN.left - MARGIN.right) / (points.length - 1);
@@ -117,7 +114,7 @@ function Plot({ points, width, touched }: PlotProps): ReactNode {
               y={HEIGHT - 4}
               textAnchor={index === 0 ? "start" : "end"}
             >
-              {axisDate(point)}
+              {briefDate(point.at)}
             </SvgText>
           ),
       )}
@@ -164,7 +161,7 @@ export function RatingChart({ history }: { history: RatingStep[] }): ReactNode {
   const trend = (
     <Text size="sm" tone="muted">
       <RatingDelta size="sm" change={last.rating - first.rating} /> since{" "}
-      {axisDate(first)}
+      {briefDate(first.at)}
     </Text>
   );
   return (

@@ -11,8 +11,8 @@ import { fixtureAt, spotAfter, type Spot } from "@edgeball/rules/draws";
 import { GUTTER, palette, type ColorName } from "@edgeball/ui";
 
 import {
+  focusOf,
   GAP,
-  latestOf,
   layOutBracket,
   pathOf,
   type BracketLayout,
@@ -29,23 +29,25 @@ const ROUNDS_THAT_FIT = 3;
 const roundsBetween = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
-/** A scroll view that opens with this point of its content in the middle. */
-function CentredScroll({
-  centre,
+/** A scroll view that opens at the offset which suits its width, or its height. */
+function PlacedScroll({
+  offsetFor,
   ...props
-}: ScrollViewProps & { centre: number }): ReactNode {
+}: ScrollViewProps & { offsetFor(length: number): number }): ReactNode {
   const scroll = useRef<ScrollView>(null);
-  const isPlaced = useRef(false);
+  const placedAtWidth = useRef<number>(undefined);
   return (
     <ScrollView
       {...props}
       ref={scroll}
       onLayout={({ nativeEvent: { layout } }) => {
-        if (isPlaced.current) return;
-        isPlaced.current = true;
+        // The footer changes the height as play goes on, which must not move the bracket.
+        if (placedAtWidth.current === layout.width || layout.width === 0)
+          return;
+        placedAtWidth.current = layout.width;
         const offset = props.horizontal
-          ? { x: Math.max(0, centre - layout.width / 2) }
-          : { y: Math.max(0, centre - layout.height / 2) };
+          ? { x: Math.max(0, offsetFor(layout.width)) }
+          : { y: Math.max(0, offsetFor(layout.height)) };
         scroll.current?.scrollTo({ ...offset, animated: false });
       }}
     />
@@ -105,16 +107,13 @@ function Tree({
   const fixtures = tournament.fixtures.filter(({ round }) => round >= first);
   const path = pathOf(fixtures, roundCount, seed);
   const isOnPath = (spot: Spot): boolean => Boolean(fixtureAt(path, spot));
-  const focus = cornerOf(
-    latestOf(fixtures, seed) ??
-      fixtures.find(({ outcome }) => !outcome) ?? {
-        round: roundCount,
-        slot: 0,
-      },
-  );
+  const focus = cornerOf(focusOf(fixtures, roundCount, seed));
 
   return (
-    <CentredScroll horizontal centre={GUTTER + focus.left - GAP.x / 2}>
+    <PlacedScroll
+      horizontal
+      offsetFor={(room) => focus.left + box.width + 2 * GUTTER - room}
+    >
       <View>
         <View className="flex-row px-5 pt-4 pb-2" style={{ gap: GAP.x }}>
           {roundsBetween(first, roundCount).map((round) => (
@@ -125,8 +124,8 @@ function Tree({
             </View>
           ))}
         </View>
-        <CentredScroll
-          centre={focus.top + box.height / 2}
+        <PlacedScroll
+          offsetFor={(room) => focus.top + (box.height - room) / 2}
           style={{ flex: 1 }}
           contentContainerStyle={{ paddingHorizontal: GUTTER }}
         >
@@ -159,9 +158,9 @@ function Tree({
               </View>
             ))}
           </View>
-        </CentredScroll>
+        </PlacedScroll>
       </View>
-    </CentredScroll>
+    </PlacedScroll>
   );
 }
 

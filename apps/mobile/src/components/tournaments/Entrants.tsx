@@ -4,25 +4,20 @@ import { View } from "react-native";
 import type { Entrant, Tournament } from "@edgeball/contract/tournaments";
 import { isOver, isUpcoming } from "@edgeball/rules/tournaments";
 
-import { openScreen } from "../../lib/navigation";
 import type { TournamentActions } from "../../lib/tournaments/actions";
 import { useParticipant } from "../../lib/tournaments/queries";
+import { DEPARTURES } from "../../lib/tournaments/words";
 import { ratingLine } from "../../lib/words/players";
 import { dotted } from "../../lib/words/text";
-import { Button } from "../Button";
+import { inviteAndChat } from "../events/event-looks";
+import { EventButtons } from "../events/EventButtons";
 import { IconButton } from "../IconButton";
-import {
-  ChatCircleTextIcon,
-  QrCodeIcon,
-  UserMinusIcon,
-  UsersIcon,
-} from "../icons";
+import { UserMinusIcon, UsersIcon } from "../icons";
 import { PlayerRow } from "../people/PlayerRow";
 import { Empty } from "../States";
 import { Tag } from "../Tag";
+import { RecruitSwitch } from "./RecruitSwitch";
 import { TabList } from "./TabList";
-
-const GONE = { withdrawn: "Withdrew", removed: "Removed" };
 
 interface Props {
   tournament: Tournament;
@@ -36,6 +31,7 @@ function EntrantRow({
 }: Props & { entrant: Entrant }): ReactNode {
   const who = useParticipant(tournament);
   const { id, seed, status, displayName } = entrant;
+  const departure = DEPARTURES[status];
   const mayRemove =
     who.isOrganiser &&
     id !== who.id &&
@@ -47,11 +43,7 @@ function EntrantRow({
         player={entrant}
         subtitle={dotted(seed && `Seed ${seed}`, ratingLine(entrant))}
         selected={id === who.id}
-        trailing={
-          status === "entered" ? undefined : (
-            <Tag label={GONE[status]} tone="muted" />
-          )
-        }
+        trailing={departure && <Tag label={departure} tone="muted" />}
         actions={
           mayRemove && (
             <IconButton
@@ -66,12 +58,36 @@ function EntrantRow({
   );
 }
 
-export function Entrants({ tournament, actions }: Props): ReactNode {
-  const { chatId, inviteCode, entrants, status, recruit } = tournament;
-  const organisersStep = recruit
-    ? "Edgeball is recruiting players nearby. You can invite friends too."
-    : "Invite players, or switch on recruitment under Details.";
-  const nextStep = inviteCode ? organisersStep : "Be the first to join.";
+function NoEntrants({ tournament, actions }: Props): ReactNode {
+  const { status, visibility, recruit } = tournament;
+  const { isOrganiser } = useParticipant(tournament);
+  const look = { icon: UsersIcon, title: "No entrants" };
+  if (!isUpcoming(status)) return <Empty {...look} text="Nobody had joined." />;
+  if (!isOrganiser) return <Empty {...look} text="Be the first to join." />;
+  return (
+    <Empty
+      {...look}
+      text={
+        recruit
+          ? "Edgeball is recruiting players nearby. You can invite friends too."
+          : "Invite friends, or let Edgeball find players."
+      }
+    >
+      <RecruitSwitch
+        visibility={visibility}
+        recruit={recruit}
+        onChange={actions.setRecruit}
+      />
+    </Empty>
+  );
+}
+
+export function Entrants({
+  tournament,
+  actions,
+  head,
+}: Props & { head: ReactNode }): ReactNode {
+  const { chatId, entrants } = tournament;
   return (
     <TabList
       data={entrants}
@@ -80,33 +96,19 @@ export function Entrants({ tournament, actions }: Props): ReactNode {
         <EntrantRow tournament={tournament} actions={actions} entrant={item} />
       )}
       ListHeaderComponent={
-        chatId ? (
-          <View className="flex-row gap-2.5 pb-4">
-            {inviteCode ? (
-              <Button
-                label="Invite"
-                icon={QrCodeIcon}
-                variant="secondary"
-                className="flex-1"
-                onPress={actions.invite}
+        head || chatId ? (
+          <View className="gap-2.5 pb-4">
+            {head}
+            {chatId !== null && (
+              <EventButtons
+                commands={inviteAndChat("tournament", tournament)}
               />
-            ) : null}
-            <Button
-              label="Group chat"
-              icon={ChatCircleTextIcon}
-              variant="secondary"
-              className="flex-1"
-              onPress={() => openScreen("chat", chatId)}
-            />
+            )}
           </View>
         ) : null
       }
       ListEmptyComponent={
-        <Empty
-          icon={UsersIcon}
-          title="No entrants"
-          text={isUpcoming(status) ? nextStep : "Nobody had joined."}
-        />
+        <NoEntrants tournament={tournament} actions={actions} />
       }
     />
   );

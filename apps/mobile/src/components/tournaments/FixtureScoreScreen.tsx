@@ -5,12 +5,17 @@ import type {
   ShownFixture,
   Tournament,
 } from "@edgeball/contract/tournaments";
-import { entrantAt, fixtureAt, stageName } from "@edgeball/rules/draws";
+import {
+  entrantAt,
+  fixtureAt,
+  playsIn,
+  seedOf,
+  stageName,
+} from "@edgeball/rules/draws";
 import { isReferee, type Participant } from "@edgeball/rules/fixture-rights";
 
 import { useAction } from "../../lib/action";
 import { MATCH_RESOURCES } from "../../lib/matches/actions";
-import { shortName } from "../../lib/matches/words";
 import { goBack } from "../../lib/navigation";
 import { useApi } from "../../lib/runtime/hooks";
 import { useParticipant, useTournament } from "../../lib/tournaments/queries";
@@ -23,10 +28,14 @@ import { Body, DetailScreen } from "../Screen";
 import { Empty, Loaded } from "../States";
 import { Text } from "../Text";
 
-function whatFollows(who: Participant, fixture: ShownFixture): string {
+function whatFollows(
+  { entrants, organiserId }: Tournament,
+  fixture: ShownFixture,
+  who: Participant,
+): string {
   if (isReferee(who, fixture))
     return "It counts at once. Ratings change when the loser confirms.";
-  return who.isOrganiser
+  return playsIn(fixture, seedOf(entrants, organiserId))
     ? "It counts once your opponent confirms it."
     : "It counts once your opponent confirms it, or the organiser accepts it.";
 }
@@ -51,14 +60,11 @@ function FixtureForm({
     retry: () => form.current?.submit(),
     onDone: () => form.current?.leave(),
   });
-  const short = { a: shortName(a, who.id), b: shortName(b, who.id) };
 
   return (
     <ScoreForm
       ref={form}
-      names={
-        short.a === short.b ? { a: a.displayName, b: b.displayName } : short
-      }
+      players={{ a, b }}
       bestOf={bestOf}
       initial={{ games: result?.games }}
       header={
@@ -75,7 +81,7 @@ function FixtureForm({
           </Text>
         </Card>
       }
-      note={whatFollows(who, fixture)}
+      note={whatFollows(tournament, fixture, who)}
       submitLabel={
         isReferee(who, fixture) ? "Save result" : "Send for confirmation"
       }
@@ -115,7 +121,12 @@ export function FixtureScoreScreen(params: {
 
   return (
     <DetailScreen title="Match result">
-      <Loaded query={useTournament(params.id, spot.round)}>{renderForm}</Loaded>
+      <Loaded
+        query={useTournament(params.id, spot.round)}
+        skeleton={{ shape: "form", count: 3 }}
+      >
+        {renderForm}
+      </Loaded>
     </DetailScreen>
   );
 }

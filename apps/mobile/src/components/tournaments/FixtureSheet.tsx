@@ -2,25 +2,17 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ShownFixture, Tournament } from "@edgeball/contract/tournaments";
-import { entrantAt, rivalIn, stageName } from "@edgeball/rules/draws";
-import {
-  fixtureProblem,
-  isReferee,
-  type FixtureAct,
-} from "@edgeball/rules/fixture-rights";
+import { entrantAt, stageName } from "@edgeball/rules/draws";
 import { gamesText, gamesWon } from "@edgeball/rules/scores";
 
 import { openScreen } from "../../lib/navigation";
 import type { TournamentActions } from "../../lib/tournaments/actions";
-import { useParticipant } from "../../lib/tournaments/queries";
 import { shownGames, stateOf } from "../../lib/tournaments/words";
-import { dotted } from "../../lib/words/text";
-import { Button } from "../Button";
 import { PlayerRow } from "../people/PlayerRow";
-import { Section } from "../Section";
 import { Sheet } from "../Sheet";
 import { Tag } from "../Tag";
-import { Text } from "../Text";
+import { Text, type Tone } from "../Text";
+import { FixtureActs } from "./FixtureActs";
 
 interface Props {
   tournament: Tournament;
@@ -28,9 +20,16 @@ interface Props {
   actions: TournamentActions;
 }
 
-type PartProps = Props & { closeThen(step: () => void): void };
+function stateTone({ result, outcome }: ShownFixture): Tone {
+  if (result?.status === "disputed") return "red";
+  return result && !outcome ? "amber" : "muted";
+}
 
-function Players({ tournament, fixture, closeThen }: PartProps): ReactNode {
+function Players({
+  tournament,
+  fixture,
+  closeThen,
+}: Props & { closeThen(step: () => void): void }): ReactNode {
   const games = shownGames(fixture);
   return (
     <View className="gap-2">
@@ -55,87 +54,15 @@ function Players({ tournament, fixture, closeThen }: PartProps): ReactNode {
           />
         );
       })}
-      <Text size="sm" tone="muted">
-        {dotted(gamesText(games), stateOf(fixture))}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text size="sm" tone={stateTone(fixture)} className="shrink">
+          {stateOf(fixture)}
+        </Text>
+        <Text size="sm" className="shrink">
+          {gamesText(games)}
+        </Text>
+      </View>
     </View>
-  );
-}
-
-function NoShows({
-  tournament,
-  fixture,
-  actions,
-  closeThen,
-}: PartProps): ReactNode {
-  const who = useParticipant(tournament);
-  const { entrants } = tournament;
-  const choices = [fixture.a, fixture.b]
-    .flatMap((seed) => (seed !== who.seed && entrantAt(entrants, seed)) || [])
-    .map(({ displayName, seed }) => ({
-      absent: displayName,
-      winner: entrantAt(entrants, rivalIn(fixture, seed)),
-    }));
-  if (isReferee(who, fixture))
-    choices.push({ absent: "Both", winner: undefined });
-
-  return (
-    <Section label="Who is absent?">
-      <View className="flex-row gap-2">
-        {choices.map(({ absent, winner }) => (
-          <Button
-            key={winner?.id ?? absent}
-            label={absent}
-            spoken={`${absent} absent`}
-            variant="secondary"
-            size="card"
-            className={winner ? "flex-3" : "flex-2"}
-            onPress={() => closeThen(() => actions.walkover(fixture, winner))}
-          />
-        ))}
-      </View>
-    </Section>
-  );
-}
-
-function Acts(props: PartProps): ReactNode {
-  const { tournament, fixture, actions, closeThen } = props;
-  const { result, outcome } = fixture;
-  const who = useParticipant(tournament);
-  const may = (act: FixtureAct): boolean =>
-    tournament.status !== "cancelled" &&
-    !fixtureProblem(act, tournament, fixture, who);
-  const isAsked =
-    result?.status === "awaiting_confirmation" && result.confirmerId === who.id;
-  const hasScore = Boolean(result ?? outcome);
-
-  return (
-    <>
-      <View className="gap-2.5">
-        {may("accept") && (
-          <Button
-            label="Accept result"
-            needsServer
-            onPress={() => closeThen(() => actions.accept(fixture))}
-          />
-        )}
-        {may("score") && (
-          <Button
-            label={hasScore ? "Correct result" : "Enter result"}
-            variant={hasScore ? "secondary" : "primary"}
-            onPress={() => closeThen(() => actions.score(fixture))}
-          />
-        )}
-        {result && (
-          <Button
-            label={isAsked ? "Confirm or dispute" : "Match details"}
-            variant={isAsked ? "primary" : "secondary"}
-            onPress={() => closeThen(() => openScreen("match", result.id))}
-          />
-        )}
-      </View>
-      {may("walkover") && <NoShows {...props} />}
-    </>
   );
 }
 
@@ -153,7 +80,7 @@ export function FixtureSheet({
       {(closeThen) => (
         <>
           <Players {...props} closeThen={closeThen} />
-          <Acts {...props} closeThen={closeThen} />
+          <FixtureActs {...props} closeThen={closeThen} />
         </>
       )}
     </Sheet>

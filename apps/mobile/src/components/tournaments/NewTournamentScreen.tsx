@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useForm, useStore } from "@tanstack/react-form";
 import { router } from "expo-router";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { tournamentName } from "@edgeball/contract/tournaments";
 
@@ -14,13 +15,12 @@ import {
   tournamentFields,
   validSchedule,
 } from "../../lib/tournaments/draft";
-import { recruitmentInWords } from "../../lib/tournaments/words";
+import { useShowTournament } from "../../lib/tournaments/queries";
 import { Choice } from "../Choice";
 import { BEST_OF_OPTIONS } from "../matches/ScoreForm";
 import { BandField } from "../requests/BandField";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Section } from "../Section";
-import { SwitchRow } from "../SwitchRow";
 import { TableField } from "../tables/TableField";
 import { TextField } from "../TextField";
 import {
@@ -28,11 +28,13 @@ import {
   FORMAT_OPTIONS,
   VISIBILITY_OPTIONS,
 } from "./FormatFields";
+import { RecruitSwitch } from "./RecruitSwitch";
 import { ScheduleField } from "./ScheduleField";
 
 export function NewTournamentScreen(): ReactNode {
   const me = useMe();
   const { toast } = useOverlays();
+  const body = useRef<KeyboardAwareScrollViewRef>(null);
   const [defaultValues] = useState(() => blankTournament(new Date()));
 
   const form = useForm({
@@ -41,22 +43,27 @@ export function NewTournamentScreen(): ReactNode {
       if (table) create.run(tournamentFields({ ...draft, table }, me.rating));
     },
     // The field at fault may be scrolled out of sight.
-    onSubmitInvalid: () => void toast({ text: "Check the marked fields." }),
+    onSubmitInvalid() {
+      body.current?.scrollTo({ y: 0 });
+      toast({ text: "Check the marked fields." });
+    },
   });
   const values = useStore(form.store, (state) => state.values);
   const leave = useLeaveGuard(values.name !== "");
+  const show = useShowTournament();
   const create = useAction(useApi().tournaments.create.call, {
     refresh: ["tournaments", "chats"],
     retry: form.handleSubmit,
-    onDone({ id }) {
-      leave(() => router.replace(`/tournament/${id}`));
+    onDone(tournament) {
+      show(tournament);
+      leave(() => router.replace(`/tournament/${tournament.id}`));
       toast({ text: "Created. Join it if you want to play too." });
     },
   });
 
   return (
     <DetailScreen title="New tournament">
-      <Body>
+      <Body ref={body}>
         <form.Field name="name" validators={{ onSubmit: tournamentName }}>
           {(field) => (
             <TextField
@@ -102,10 +109,9 @@ export function NewTournamentScreen(): ReactNode {
           value={values.band}
           onChange={(band) => form.setFieldValue("band", band)}
         />
-        <SwitchRow
-          title="Recruit players"
-          subtitle={recruitmentInWords(values.visibility)}
-          value={values.recruit}
+        <RecruitSwitch
+          visibility={values.visibility}
+          recruit={values.recruit}
           onChange={(recruit) => form.setFieldValue("recruit", recruit)}
         />
       </Body>

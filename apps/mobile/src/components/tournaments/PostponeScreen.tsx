@@ -4,10 +4,14 @@ import { useForm } from "@tanstack/react-form";
 import type { Tournament } from "@edgeball/contract/tournaments";
 
 import { useAction } from "../../lib/action";
-import { errorOf } from "../../lib/forms";
+import { fieldProps } from "../../lib/forms";
 import { goBack } from "../../lib/navigation";
 import { useApi } from "../../lib/runtime/hooks";
-import { scheduleFields, validSchedule } from "../../lib/tournaments/draft";
+import {
+  postponedSchedule,
+  scheduleFields,
+  validSchedule,
+} from "../../lib/tournaments/draft";
 import { useTournament } from "../../lib/tournaments/queries";
 import { dayAndTime } from "../../lib/words/time";
 import { InfoIcon } from "../icons";
@@ -17,12 +21,9 @@ import { Loaded } from "../States";
 import { ScheduleField } from "./ScheduleField";
 
 function PostponeForm({ tournament }: { tournament: Tournament }): ReactNode {
-  const [defaultValues] = useState({
-    schedule: {
-      startsAt: new Date(tournament.startsAt),
-      entryDeadline: new Date(tournament.entryDeadline),
-    },
-  });
+  const [defaultValues] = useState(() => ({
+    schedule: postponedSchedule(tournament, new Date()),
+  }));
   const form = useForm({
     defaultValues,
     onSubmit({ value }): void {
@@ -44,12 +45,7 @@ function PostponeForm({ tournament }: { tournament: Tournament }): ReactNode {
         />
         <form.Field name="schedule" validators={validSchedule(tournament)}>
           {(field) => (
-            <ScheduleField
-              value={field.state.value}
-              before={tournament}
-              error={errorOf(field)}
-              onChange={field.handleChange}
-            />
+            <ScheduleField {...fieldProps(field)} before={tournament} />
           )}
         </form.Field>
       </Body>
@@ -66,7 +62,7 @@ function PostponeForm({ tournament }: { tournament: Tournament }): ReactNode {
 export function PostponeScreen({ id }: { id: string }): ReactNode {
   return (
     <DetailScreen title="Postpone">
-      <Loaded query={useTournament(id)}>
+      <Loaded query={useTournament(id)} skeleton={{ shape: "form", count: 3 }}>
         {(tournament) => <PostponeForm tournament={tournament} />}
       </Loaded>
     </DetailScreen>

@@ -89,12 +89,12 @@ export function Rounds({
         </View>
       }
       ListFooterComponent={
-        resting && (
+        resting?.status === "entered" ? (
           <Text size="sm" tone="muted" className="text-center">
             {resting.seed === seed ? "You sit" : `${resting.displayName} sits`}{" "}
             this round out.
           </Text>
-        )
+        ) : null
       }
     />
   );

@@ -6,18 +6,14 @@ import { FORMAT_NAMES, isUpcoming } from "@edgeball/rules/tournaments";
 import { openScreen } from "../../lib/navigation";
 import type { TournamentActions } from "../../lib/tournaments/actions";
 import { useParticipant } from "../../lib/tournaments/queries";
-import { recruitmentInWords } from "../../lib/tournaments/words";
 import { rangeInWords } from "../../lib/words/players";
-import { capitalised } from "../../lib/words/text";
 import { dayAndTime } from "../../lib/words/time";
 import { StatTiles } from "../Card";
-import { WarningCircleIcon } from "../icons";
-import { Note } from "../Note";
 import { PlayerRow } from "../people/PlayerRow";
 import { Body } from "../Screen";
 import { Section } from "../Section";
-import { SwitchRow } from "../SwitchRow";
 import { TableRow } from "../tables/TableRow";
+import { RecruitSwitch } from "./RecruitSwitch";
 
 export function TournamentDetails({
   tournament,
@@ -31,10 +27,9 @@ export function TournamentDetails({
   return (
     <Body>
       {isOrganiser && isUpcoming(tournament.status) && (
-        <SwitchRow
-          title="Recruit players"
-          subtitle={recruitmentInWords(visibility)}
-          value={tournament.recruit}
+        <RecruitSwitch
+          visibility={visibility}
+          recruit={tournament.recruit}
           onChange={actions.setRecruit}
         />
       )}
@@ -45,23 +40,20 @@ export function TournamentDetails({
           ["Format", FORMAT_NAMES[tournament.format]],
           ["Matches", `Best of ${tournament.bestOf}`],
           ["Rating range", rangeInWords(tournament) ?? "Any level"],
-          [capitalised(visibility), `Up to ${tournament.maxPlayers} players`],
+          [
+            "Who can see it",
+            visibility === "public" ? "Everyone" : "Invited players",
+          ],
         ]}
       />
-      <Section label="Table">
-        {location.status === "hidden" ? (
-          <Note
-            icon={WarningCircleIcon}
-            color="amber"
-            text={`${location.name} was taken off the map.`}
-          />
-        ) : (
+      {location.status !== "hidden" && (
+        <Section label="Table">
           <TableRow
             table={location}
             onPress={() => openScreen("table", location.id)}
           />
-        )}
-      </Section>
+        </Section>
+      )}
       <Section label="Organiser">
         <PlayerRow player={tournament.organiser} />
       </Section>

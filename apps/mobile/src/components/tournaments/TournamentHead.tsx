@@ -3,18 +3,27 @@ import { View } from "react-native";
 
 import type { Player } from "@edgeball/contract/profiles";
 import type { Tournament } from "@edgeball/contract/tournaments";
-import { FORMAT_NAMES } from "@edgeball/rules/tournaments";
+import {
+  entriesHaveClosed,
+  FORMAT_NAMES,
+  isOver,
+  isUpcoming,
+} from "@edgeball/rules/tournaments";
 import { palette } from "@edgeball/ui";
 
 import { useMe } from "../../lib/auth/me";
 import { useNow } from "../../lib/clock";
+import { nameOrYou } from "../../lib/matches/names";
 import { openScreen } from "../../lib/navigation";
+import { useParticipant } from "../../lib/tournaments/queries";
 import { fieldInWords } from "../../lib/tournaments/words";
+import { rangeInWords } from "../../lib/words/players";
 import { dotted } from "../../lib/words/text";
 import { dayAndTime, dayName } from "../../lib/words/time";
 import { Avatar } from "../Avatar";
 import { Card } from "../Card";
-import { TrophyIcon } from "../icons";
+import { TrophyIcon, WarningCircleIcon } from "../icons";
+import { Note } from "../Note";
 import { Tag } from "../Tag";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
@@ -30,7 +39,7 @@ function Champion({
   tournament,
   winner,
 }: Props & { winner: Player }): ReactNode {
-  const title = `${winner.id === useMe().id ? "You" : winner.displayName} won`;
+  const title = `${nameOrYou(winner, useMe().id)} won`;
   return (
     <Touch
       label={title}
@@ -51,28 +60,61 @@ function Champion({
   );
 }
 
+function factLines(tournament: Tournament, now: Date): string[] {
+  const { location, format, status, entryDeadline } = tournament;
+  const field = dotted(
+    FORMAT_NAMES[format],
+    unbroken(fieldInWords(tournament)),
+  );
+  if (!isUpcoming(status)) return [dotted(location.name, field)];
+  const range = rangeInWords(tournament);
+  const lines = [
+    location.name,
+    dotted(
+      tournament.visibility === "private" && "Private",
+      field,
+      range && unbroken(range),
+    ),
+  ];
+  return entriesHaveClosed(tournament, now)
+    ? lines
+    : [...lines, `Entry deadline: ${unbroken(dayAndTime(entryDeadline))}`];
+}
+
 /** When, where and how it stands. At the end, who won. */
-export function TournamentHead({ tournament }: Props): ReactNode {
-  const { startsAt, location, format, entrants, winnerId } = tournament;
+export function TournamentHead({
+  tournament,
+  onMove,
+}: Props & { onMove(): void }): ReactNode {
+  const { startsAt, entrants, winnerId, location, status } = tournament;
+  const { isOrganiser } = useParticipant(tournament);
   const now = useNow();
   const winner = entrants.find(({ id }) => id === winnerId);
   if (winner) return <Champion tournament={tournament} winner={winner} />;
 
   return (
     <Card className="gap-0.5">
-      <View className="flex-row items-center justify-between gap-3">
-        <Text medium className="shrink">
-          {dayAndTime(startsAt)}
-        </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text medium>{dayAndTime(startsAt)}</Text>
         <Tag {...statusTag(tournament, now)} />
       </View>
-      <Text size="sm" tone="muted" numberOfLines={2}>
-        {dotted(
-          location.name,
-          FORMAT_NAMES[format],
-          unbroken(fieldInWords(tournament)),
-        )}
-      </Text>
+      {factLines(tournament, now).map((line) => (
+        <Text key={line} size="sm" tone="muted" numberOfLines={3}>
+          {line}
+        </Text>
+      ))}
+      {location.status === "hidden" && !isOver(status) && (
+        <View className="pt-2">
+          <Note
+            icon={WarningCircleIcon}
+            color="amber"
+            text="This table was taken off the map."
+            action={
+              isOrganiser ? { label: "Move", onPress: onMove } : undefined
+            }
+          />
+        </View>
+      )}
     </Card>
   );
 }

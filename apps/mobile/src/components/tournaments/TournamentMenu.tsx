@@ -3,19 +3,17 @@ import type { ReactNode } from "react";
 import type { Tournament } from "@edgeball/contract/tournaments";
 import { isOver, isUpcoming } from "@edgeball/rules/tournaments";
 
-import { openScreen } from "../../lib/navigation";
 import { useOverlays } from "../../lib/runtime/hooks";
 import { openDirections } from "../../lib/tables/directions";
 import { useTournamentActions } from "../../lib/tournaments/actions";
 import { useParticipant } from "../../lib/tournaments/queries";
+import { inviteAndChat } from "../events/event-looks";
 import { MenuButton } from "../Header";
 import {
   CalendarIcon,
-  ChatCircleTextIcon,
   MapPinIcon,
   NavigationArrowIcon,
   ProhibitIcon,
-  QrCodeIcon,
   SignOutIcon,
 } from "../icons";
 
@@ -24,23 +22,14 @@ export function TournamentMenu({
 }: {
   tournament: Tournament;
 }): ReactNode {
-  const { name, status, chatId, inviteCode, location, myEntry } = tournament;
+  const { name, status, location, myEntry } = tournament;
   const { menu } = useOverlays();
   const actions = useTournamentActions(tournament);
   const mayManage = useParticipant(tournament).isOrganiser && !isOver(status);
 
   const open = (): void =>
     menu(name, [
-      chatId !== null && {
-        label: "Group chat",
-        icon: ChatCircleTextIcon,
-        onPress: () => openScreen("chat", chatId),
-      },
-      inviteCode !== null && {
-        label: "Invite players",
-        icon: QrCodeIcon,
-        onPress: actions.invite,
-      },
+      ...inviteAndChat("tournament", tournament),
       {
         label: "Directions",
         icon: NavigationArrowIcon,

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import type { Tournament } from "@edgeball/contract/tournaments";
 import { fixtureAt, type Spot } from "@edgeball/rules/draws";
+import { isOver, isUpcoming } from "@edgeball/rules/tournaments";
 
 import { useTournamentActions } from "../../lib/tournaments/actions";
 import {
@@ -14,17 +15,18 @@ import { Loaded } from "../States";
 import { Tabs } from "../Tabs";
 import { Bracket } from "./Bracket";
 import { Entrants } from "./Entrants";
+import { EntryFooter } from "./EntryFooter";
 import { FixtureSheet } from "./FixtureSheet";
 import { GroupTable } from "./GroupTable";
+import { PlayFooter } from "./PlayFooter";
 import { Rounds } from "./Rounds";
 import { TournamentDetails } from "./TournamentDetails";
-import { TournamentFooter } from "./TournamentFooter";
 import { TournamentHead } from "./TournamentHead";
 import { TournamentMenu } from "./TournamentMenu";
 
 type Tab = "Bracket" | "Table" | "Rounds" | "Entrants" | "Details";
 
-/** On a phone shorter than this, a draw in play needs the room of the card above it. */
+/** Below this height, the card and a footer would leave the tabs no room, so the card scrolls with the entrants. */
 const SHORT_PHONE = 700;
 
 function tabsOf({ format, roundCount }: Tournament): [Tab, ...Tab[]] {
@@ -36,61 +38,66 @@ function tabsOf({ format, roundCount }: Tournament): [Tab, ...Tab[]] {
 
 function TournamentTabs({
   tournament,
+  openSpot,
+  onOpen,
   onTurnTo,
 }: {
   tournament: Tournament;
+  openSpot?: Spot;
+  onOpen(spot?: Spot): void;
   onTurnTo(round: number): void;
 }): ReactNode {
+  const { status } = tournament;
   const actions = useTournamentActions(tournament);
-  const isShort = useWindowDimensions().height < SHORT_PHONE;
+  const { height, fontScale } = useWindowDimensions();
+  const isCramped = height / fontScale < SHORT_PHONE && !isOver(status);
+  const head = (
+    <TournamentHead tournament={tournament} onMove={actions.moveTable} />
+  );
   const [chosenTab, setChosenTab] = useState<Tab>();
-  const [openSpot, setOpenSpot] = useState<Spot>();
   const tabs = tabsOf(tournament);
   const tab = chosenTab ?? tabs[0];
   const fixture = openSpot && fixtureAt(tournament.fixtures, openSpot);
 
-  function open(spot: Spot): void {
-    // Otherwise a round's last result would turn the page under the sheet.
-    if (tournament.format === "round_robin") onTurnTo(tournament.round);
-    setOpenSpot(spot);
-  }
-
   return (
     <>
-      {!(isShort && tournament.status === "running") && (
-        <View className="px-5 pt-2 pb-1">
-          <TournamentHead tournament={tournament} />
-        </View>
-      )}
+      {!isCramped && <View className="px-5 pt-2 pb-1">{head}</View>}
       <Tabs<Tab>
         options={tabs.map((label) => ({ label, value: label }))}
         value={tab}
         onChange={setChosenTab}
       />
       <View className="flex-1">
-        {tab === "Bracket" && <Bracket tournament={tournament} onOpen={open} />}
+        {tab === "Bracket" && (
+          <Bracket tournament={tournament} onOpen={onOpen} />
+        )}
         {tab === "Table" && <GroupTable tournament={tournament} />}
         {tab === "Rounds" && (
-          <Rounds tournament={tournament} onTurnTo={onTurnTo} onOpen={open} />
+          <Rounds tournament={tournament} onTurnTo={onTurnTo} onOpen={onOpen} />
         )}
         {tab === "Entrants" && (
-          <Entrants tournament={tournament} actions={actions} />
+          <Entrants
+            tournament={tournament}
+            actions={actions}
+            head={isCramped && head}
+          />
         )}
         {tab === "Details" && (
           <TournamentDetails tournament={tournament} actions={actions} />
         )}
       </View>
-      <TournamentFooter
-        tournament={tournament}
-        actions={actions}
-        onOpen={open}
-      />
+      {isUpcoming(status) && (
+        <EntryFooter tournament={tournament} actions={actions} />
+      )}
+      {(status === "running" || status === "finished") && (
+        <PlayFooter tournament={tournament} actions={actions} onOpen={onOpen} />
+      )}
       {fixture && (
         <FixtureSheet
           tournament={tournament}
           fixture={fixture}
           actions={actions}
-          onClose={() => setOpenSpot(undefined)}
+          onClose={() => onOpen(undefined)}
         />
       )}
     </>
@@ -99,7 +106,9 @@ function TournamentTabs({
 
 export function TournamentScreen({ id }: { id: string }): ReactNode {
   const [round, setRound] = useState<number>();
-  const query = useTournament(id, round);
+  // While a sheet is open its round is held, or the round's last result would turn the page under it.
+  const [opened, setOpened] = useState<{ spot: Spot; round?: number }>();
+  const query = useTournament(id, round ?? opened?.round);
   useWatchTournament(id);
   return (
     <DetailScreen
@@ -112,6 +121,18 @@ export function TournamentScreen({ id }: { id: string }): ReactNode {
             // The draw, once made, comes to the front.
             key={tournament.roundCount}
             tournament={tournament}
+            openSpot={opened?.spot}
+            onOpen={(spot) =>
+              setOpened(
+                spot && {
+                  spot,
+                  round:
+                    tournament.format === "round_robin"
+                      ? tournament.round
+                      : undefined,
+                },
+              )
+            }
             onTurnTo={setRound}
           />
         )}

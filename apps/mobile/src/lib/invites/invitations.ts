@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { useFocusEffect } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 
 import type { Resource } from "@edgeball/contract";
 import { MAX_PAGE_SIZE, type Page } from "@edgeball/contract/fields";
@@ -14,6 +14,9 @@ export const EVENT_RESOURCES: Resource[] = [
   "leagues",
   "tournaments",
 ];
+
+export const openInvite = (kind: EventRef["kind"], id: string): void =>
+  router.push(`/${kind}/${id}/invite`);
 
 /** Read again on each visit, since an invitee is not told of a free place or a new time. */
 export function useInvitations(): Pages<Page<Invitation>> {

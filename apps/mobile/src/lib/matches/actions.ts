@@ -6,7 +6,9 @@ import type { Player } from "@edgeball/contract/profiles";
 
 import { useAction, type Action } from "../action";
 import { openScreen } from "../navigation";
+import type { Command } from "../overlays";
 import { useApi, useOverlays } from "../runtime/hooks";
+import { useShowMatch } from "./queries";
 
 export const MATCH_RESOURCES: Resource[] = [
   "matches",
@@ -34,29 +36,30 @@ export const useRematch = (): Action<{ profileId: string }> =>
     },
   });
 
-export interface MatchActions extends Record<
+/** The props of a result's buttons. */
+export type MatchActions = Record<
   "confirm" | "dispute" | "correct" | "withdraw",
-  () => void
-> {
-  isBusy: boolean;
-}
+  Command & { needsServer: true; disabled: boolean }
+>;
 
 export function useMatchActions(match: Match): MatchActions {
   const { matches } = useApi();
   const overlays = useOverlays();
+  const change = { refresh: MATCH_RESOURCES, onDone: useShowMatch() };
   const confirm = useAction(matches.confirm.call, {
+    ...change,
     refresh: [...MATCH_RESOURCES, "me", "profiles", "rankings"],
   });
-  const dispute = useAction(matches.dispute.call, { refresh: MATCH_RESOURCES });
-  const withdraw = useAction(matches.withdraw.call, {
-    refresh: MATCH_RESOURCES,
-  });
+  const dispute = useAction(matches.dispute.call, change);
+  const withdraw = useAction(matches.withdraw.call, change);
   const shown = { id: match.id, asOf: match.submittedAt };
+  const disabled = confirm.isBusy || dispute.isBusy || withdraw.isBusy;
+  const button = (label: string, onPress: () => void) =>
+    ({ label, onPress, disabled, needsServer: true }) as const;
 
   return {
-    isBusy: confirm.isBusy || dispute.isBusy || withdraw.isBusy,
-    confirm: () => confirm.run(shown),
-    dispute: () =>
+    confirm: button("Confirm", () => confirm.run(shown)),
+    dispute: button("Dispute", () =>
       overlays.confirm({
         title: "Dispute this result?",
         text: match.wasDisputed
@@ -66,8 +69,9 @@ export function useMatchActions(match: Match): MatchActions {
         destructive: true,
         onConfirm: () => dispute.run(shown),
       }),
-    correct: () => router.push(`/match/${match.id}/correct`),
-    withdraw: () =>
+    ),
+    correct: button("Correct", () => router.push(`/match/${match.id}/correct`)),
+    withdraw: button("Withdraw", () =>
       overlays.confirm({
         title: "Withdraw this result?",
         text: "The match becomes void. For 30 days, your results against this player count only if they confirm them. For a wrong score, choose Correct instead.",
@@ -75,5 +79,6 @@ export function useMatchActions(match: Match): MatchActions {
         destructive: true,
         onConfirm: () => withdraw.run({ id: match.id }),
       }),
+    ),
   };
 }

@@ -1,12 +1,26 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { Career, Match } from "@edgeball/contract/matches";
+import type { PublicProfile } from "@edgeball/contract/profiles";
 import type { OpponentBar } from "@edgeball/rules/matches";
 
-import { useApi, useLiveEvent } from "../runtime/hooks";
+import { useApi, useLiveEvent, useRuntime } from "../runtime/hooks";
 
 export const useMatch = (id: string): UseQueryResult<Match> =>
   useQuery(useApi().matches.get.queryOptions({ input: { id } }));
+
+/** Shows the answer to a write at once, without waiting for the next read. */
+export function useShowMatch(): (match: Match) => void {
+  const { api, queryClient } = useRuntime();
+  return (match) =>
+    void queryClient.setQueryData(
+      api.matches.get.queryKey({ input: { id: match.id } }),
+      match,
+    );
+}
+
+export const useProfile = (id: string): UseQueryResult<PublicProfile> =>
+  useQuery(useApi().profiles.get.queryOptions({ input: { id } }));
 
 export const useCareer = (id: string): UseQueryResult<Career> =>
   useQuery(useApi().matches.career.queryOptions({ input: { id } }));

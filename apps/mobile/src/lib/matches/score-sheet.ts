@@ -19,7 +19,7 @@ export type TypedGame = Record<Side, string>;
 export const BLANK_GAME: TypedGame = { a: "", b: "" };
 export const MAX_DIGITS = `${MAX_POINTS}`.length;
 
-export const typedGames = (games: GameScore[] = []): TypedGame[] =>
+export const typedGames = (games: GameScore[]): TypedGame[] =>
   Array.from({ length: Math.max(...BEST_OF) }, (_, index) => {
     const game = games[index];
     return game ? { a: `${game.a}`, b: `${game.b}` } : BLANK_GAME;

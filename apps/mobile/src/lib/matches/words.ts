@@ -1,11 +1,18 @@
+import dayjs from "dayjs";
+
 import type { Match, MatchSummary } from "@edgeball/contract/matches";
 import type { Player } from "@edgeball/contract/profiles";
-import { answerDeadline, sideOf, WHY_VOID } from "@edgeball/rules/matches";
+import {
+  answerDeadline,
+  playersOf,
+  sideOf,
+  WHY_VOID,
+} from "@edgeball/rules/matches";
 import { seenFrom, type GameScore } from "@edgeball/rules/scores";
 import { counted } from "@edgeball/rules/text";
 import { HOUR, MINUTE } from "@edgeball/rules/time";
 
-import { firstName } from "../words/players";
+import { sideNames } from "./names";
 
 export interface Outcome {
   player: Player;
@@ -38,20 +45,22 @@ export function bothSides(
   return [first, outcomeFor(match, first.opponent.id)];
 }
 
-/** "You", or the first name. */
-export const shortName = (player: Player, viewerId: string): string =>
-  player.id === viewerId ? "You" : firstName(player);
-
 /** Starts a sentence. Whoever acts on a match and does not play in it is the organiser. */
 export function actorName(
-  { playerA, playerB }: MatchSummary,
+  match: MatchSummary,
   actorId: string,
   viewerId: string,
 ): string {
   if (actorId === viewerId) return "You";
-  const player = [playerA, playerB].find(({ id }) => id === actorId);
-  return player ? firstName(player) : "The organiser";
+  const names = sideNames(match.playerA, match.playerB, viewerId);
+  return playersOf(match).includes(actorId)
+    ? names[sideOf(match, actorId)]
+    : "The organiser";
 }
+
+/** "8 Jan", or "Jan 2026" once the year is no longer obvious. */
+export const briefDate = (at: string): string =>
+  dayjs(at).format(dayjs().diff(at, "month") < 10 ? "D MMM" : "MMM YYYY");
 
 /** "71 hours left", "20 minutes left". */
 export function timeLeft(match: MatchSummary, now: Date): string {

@@ -10,11 +10,12 @@ import { useAction } from "../action";
 import { useApi, useOverlays } from "../runtime/hooks";
 import { tableChooser } from "../tables/chooser";
 import { firstName } from "../words/players";
+import { useShowTournament } from "./queries";
 
 const refresh: Resource[] = ["tournaments", "invites", "chats"];
 
 export interface TournamentActions extends Record<
-  "join" | "leave" | "start" | "postpone" | "cancel" | "invite" | "moveTable",
+  "join" | "leave" | "start" | "postpone" | "cancel" | "moveTable",
   () => void
 > {
   isBusy: boolean;
@@ -28,7 +29,7 @@ export interface TournamentActions extends Record<
 
 function costOfLeaving(tournament: Tournament): string {
   if (tournament.status === "running")
-    return "You forfeit the matches you have left, and can't come back.";
+    return "You forfeit the matches you have left, and can't win it or come back.";
   return entriesHaveClosed(tournament, new Date())
     ? "Entries have closed, so you can't join again."
     : "Your place goes to whoever joins next.";
@@ -39,14 +40,21 @@ export function useTournamentActions(
 ): TournamentActions {
   const { id, entrantCount, status } = tournament;
   const { tournaments } = useApi();
-  const { confirm } = useOverlays();
+  const { confirm, toast } = useOverlays();
+  const change = { refresh, onDone: useShowTournament() };
   const writes = {
-    join: useAction(tournaments.join.call, { refresh }),
-    leave: useAction(tournaments.leave.call, { refresh }),
-    start: useAction(tournaments.start.call, { refresh }),
-    cancel: useAction(tournaments.cancel.call, { refresh }),
-    update: useAction(tournaments.update.call, { refresh }),
-    remove: useAction(tournaments.remove.call, { refresh }),
+    join: useAction(tournaments.join.call, {
+      refresh,
+      onDone(joined) {
+        change.onDone(joined);
+        toast({ text: "You're in." });
+      },
+    }),
+    leave: useAction(tournaments.leave.call, change),
+    start: useAction(tournaments.start.call, change),
+    cancel: useAction(tournaments.cancel.call, change),
+    update: useAction(tournaments.update.call, change),
+    remove: useAction(tournaments.remove.call, change),
     accept: useAction(tournaments.accept.call, { refresh }),
     walkover: useAction(tournaments.walkover.call, { refresh }),
   };
@@ -78,7 +86,6 @@ export function useTournamentActions(
         destructive: true,
         onConfirm: () => writes.cancel.run({ id }),
       }),
-    invite: () => router.push(`/tournament/${id}/invite`),
     moveTable: () =>
       tableChooser.open((table) =>
         writes.update.run({ id, locationId: table.id }),
@@ -89,7 +96,7 @@ export function useTournamentActions(
         title: `Remove ${player.displayName}?`,
         text:
           status === "running"
-            ? "They forfeit the matches they have left, and can't come back."
+            ? "They forfeit the matches they have left, and can't win it or come back."
             : "They are told, and can't join again.",
         label: "Remove entrant",
         destructive: true,

@@ -38,11 +38,18 @@ export function layOutBracket(
   };
 }
 
-export const latestOf = (
+/** Where the bracket opens: on the viewer's next match, else on where play is, else on the final. */
+export function focusOf(
   fixtures: Fixture[],
+  roundCount: number,
   seed: Seed | null,
-): Fixture | undefined =>
-  fixtures.findLast((fixture) => playsIn(fixture, seed));
+): Spot {
+  const open = fixtures.filter(({ outcome }) => !outcome);
+  return (
+    open.find((fixture) => playsIn(fixture, seed)) ??
+    open[0] ?? { round: roundCount, slot: 0 }
+  );
+}
 
 /** Where the player has been and, unless they are out, what lies between them and the title. */
 export function pathOf(
@@ -50,8 +57,9 @@ export function pathOf(
   roundCount: number,
   seed: Seed | null,
 ): Spot[] {
-  const path: Spot[] = fixtures.filter((fixture) => playsIn(fixture, seed));
-  const latest = latestOf(fixtures, seed);
+  const own = fixtures.filter((fixture) => playsIn(fixture, seed));
+  const latest = own.at(-1);
+  const path: Spot[] = [...own];
   if (!latest || latest.outcome) return path;
   for (
     let spot = spotAfter(latest);

@@ -3,7 +3,11 @@ import dayjs from "dayjs";
 import type { Table } from "@edgeball/contract/locations";
 import type { TournamentForm } from "@edgeball/contract/tournaments";
 import { after, HOUR } from "@edgeball/rules/time";
-import { scheduleProblem, type Schedule } from "@edgeball/rules/tournaments";
+import {
+  entriesHaveClosed,
+  scheduleProblem,
+  type Schedule,
+} from "@edgeball/rules/tournaments";
 
 import { boundsOf, type Band } from "../play/band";
 
@@ -21,6 +25,7 @@ export interface TournamentDraft extends Pick<
 const SATURDAY = 6;
 const USUAL_HOUR = 14;
 const DAYS_OF_NOTICE = 2;
+const HALF_HOUR = HOUR / 2;
 
 /** A public knockout on a Saturday afternoon. */
 export function blankTournament(now: Date): TournamentDraft {
@@ -41,6 +46,16 @@ export function blankTournament(now: Date): TournamentDraft {
     band: "any",
     recruit: false,
   };
+}
+
+/** Where postponing begins. Once entries have closed, it is a schedule that opens them for half an hour or more. */
+export function postponedSchedule(before: Schedule, now: Date): DraftSchedule {
+  const startsAt = new Date(before.startsAt);
+  if (!entriesHaveClosed(before, now))
+    return { startsAt, entryDeadline: new Date(before.entryDeadline) };
+  const soonest = (Math.ceil(now.getTime() / HALF_HOUR) + 1) * HALF_HOUR;
+  const start = new Date(Math.max(startsAt.getTime(), soonest));
+  return { startsAt: start, entryDeadline: start };
 }
 
 export const scheduleFields = (

@@ -26,6 +26,16 @@ export const useTournament = (
     }),
   );
 
+/** Shows the answer to a write at once, without waiting for the next read. */
+export function useShowTournament(): (tournament: Tournament) => void {
+  const { api, queryClient } = useRuntime();
+  return (tournament) =>
+    void queryClient.setQueryData(
+      api.tournaments.get.queryKey({ input: { id: tournament.id } }),
+      tournament,
+    );
+}
+
 /** Keeps the tournament in front live, also for someone who has no part in it. */
 export function useWatchTournament(id: string): void {
   const { live, refresh } = useRuntime();

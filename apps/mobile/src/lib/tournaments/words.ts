@@ -11,7 +11,12 @@ import {
   type Side,
 } from "@edgeball/rules/scores";
 import { counted } from "@edgeball/rules/text";
-import { isUpcoming } from "@edgeball/rules/tournaments";
+import { isUpcoming, type EntryStatus } from "@edgeball/rules/tournaments";
+
+export const DEPARTURES: Partial<Record<EntryStatus, string>> = {
+  withdrawn: "Withdrew",
+  removed: "Removed",
+};
 
 /** "5 of 8 players" until the draw, then "5 players". */
 export const fieldInWords = ({
@@ -38,6 +43,13 @@ export function nameOn(
   return fixture.outcome ? "Bye" : "To be decided";
 }
 
+export const pairingInWords = (
+  fixture: ShownFixture,
+  tournament: Tournament,
+  mySeed: Seed | null,
+): string =>
+  `${nameOn("a", fixture, tournament, mySeed)} v ${nameOn("b", fixture, tournament, mySeed)}`;
+
 /** The score that counts, or else the one that waits. */
 export const shownGames = (fixture: ShownFixture): GameScore[] =>
   fixture.outcome ? fixture.games : (fixture.result?.games ?? []);
@@ -62,19 +74,10 @@ export function fixtureInWords(
   mySeed: Seed | null,
 ): string {
   const { format, roundCount } = tournament;
-  const a = nameOn("a", fixture, tournament, mySeed);
-  const b = nameOn("b", fixture, tournament, mySeed);
   const games = shownGames(fixture);
   const score = games.length > 0 ? `, ${scoreText(gamesWon(games))}` : "";
   const winner = fixture.winner
-    ? `. ${fixture.winner === fixture.a ? a : b} won`
+    ? `. ${nameOn(fixture.winner === fixture.a ? "a" : "b", fixture, tournament, mySeed)} won`
     : "";
-  return `${stageName(format, fixture.round, roundCount)}: ${a} v ${b}${score}. ${stateOf(fixture)}${winner}`;
+  return `${stageName(format, fixture.round, roundCount)}: ${pairingInWords(fixture, tournament, mySeed)}${score}. ${stateOf(fixture)}${winner}`;
 }
-
-export const recruitmentInWords = (
-  visibility: Tournament["visibility"],
-): string =>
-  visibility === "private"
-    ? "Invites players within 25 km whose rating fits. They can then see it."
-    : "Tells players within 25 km whose rating fits.";
