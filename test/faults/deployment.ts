@@ -3,11 +3,8 @@ import { onTestFinished } from "vitest";
 
 import { createApiClient } from "@edgeball/contract/client";
 import { dropDatabase } from "@edgeball/dev-server/database";
-import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
-import { createConversations } from "@edgeball/mobile/src/lib/chat/conversations";
-import { createLiveLink } from "@edgeball/mobile/src/lib/runtime/live-link";
-import { createPreferences } from "@edgeball/mobile/src/lib/runtime/preferences";
 
+import { connectApp } from "../support/app-client";
 import {
   requiredSettings,
   signUpByMail,
@@ -16,26 +13,6 @@ import {
 } from "../support/built-server";
 import { startRelay } from "../support/relay";
 import { copyTemplate, throwAwayUrl } from "../support/template";
-
-/** The app's own client code, without its screens. */
-function connectApp(url, token) {
-  const endings = [];
-  const api = createApiClient(url, () => token);
-  const live = createLiveLink(socketChat(url), ({ code }) =>
-    endings.push(code),
-  );
-  const preferences = createPreferences({ setItem() {} });
-  let connections = 0;
-  live.isConnected.subscribe((isConnected) => isConnected && connections++);
-  return {
-    api,
-    connections: () => connections,
-    endings,
-    conversations: createConversations(api, live, preferences),
-    isConnected: () => live.isConnected.getState(),
-    close: live.open(token),
-  };
-}
 
 /** Two production processes on one database, until the test ends. */
 export async function deploy() {
@@ -61,9 +38,9 @@ export async function deploy() {
     }));
     onTestFinished(balancer.stop);
     const me = await signUpByMail(servers[slot], smtp, name);
-    const app = connectApp(`http://127.0.0.1:${balancer.port}`, me.token);
-    onTestFinished(app.close);
-    return { ...me, ...app };
+    const url = `http://127.0.0.1:${balancer.port}`;
+    const account = { ...me, api: createApiClient(url, () => me.token) };
+    return { ...account, ...connectApp(url, account) };
   }
 
   async function sql(text, ...values) {

@@ -1,15 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { expect, onTestFinished, vi } from "vitest";
+import { expect, onTestFinished } from "vitest";
 
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
 import { seededRandom } from "@edgeball/dev-server/random";
-import { socketChat } from "@edgeball/mobile/src/device/socket-chat";
-import { createConversations } from "@edgeball/mobile/src/lib/chat/conversations";
-import { createLiveLink } from "@edgeball/mobile/src/lib/runtime/live-link";
-import { createPreferences } from "@edgeball/mobile/src/lib/runtime/preferences";
 import { createLog } from "@edgeball/server/log";
 
+import { connectApp } from "../support/app-client";
 import { startRelay } from "../support/relay";
 import { testWith } from "../support/server-test";
 
@@ -26,17 +23,8 @@ async function fragileLine(world) {
   return { url: `http://127.0.0.1:${relay.port}`, cut: relay.drop };
 }
 
-/** The app's own chat client, without its screens. */
-function chatClient(url, player, onSessionEnded = () => {}) {
-  const live = createLiveLink(socketChat(url, 10), onSessionEnded);
-  const conversations = createConversations(
-    player.api,
-    live,
-    createPreferences({ setItem() {} }),
-  );
-  onTestFinished(live.open(player.token));
-  return { conversations, isConnected: live.isConnected.getState };
-}
+const RETRY_MS = 10;
+const chatClient = (url, player) => connectApp(url, player, RETRY_MS);
 
 test("500 messages sent while both sockets drop again and again arrive once each, in order", async ({
   world,
@@ -90,17 +78,16 @@ test("500 messages sent while both sockets drop again and again arrive once each
 
 test("a failed handshake does not end reconnection", async ({ world }) => {
   const ana = await world.player();
-  const onSessionEnded = vi.fn();
   await world.sql("alter table auth_sessions rename to out_of_order");
   await expect(ana.socket()).rejects.toThrow();
 
-  const { isConnected } = chatClient(world.url, ana, onSessionEnded);
+  const { isConnected, endings } = chatClient(world.url, ana);
   await sleep(300);
   expect(isConnected()).toBe(false);
   await world.sql("alter table out_of_order rename to auth_sessions");
 
   await expect.poll(isConnected).toBe(true);
-  expect(onSessionEnded).not.toHaveBeenCalled();
+  expect(endings).toEqual([]);
 });
 
 test("a session that runs out under an open socket ends at the next message", async ({
@@ -108,8 +95,7 @@ test("a session that runs out under an open socket ends at the next message", as
 }) => {
   const [ana, ben] = await world.players(2);
   const { id } = await ana.api.chats.open({ profileId: ben.id });
-  const onSessionEnded = vi.fn();
-  const client = chatClient(world.url, ana, onSessionEnded);
+  const client = chatClient(world.url, ana);
   const conversation = client.conversations.of(id);
   conversation.send("first", "Sent before the handshake");
   await expect
@@ -119,9 +105,7 @@ test("a session that runs out under an open socket ends at the next message", as
   await world.sql("update auth_sessions set expires_at = '2020-01-01'");
   conversation.send("second", "Too late");
 
-  await expect
-    .poll(() => onSessionEnded.mock.calls)
-    .toMatchObject([[{ code: "UNAUTHORIZED" }]]);
+  await expect.poll(() => client.endings).toEqual(["UNAUTHORIZED"]);
 });
 
 test("older messages that failed to load can be asked for again", async ({
@@ -148,14 +132,10 @@ test("older messages that failed to load can be asked for again", async ({
 
 test("a token that goes bad ends the session", async ({ world }) => {
   const ana = await world.player();
-  const onSessionEnded = vi.fn();
-  await expect
-    .poll(chatClient(world.url, ana, onSessionEnded).isConnected)
-    .toBe(true);
+  const client = chatClient(world.url, ana);
+  await expect.poll(client.isConnected).toBe(true);
 
   await ana.api.auth.signOut();
 
-  await expect
-    .poll(() => onSessionEnded.mock.calls)
-    .toMatchObject([[{ code: "UNAUTHORIZED" }]]);
+  await expect.poll(() => client.endings).toEqual(["UNAUTHORIZED"]);
 });

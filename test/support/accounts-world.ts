@@ -1,18 +1,17 @@
 import { createLocalIdentity } from "@edgeball/dev-server/local-identity";
 
-import { createBrowserWorld, tap } from "./browser-test";
+import { tap } from "./browser-test";
 
 /** Playwright fixtures for a server that has Apple, Google and a support address. */
 export const withProviders = {
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async world({}, use) {
+  async server({}, use) {
     const { providers, routes } = await createLocalIdentity();
-    const world = await createBrowserWorld(
-      { identity: providers, operator: { email: "support@example.com" } },
-      routes,
-    );
-    await use(world);
-    await world.stop();
+    await use({
+      identity: providers,
+      operator: { email: "support@example.com" },
+      devRoutes: routes,
+    });
   },
 };
 

@@ -4,14 +4,17 @@ import { besideApi } from "@edgeball/dev-server/browser-build";
 
 import { createWorld } from "./world";
 
-/** A world that also serves the browser build of the app. */
-export const createBrowserWorld = (overrides = {}, devRoutes = {}) =>
-  createWorld({ ...overrides, extend: besideApi(devRoutes) });
-
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async world({}, use) {
-    const world = await createBrowserWorld();
+  /** Overrides of the server's options, and more `devRoutes`. */
+  server: [{}, { option: true }],
+
+  /** A world that also serves the browser build of the app. */
+  async world({ server }, use) {
+    const { devRoutes, ...overrides } = server;
+    const world = await createWorld({
+      ...overrides,
+      extend: besideApi(devRoutes),
+    });
     await use(world);
     await world.stop();
   },
