@@ -70,7 +70,7 @@ test("in a town with no tables, a player adds one from the request form and post
 
   await tap(page, /^Choose a table/);
   await tap(page, "Add your table");
-  await searchAddress(page, "munich", /^Munich, Bavaria/);
+  await searchAddress(page, "Dienerstraße 12", /^Pin it in Munich/);
   await see(page, "address unchecked");
   await tap(page, "The table is here");
   await tap(page, "Add table");
@@ -85,6 +85,10 @@ test("in a town with no tables, a player adds one from the request form and post
   await tap(theirs, /Marienhof.*Anyone\?/);
   await tap(theirs, /^Marienhof, Unconfirmed/);
   await see(theirs, "Address unchecked");
+
+  await theirs.goto("/map");
+  await tap(theirs, /^Nearest table to home: Marienhof, Unconfirmed/);
+  await expect(button(theirs, "Confirm")).toBeVisible();
 });
 
 test("a table beside the pin is offered first, and a photo that fails is retried without a second table", async ({

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { View, type TextInputKeyPressEvent } from "react-native";
 import { randomUUID } from "expo-crypto";
 import { selectionAsync } from "expo-haptics";
@@ -39,6 +39,10 @@ export function Composer({
   const canSend = useIsOnline() && !isCutOff;
   const [draft, setDraft] = useDraft(chat.id);
   const hasText = draft.trim() !== "";
+
+  useEffect(() => {
+    if (canSend) dismiss(complaint.current);
+  }, [canSend, dismiss]);
 
   /** False when it cannot go out, so that the text stays in the box. */
   function send(typed: string): boolean {

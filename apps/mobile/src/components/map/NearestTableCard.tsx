@@ -15,12 +15,12 @@ import { distanceInWords, tableLine } from "../../lib/words/places";
 import { dotted } from "../../lib/words/text";
 import { CaretRightIcon, PingPongIcon } from "../icons";
 import { Row } from "../Row";
-import { KIND_LOOKS } from "../tables/kind-looks";
+import { lookOf } from "../tables/kind-looks";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
 
 function TableCard({ table }: { table: Table }): ReactNode {
-  const { Icon, color } = KIND_LOOKS[table.kind];
+  const { Icon, color } = lookOf(table);
   const heading = useWhereabouts().isHome
     ? "Nearest table to home"
     : "Nearest table";

@@ -10,7 +10,7 @@ import { MARKER_SIZE, type MapMarker } from "../../device/map-view";
 import type { Pin } from "../../lib/tables/pins";
 import { shortCount } from "../../lib/tables/words";
 import { MapPinIcon } from "../icons";
-import { KIND_LOOKS } from "../tables/kind-looks";
+import { lookOf } from "../tables/kind-looks";
 import { Text } from "../Text";
 
 function TouchArea({ children }: { children: ReactNode }): ReactNode {
@@ -27,10 +27,10 @@ function TouchArea({ children }: { children: ReactNode }): ReactNode {
 }
 
 function TablePin({ table }: { table: Table }): ReactNode {
-  const { Icon, color } = KIND_LOOKS[table.kind];
+  const { Icon, color } = lookOf(table);
   return table.status === "pending" ? (
     <View className="size-8.5 items-center justify-center rounded-full border-2 border-dashed border-amber bg-amber-tint">
-      <Icon size={18} color={palette.amber} />
+      <Icon size={18} color={palette[color]} />
     </View>
   ) : (
     <View

@@ -48,8 +48,7 @@ function stateInWords(
   if (eligibility === "eligible") return null;
   if (eligibility === "joined") return "You joined this request. Game on.";
   if (eligibility !== "own") return WHY_NOT_JOINABLE[eligibility];
-  if (status === "open")
-    return "Open. We'll tell you as soon as someone joins.";
+  if (status === "open") return "Open. We'll tell you when someone joins.";
   return status === "matched"
     ? `${joiner} joined. Game on.`
     : WHY_NOT_JOINABLE[status];

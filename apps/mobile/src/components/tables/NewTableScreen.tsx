@@ -28,7 +28,7 @@ export function NewTableScreen({ next }: NewTableParams): ReactNode {
         // Or the map would not show what the player has just added.
         setLayers({ unconfirmed: true });
         goOn(table, true);
-        toast({ text: "Table added. You can play there right away." });
+        toast({ text: "Table added. You can play there now." });
       }}
       onDuplicate={(table) => goOn(table, table.status === "approved")}
     />

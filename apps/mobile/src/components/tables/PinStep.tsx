@@ -2,7 +2,6 @@ import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Table } from "@edgeball/contract/locations";
-import type { Place } from "@edgeball/contract/places";
 import type { Point } from "@edgeball/rules/geo";
 import { ADDRESS_REACH_METRES } from "@edgeball/rules/tables";
 import { palette } from "@edgeball/ui";
@@ -15,6 +14,7 @@ import type { Spot } from "../../lib/tables/draft";
 import {
   startingCamera,
   usePlacedPin,
+  type Anchor,
   type PlacedPin,
 } from "../../lib/tables/placing";
 import { gapInWords } from "../../lib/tables/words";
@@ -76,7 +76,7 @@ function CentrePin({ isTooFar }: { isTooFar: boolean }): ReactNode {
 }
 
 interface Props {
-  place: Place;
+  place: Anchor;
   /** Where the pin was before. */
   earlier?: Point;
   /** The table whose pin this is, if it exists already. */

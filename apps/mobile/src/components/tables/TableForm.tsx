@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { useStore } from "@tanstack/react-form";
 
 import type { Table, TableDetail } from "@edgeball/contract/locations";
-import type { Place } from "@edgeball/contract/places";
 import { MAX_TABLE_PHOTOS } from "@edgeball/rules/tables";
 
 import { useAction, type Action } from "../../lib/action";
@@ -23,6 +22,7 @@ import {
   type Submission,
 } from "../../lib/tables/draft";
 import { useTableForm } from "../../lib/tables/form";
+import type { Anchor } from "../../lib/tables/placing";
 import { MapPinIcon } from "../icons";
 import { Row } from "../Row";
 import { Body, DetailScreen, Footer } from "../Screen";
@@ -33,7 +33,7 @@ import { FactFields } from "./FactFields";
 import { PhotosField } from "./PhotosField";
 import { PinStep } from "./PinStep";
 
-type Step = { name: "Address" | "Details" } | { name: "Pin"; place: Place };
+type Step = { name: "Address" | "Details" } | { name: "Pin"; place: Anchor };
 
 const STEPS: Step["name"][] = ["Address", "Pin", "Details"];
 
@@ -86,7 +86,8 @@ export function TableForm({
   const form = useTableForm(
     start ? tableDraftOf(start) : BLANK_TABLE,
     (draft) => spot && save.run({ draft, spot, photos }),
-    () => toast({ text: "Check the field that is marked red." }),
+    () =>
+      toast({ text: "Check the field that is marked red.", tone: "problem" }),
   );
   const isTyped = useStore(form.store, (state) => !state.isDefaultValue);
   const leave = useLeaveGuard(
@@ -112,7 +113,7 @@ export function TableForm({
     },
   });
 
-  function takeSpot(placed: Spot, { kind, name }: Place): void {
+  function takeSpot(placed: Spot, { kind, name }: Anchor): void {
     // The name follows the place until the player has typed their own.
     const isSuggested = ["", spot?.place?.name].includes(
       form.state.values.name,

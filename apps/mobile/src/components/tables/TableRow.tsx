@@ -5,7 +5,7 @@ import type { Table } from "@edgeball/contract/locations";
 import { useDistanceTo } from "../../lib/position";
 import { tableLine } from "../../lib/words/places";
 import { Row, type RowProps } from "../Row";
-import { KIND_LOOKS } from "./kind-looks";
+import { lookOf } from "./kind-looks";
 
 export function TableRow({
   table,
@@ -14,11 +14,11 @@ export function TableRow({
   RowProps,
   "onPress" | "trailing" | "subtitle"
 >): ReactNode {
-  const { Icon, color } = KIND_LOOKS[table.kind];
+  const { Icon, color } = lookOf(table);
   return (
     <Row
       icon={Icon}
-      iconColor={table.status === "pending" ? "amber" : color}
+      iconColor={color}
       title={table.name}
       subtitle={tableLine(table, useDistanceTo(table))}
       {...row}

@@ -25,7 +25,7 @@ import { Body, DetailScreen, Footer } from "../Screen";
 import { Loaded } from "../States";
 import { Text, type Tone } from "../Text";
 import { EditCard, PendingCard } from "./ApprovalCards";
-import { KIND_LOOKS } from "./kind-looks";
+import { lookOf } from "./kind-looks";
 import { RequestsHere } from "./RequestsHere";
 import { TablePhotos } from "./TablePhotos";
 
@@ -35,7 +35,7 @@ type Known = TableFacts & Partial<TableDetail>;
 const isDetailed = (table: Known): table is TableDetail => "photos" in table;
 
 function Title({ table }: { table: TableFacts }): ReactNode {
-  const { Icon, color } = KIND_LOOKS[table.kind];
+  const { Icon, color } = lookOf(table);
   const distance = distanceInWords(useDistanceTo(table));
   const from = useWhereabouts().isHome ? "from home" : "away";
   return (

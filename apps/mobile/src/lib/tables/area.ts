@@ -1,8 +1,13 @@
 import { useEffect, useMemo } from "react";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 
 import type { MapArea, MapQuery, Table } from "@edgeball/contract/locations";
-import { distanceKm, type Box, type Point } from "@edgeball/rules/geo";
+import {
+  boxAround,
+  distanceKm,
+  type Box,
+  type Point,
+} from "@edgeball/rules/geo";
 import { isInBox } from "@edgeball/rules/map";
 
 import { useWhereabouts } from "../position";
@@ -77,7 +82,9 @@ export function useMapArea(box: Box, layers: Layers): AreaState {
   };
 }
 
-/** Null when there is none within 25 km, and undefined while that is not known. */
+const NEARBY_KM = 25;
+
+/** Failing a table to play at, one that waits for confirmation. Null when there is neither, and undefined while that is not known. */
 export function useNearestTable(
   kind: Layers["kind"],
 ): Table | null | undefined {
@@ -86,11 +93,23 @@ export function useNearestTable(
   const kept = useKeptTables().tables;
   const { data, isError } = useQuery(
     useApi().locations.list.queryOptions({
-      input: { ...point, kind, limit: 1 },
+      input: { ...point, kind, radiusKm: NEARBY_KM, limit: 1 },
       placeholderData: keepPreviousData,
     }),
   );
-  if (isOnline && !isError) return data && (data.items[0] ?? null);
+  const playable = data?.items[0];
+  const around = useQuery(
+    useApi().locations.map.queryOptions({
+      input:
+        data && !playable
+          ? { ...boxAround(point, NEARBY_KM), kind, unconfirmed: true }
+          : skipToken,
+    }),
+  ).data;
+  if (isOnline && !isError)
+    return (
+      playable ?? (around && (nearestFirst(point, around.tables)[0] ?? null))
+    );
   return nearestFirst(
     point,
     kept.filter((table) => isInLayers(table, { kind, unconfirmed: false })),

@@ -2,7 +2,6 @@ import { useRef } from "react";
 
 import type { CallContext } from "@edgeball/contract/client";
 import type { TableDetail } from "@edgeball/contract/locations";
-import type { Place } from "@edgeball/contract/places";
 import type { Point } from "@edgeball/rules/geo";
 import {
   changesTo,
@@ -12,10 +11,11 @@ import {
 
 import type { PickedPhoto } from "../photos";
 import { useApi } from "../runtime/hooks";
+import type { Anchor } from "./placing";
 
 export interface Spot extends Point {
   /** What the pin was checked against. A pin that was not moved has none. */
-  place?: Place;
+  place?: Anchor;
   /** The player has seen the tables beside the pin, and theirs is another. */
   isDistinct?: boolean;
 }

@@ -12,9 +12,13 @@ import { boxAround, distanceKm, type Point } from "@edgeball/rules/geo";
 import type { Camera } from "@edgeball/rules/map";
 import { DUPLICATE_WITHIN_METRES } from "@edgeball/rules/tables";
 
+import { useMe } from "../auth/me";
 import { useApi } from "../runtime/hooks";
 import { nearestFirst } from "./area";
 import { cameraAt } from "./camera";
+
+/** The place that a pin is measured against. */
+export type Anchor = Pick<Place, "id" | "kind" | "name" | "lat" | "lng">;
 
 const MEASURE_EVERY = 250;
 const NEIGHBOURS_WITHIN_KM = 0.4;
@@ -27,10 +31,24 @@ const EXTENTS: Record<Place["kind"], { zoom: number; km: number }> = {
   area: { zoom: 15, km: 10 },
 };
 
-export function startingCamera(place: Place, earlier?: Point): Camera {
+export function startingCamera(place: Anchor, earlier?: Point): Camera {
   const { zoom, km } = EXTENTS[place.kind];
   const start = earlier && distanceKm(place, earlier) <= km ? earlier : place;
   return cameraAt(start, zoom);
+}
+
+/** The player's home area, if the server knows no streets around `near` and lets it stand as the address. */
+export function useHomeAsAnchor(near: Point): Anchor | undefined {
+  const me = useMe();
+  const id = me.homePlaceId;
+  const { data } = useQuery(
+    useApi().places.checkPin.queryOptions({
+      input: { id, lat: near.lat, lng: near.lng },
+    }),
+  );
+  if (data?.verdict !== "unchecked") return undefined;
+  const name = me.neighbourhood ?? me.city;
+  return { id, kind: "area", name, lat: me.homeLat, lng: me.homeLng };
 }
 
 // To about ten centimetres.
@@ -51,7 +69,7 @@ export interface PlacedPin {
 
 /** A pin that is measured against its place as it moves. */
 export function usePlacedPin(
-  place: Place,
+  place: Anchor,
   start: Point,
   tableId?: string,
 ): PlacedPin {
