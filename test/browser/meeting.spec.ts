@@ -138,6 +138,8 @@ test("players find each other, become friends through the inbox, and start a gro
   await ana.goto("/chats");
   await tap(ana, "New chat");
   await tap(ana, "New group");
+  await tap(ana, "Start group");
+  await tap(ana.getByRole("alert").filter({ hasText: /name/ }), "Dismiss");
   await ana.getByLabel("Group name").fill("Sunday doubles");
   await ana.getByRole("checkbox", { name: "Jörg Müller" }).click();
   await tap(ana, "Start group");

@@ -1,10 +1,13 @@
 import type { AnyFieldApi, AnyFormApi } from "@tanstack/react-form";
 
-/** A field's first error, whether a schema or a function raised it. */
-export function errorOf(field: AnyFieldApi): string | undefined {
-  const [error] = field.state.meta.errors as (string | { message: string })[];
+/** The first of some errors, whether a schema or a function raised it. */
+export function messageOf(errors: unknown[]): string | undefined {
+  const [error] = errors as (string | { message: string })[];
   return typeof error === "object" ? error.message : error;
 }
+
+export const errorOf = (field: AnyFieldApi): string | undefined =>
+  messageOf(field.state.meta.errors);
 
 interface Holder<Value> {
   state: { value: Value };

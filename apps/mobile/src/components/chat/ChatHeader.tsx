@@ -8,8 +8,8 @@ import { counted } from "@edgeball/rules/text";
 import { openScreen } from "../../lib/navigation";
 import { ratingLine } from "../../lib/words/players";
 import { Avatar, IconAvatar } from "../Avatar";
+import { EVENT_ICONS } from "../events/event-looks";
 import { UsersIcon } from "../icons";
-import { EVENT_ICONS } from "../invites/EventOutline";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
 

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import { groupForm, type GroupForm } from "@edgeball/contract/chats";
 
 import { useAction } from "../../lib/action";
+import { useComplaint } from "../../lib/form-complaint";
 import { errorOf, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { useApi } from "../../lib/runtime/hooks";
@@ -21,6 +22,7 @@ export function NewGroupScreen(): ReactNode {
     defaultValues: BLANK,
     validators: { onSubmit: groupForm },
     onSubmit: ({ value }): void => create.run(value),
+    onSubmitInvalid: useComplaint(),
   });
   const leave = useLeaveGuard(
     useStore(form.store, ({ values }) => values.name !== ""),

@@ -15,8 +15,6 @@ import { Body } from "../Screen";
 import { Section } from "../Section";
 import { Text } from "../Text";
 
-export { EVENT_ICONS };
-
 /** At the size of a title, it would break on a small phone. */
 const LONG_WORD = /\S{13}/;
 

@@ -1,11 +1,8 @@
 import type { ReactNode } from "react";
 import { router } from "expo-router";
 
-import { MAX_PAGE_SIZE } from "@edgeball/contract/fields";
-
 import { toggled } from "../../lib/forms";
-import { usePages } from "../../lib/pages";
-import { useApi } from "../../lib/runtime/hooks";
+import { useFriends } from "../../lib/people/friends";
 import { Button } from "../Button";
 import { CheckRow } from "../CheckRow";
 import { UsersIcon } from "../icons";
@@ -28,10 +25,7 @@ export function FriendChecklist({
   header,
   onChange,
 }: Props): ReactNode {
-  const pages = usePages(useApi().friends.list, {
-    only: "friends",
-    limit: MAX_PAGE_SIZE,
-  });
+  const pages = useFriends();
   return (
     <PagedList
       pages={pages}

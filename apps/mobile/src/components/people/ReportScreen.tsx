@@ -5,6 +5,7 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { prose } from "@edgeball/contract/fields";
 
 import { useAction } from "../../lib/action";
+import { useComplaint } from "../../lib/form-complaint";
 import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import type { ReportSubject } from "../../lib/people/actions";
@@ -66,6 +67,7 @@ export function ReportScreen(subject: ReportSubject): ReactNode {
         ...subject,
         reason: [value.reason, value.details.trim()].filter(Boolean).join(": "),
       }),
+    onSubmitInvalid: useComplaint(),
   });
   const leave = useLeaveGuard(
     useStore(form.store, ({ values }) => values.details !== ""),

@@ -6,6 +6,7 @@ import type { Me, ProfileForm } from "@edgeball/contract/me";
 import { useAction, type Action } from "../../lib/action";
 import { useMe, useSetMe } from "../../lib/auth/me";
 import { profileDraftOf, useProfileForm } from "../../lib/auth/profile-form";
+import { useComplaint } from "../../lib/form-complaint";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import type { PickedPhoto } from "../../lib/photos";
 import { useRuntime } from "../../lib/runtime/hooks";
@@ -28,12 +29,7 @@ export function EditProfileScreen(): ReactNode {
   const form = useProfileForm(
     profileDraftOf(me),
     (fields) => fields && save.run(fields),
-    // They may have been scrolled out of sight.
-    () =>
-      overlays.toast({
-        text: "Check your name and home area.",
-        tone: "problem",
-      }),
+    useComplaint(),
   );
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   const leave = useLeaveGuard(isEdited || photo !== undefined);

@@ -75,7 +75,7 @@ export function TableForm({
   const [editing] = useState(props.editing);
   const start = editing && withOwnEdit(editing);
   const { point } = useWhereabouts();
-  const { confirm, toast } = useOverlays();
+  const { confirm } = useOverlays();
   const search = useSearch();
   const [step, setStep] = useState<Step>({
     name: start ? "Details" : "Address",
@@ -86,8 +86,6 @@ export function TableForm({
   const form = useTableForm(
     start ? tableDraftOf(start) : BLANK_TABLE,
     (draft) => spot && save.run({ draft, spot, photos }),
-    () =>
-      toast({ text: "Check the field that is marked red.", tone: "problem" }),
   );
   const isTyped = useStore(form.store, (state) => !state.isDefaultValue);
   const leave = useLeaveGuard(

@@ -13,6 +13,7 @@ import { useIsOnline } from "../../lib/runtime/connectivity";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { openDirections } from "../../lib/tables/directions";
 import { useKeptTables } from "../../lib/tables/kept";
+import { usePrefetchRequestsAt } from "../../lib/tables/requests-at";
 import { FACT_LABELS, factInWords } from "../../lib/tables/words";
 import { distanceInWords } from "../../lib/words/places";
 import { capitalised, dotted } from "../../lib/words/text";
@@ -159,6 +160,7 @@ export function TableScreen({ id }: { id: string }): ReactNode {
     useApi().locations.get.queryOptions({ input: { id }, staleTime: 0 }),
   );
   const kept = useKeptTables().tables.find((table) => table.id === id);
+  usePrefetchRequestsAt(kept);
   const known: Known | undefined = data ?? (isOnline ? undefined : kept);
 
   return (

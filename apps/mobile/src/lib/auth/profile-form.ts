@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useForm } from "@tanstack/react-form";
+import { useForm, type AnyFormApi } from "@tanstack/react-form";
 
 import type { Me, ProfileForm } from "@edgeball/contract/me";
 import type { Place } from "@edgeball/contract/places";
@@ -28,7 +28,7 @@ export const profileDraftOf = (me: Me): ProfileDraft => ({
 export function useProfileForm(
   draft: ProfileDraft,
   onSubmit: (fields: ProfileForm | null) => void,
-  onInvalid?: () => void,
+  onInvalid?: (submit: { formApi: AnyFormApi }) => void,
 ) {
   const [defaultValues] = useState(draft);
   return useForm({
