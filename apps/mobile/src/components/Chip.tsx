@@ -27,7 +27,7 @@ export function Chip({
   fill,
   ...touch
 }: Props): ReactNode {
-  const share = useIsCramped() ? "grow" : "flex-1";
+  const share = useIsCramped() ? "grow px-0.5" : "flex-1 px-1";
   const look = selected
     ? "border-accent bg-accent-tint"
     : "border-edge bg-card";
@@ -36,7 +36,7 @@ export function Chip({
       {...touch}
       label={detail ? `${label}, ${detail}` : label}
       hitSlop={2}
-      className={`min-h-10 items-center justify-center border ${detail === undefined ? "py-1" : "py-2"} ${fill ? `${share} px-1` : "px-3"} ${look}`}
+      className={`min-h-10 items-center justify-center border ${detail === undefined ? "py-1" : "py-2"} ${fill ? share : "px-3"} ${look}`}
     >
       <View className="max-w-full flex-row items-center gap-1.5">
         {Icon && <Icon size={iconOnly ? 20 : 16} color={palette.ink} />}

@@ -70,7 +70,7 @@ export function Unloaded({
         icon={WifiSlashIcon}
         color="amber"
         title="You're offline"
-        text="This loads as soon as you're back."
+        text="It loads once you reconnect."
       />
     );
   }

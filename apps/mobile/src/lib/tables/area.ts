@@ -84,14 +84,14 @@ export function useMapArea(box: Box, layers: Layers): AreaState {
 
 const NEARBY_KM = 25;
 
-/** Failing a table to play at, one that waits for confirmation. Null when there is neither, and undefined while that is not known. */
+/** Failing a table to play at, one that waits for confirmation. Null when there is neither, and the nearest kept one until the server answers. */
 export function useNearestTable(
   kind: Layers["kind"],
 ): Table | null | undefined {
   const { point } = useWhereabouts();
   const isOnline = useIsOnline();
   const kept = useKeptTables().tables;
-  const { data, isError } = useQuery(
+  const { data } = useQuery(
     useApi().locations.list.queryOptions({
       input: { ...point, kind, radiusKm: NEARBY_KM, limit: 1 },
       placeholderData: keepPreviousData,
@@ -106,7 +106,7 @@ export function useNearestTable(
           : skipToken,
     }),
   ).data;
-  if (isOnline && !isError)
+  if (isOnline && data)
     return (
       playable ?? (around && (nearestFirst(point, around.tables)[0] ?? null))
     );

@@ -7,6 +7,7 @@ test.each([
   "The pin is 40_m from it.",
   "Sat 9_Jan 18:30_– 20:00",
   "1240_· 18_matches",
+  "Data ©_OpenStreetMap",
   "10_min late",
   "2 more hours, 3 mini bats",
 ])("a line may break only at the spaces left in %s", (marked) => {

@@ -14,4 +14,5 @@ const NUMBER_AND_UNIT =
 export const keptTogether = (text: string): string =>
   text
     .replace(NUMBER_AND_UNIT, `$1${NO_BREAK}`)
-    .replace(/ (?=[·–])/g, NO_BREAK);
+    .replace(/ (?=[·–])/g, NO_BREAK)
+    .replace("© ", `©${NO_BREAK}`);
