@@ -193,6 +193,7 @@ test("a 13-player knockout with a no-show, a corrected score and a dispute runs 
 
   await see(five, "You won");
   await see(onlooker, "Seed5 won");
+  await expect(button(onlooker, /^Final: /)).toBeInViewport({ ratio: 1 });
   await tap(desk, "More");
   await inSheets(desk, "Group chat");
   await see(desk, "Seed4 won by walkover");

@@ -21,15 +21,12 @@ export function InvitationCard({
 }): ReactNode {
   const { kind, id, name, inviter, startsAt, whyNot } = invitation;
   const { accept, decline } = useInvitationAnswers(invitation);
-  const facts = dotted(
-    capitalised(kind),
-    startsAt && dayAndTime(startsAt),
-    `from ${firstName(inviter)}`,
-  );
+  const origin = dotted(capitalised(kind), `from ${firstName(inviter)}`);
+  const when = startsAt && dayAndTime(startsAt);
   return (
     <View className="gap-3 border border-accent-edge bg-card px-4 py-3">
       <Touch
-        label={`${name}, ${facts}`}
+        label={`${name}, ${dotted(origin, when)}`}
         onPress={() => openScreen(kind, id)}
         className="flex-row items-center gap-3"
       >
@@ -38,8 +35,9 @@ export function InvitationCard({
           <Text medium numberOfLines={2}>
             {name}
           </Text>
+          {when ? <Text size="sm">{when}</Text> : null}
           <Text size="sm" tone="muted">
-            {facts}
+            {origin}
           </Text>
         </View>
       </Touch>

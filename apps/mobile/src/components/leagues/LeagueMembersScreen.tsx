@@ -8,13 +8,14 @@ import { useMe } from "../../lib/auth/me";
 import { openInvite } from "../../lib/invites/invitations";
 import { useLeague } from "../../lib/leagues/queries";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
+import { ratingLine } from "../../lib/words/players";
+import { dotted } from "../../lib/words/text";
 import { IconButton } from "../IconButton";
 import { UserMinusIcon } from "../icons";
 import { PlayerRow } from "../people/PlayerRow";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Section } from "../Section";
 import { Loaded } from "../States";
-import { Tag } from "../Tag";
 
 function RemoveButton({
   leagueId,
@@ -61,11 +62,11 @@ export function LeagueMembersScreen({ id }: { id: string }): ReactNode {
                   <PlayerRow
                     key={member.id}
                     player={member}
-                    trailing={
-                      member.id === ownerId ? (
-                        <Tag label="Organiser" tone="accent" />
-                      ) : undefined
-                    }
+                    subtitle={dotted(
+                      member.id === ownerId && "Organiser",
+                      ratingLine(member),
+                    )}
+                    selected={member.id === me.id}
                     actions={
                       me.id === ownerId &&
                       member.id !== ownerId && (

@@ -23,7 +23,7 @@ function AgainstMember({ league }: { league: League }): ReactNode {
 
 export function LeagueRecordScreen({ id }: { id: string }): ReactNode {
   return (
-    <DetailScreen title="Record league match">
+    <DetailScreen title="League match">
       <Loaded query={useLeague(id)} skeleton={{}}>
         {(league) => <AgainstMember league={league} />}
       </Loaded>

@@ -6,6 +6,7 @@ import { MIN_LEAGUE_MEMBERS } from "@edgeball/rules/leagues";
 import { counted } from "@edgeball/rules/text";
 
 import { openScreen } from "../../lib/navigation";
+import { useIsCramped } from "../../lib/room";
 import { dotted } from "../../lib/words/text";
 import { IconAvatar } from "../Avatar";
 import { RankingIcon } from "../icons";
@@ -17,6 +18,7 @@ export function LeagueRow({
 }: {
   league: LeagueSummary;
 }): ReactNode {
+  const isCramped = useIsCramped();
   const subtitle =
     memberCount < MIN_LEAGUE_MEMBERS
       ? "Waiting for players"
@@ -26,7 +28,7 @@ export function LeagueRow({
       title={name}
       subtitle={subtitle}
       spoken={`${name}, ${subtitle}, ${counted(points, "point")}`}
-      leading={<IconAvatar icon={RankingIcon} color="accent" />}
+      leading={!isCramped && <IconAvatar icon={RankingIcon} color="accent" />}
       trailing={
         <View className="items-center">
           <Text size="lg" medium tone="accent">

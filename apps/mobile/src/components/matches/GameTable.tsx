@@ -24,6 +24,7 @@ export function GameTable({ match }: { match: MatchSummary }): ReactNode {
               size="sm"
               medium={a > b}
               tone={a > b ? "ink" : "muted"}
+              maxFontSizeMultiplier={1.15}
               className="min-w-7 text-center"
             >
               {a}

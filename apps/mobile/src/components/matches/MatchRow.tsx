@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { MatchSummary } from "@edgeball/contract/matches";
 import { signed } from "@edgeball/rules/rating";
-import { gamesText, gamesWon, scoreText } from "@edgeball/rules/scores";
+import { gamesWon, scoreText } from "@edgeball/rules/scores";
 
 import { useMe } from "../../lib/auth/me";
 import { sideNames } from "../../lib/matches/names";
@@ -13,6 +13,7 @@ import { useIsCramped } from "../../lib/room";
 import { Avatar } from "../Avatar";
 import { Text } from "../Text";
 import { Touch } from "../Touch";
+import { GameScores } from "./GameScores";
 import { RatingDelta } from "./RatingDelta";
 import { StatusTag } from "./StatusTag";
 
@@ -66,9 +67,7 @@ export function MatchRow({ match, seenBy }: Props): ReactNode {
       {!isCramped && <Avatar player={seenBy ? opponent : player} size={36} />}
       <View className="flex-1">
         <Text numberOfLines={1}>{title}</Text>
-        <Text size="xs" tone="muted">
-          {gamesText(games)}
-        </Text>
+        <GameScores games={games} size="xs" tone="muted" />
       </View>
       {renderEnd()}
     </Touch>

@@ -65,9 +65,8 @@ function MatchDetail({ match }: { match: Match }): ReactNode {
                 "Played",
                 `${dayName(match.playedAt)} ${clockTime(match.playedAt)}`,
               ],
+              [`${capitalised(context)} match`, `Best of ${match.bestOf}`],
               ["Recorded by", actorName(match, match.recordedBy, me.id)],
-              ["Format", `Best of ${match.bestOf}`],
-              ["Type", capitalised(context)],
             ]}
           />
           {context !== "friendly" && contextId && contextName ? (

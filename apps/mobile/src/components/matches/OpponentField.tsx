@@ -39,8 +39,9 @@ export function OpponentField({
         <View className="flex-1">
           <Text numberOfLines={2}>{opponent.displayName}</Text>
           <Text size="sm" tone="muted">
-            {opponent.rating} · win <RatingDelta size="sm" change={gain} />,
-            lose <RatingDelta size="sm" change={loss} />
+            {opponent.rating} · win&nbsp;
+            <RatingDelta size="sm" change={gain} />, lose&nbsp;
+            <RatingDelta size="sm" change={loss} />
           </Text>
         </View>
         <CaretRightIcon size={18} color={palette.muted} />

@@ -53,7 +53,7 @@ export function Scoreboard({ match }: { match: Match }): ReactNode {
         </Text>
         <StatusTag match={match} />
       </View>
-      <View className="-mx-2 flex-row gap-5">
+      <View className="-mx-2 flex-row gap-8">
         {/* It floats between the avatars, so that each name has half the card. */}
         <View className="absolute right-0 left-0 h-16 items-center justify-center">
           <Text

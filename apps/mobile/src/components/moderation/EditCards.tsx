@@ -8,6 +8,7 @@ import { palette } from "@edgeball/ui";
 import { useDecision } from "../../lib/moderation/decisions";
 import { openReview } from "../../lib/moderation/queues";
 import { confirmationsInWords } from "../../lib/moderation/words";
+import { useIsCramped } from "../../lib/room";
 import { mapLink } from "../../lib/tables/directions";
 import { changesInWords } from "../../lib/tables/words";
 import { dotted } from "../../lib/words/text";
@@ -20,12 +21,15 @@ import { Text } from "../Text";
 import { Touch } from "../Touch";
 
 function OldBesideNew({ edit }: { edit: ListedEdit }): ReactNode {
+  const [pair, half] = useIsCramped()
+    ? ["gap-1", ""]
+    : ["flex-row gap-2.5", "flex-1"];
   return changesInWords(edit.table, edit.changes).map(
     ({ label, before = "As on the map", after }) => (
       <View key={label} accessible className="gap-1.5">
         <Text size="sm">{label}</Text>
-        <View className="flex-row gap-2.5">
-          <View className="flex-1 bg-page px-3 py-2">
+        <View className={pair}>
+          <View className={`${half} bg-page px-3 py-2`}>
             <Text size="xs" tone="muted">
               Now
             </Text>
@@ -33,7 +37,7 @@ function OldBesideNew({ edit }: { edit: ListedEdit }): ReactNode {
               {before}
             </Text>
           </View>
-          <View className="flex-1 bg-amber-tint px-3 py-2">
+          <View className={`${half} bg-amber-tint px-3 py-2`}>
             <Text size="xs" tone="amber">
               Suggested
             </Text>

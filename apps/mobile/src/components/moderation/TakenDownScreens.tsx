@@ -89,7 +89,7 @@ export function HiddenEditsScreen(): ReactNode {
 export function SuspendedPlayersScreen(): ReactNode {
   return (
     <TakenDownScreen
-      title="Suspended players"
+      title="Suspensions"
       searchLabel="Find a player by name"
       route={useApi().moderation.suspendedPlayers}
     >

@@ -29,10 +29,7 @@ function HeadToHead({
   const me = useMe();
   if (wins + losses === 0) return null;
   return (
-    <Section
-      label="Head-to-head"
-      aside={`Your chance next time: ${percent(winChance(me.rating, player.rating))}`}
-    >
+    <Section label="Head-to-head">
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
           <Text className="flex-1">You</Text>
@@ -47,6 +44,9 @@ function HeadToHead({
           <View className="bg-accent" style={{ flexGrow: wins }} />
           <View className="bg-outline" style={{ flexGrow: losses }} />
         </View>
+        <Text size="xs" tone="muted" className="-mb-1 text-center">
+          Your chance next time: {percent(winChance(me.rating, player.rating))}
+        </Text>
       </Card>
     </Section>
   );

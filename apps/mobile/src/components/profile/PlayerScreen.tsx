@@ -4,7 +4,9 @@ import { View } from "react-native";
 import { useMe } from "../../lib/auth/me";
 import { openRecordMatch } from "../../lib/matches/actions";
 import { useOpponentBar, useProfile } from "../../lib/matches/queries";
+import { InfoIcon } from "../icons";
 import { ReviewRow } from "../moderation/ReviewRow";
+import { Note } from "../Note";
 import { ContactButtons, PlayerMenu } from "../people/PlayerActions";
 import { Body, DetailScreen, Footer } from "../Screen";
 import { Loaded } from "../States";
@@ -34,7 +36,14 @@ export function PlayerScreen({ id }: { id: string }): ReactNode {
                 {isOther && <ContactButtons player={player} />}
                 {isOther && <ReviewRow type="profile" id={id} />}
               </View>
-              {!player.isDeleted && <CareerSections player={player} />}
+              {player.isDeleted ? (
+                <Note
+                  icon={InfoIcon}
+                  text="This account was deleted. Its matches stay in other players' histories."
+                />
+              ) : (
+                <CareerSections player={player} />
+              )}
             </Body>
             {isOpponent && (
               <Footer

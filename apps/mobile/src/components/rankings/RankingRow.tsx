@@ -7,6 +7,7 @@ import { counted } from "@edgeball/rules/text";
 
 import { useMe } from "../../lib/auth/me";
 import { openScreen } from "../../lib/navigation";
+import { useIsCramped } from "../../lib/room";
 import { matchCount } from "../../lib/words/players";
 import { Avatar } from "../Avatar";
 import { Text } from "../Text";
@@ -23,6 +24,7 @@ interface Props {
 
 export function RankingRow({ player, digits }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const isMe = useMe().id === player.id;
   const { position, rating, ratedMatches } = player;
   const missing = MATCHES_TO_BE_RANKED - ratedMatches;
@@ -43,7 +45,7 @@ export function RankingRow({ player, digits }: Props): ReactNode {
           {position ?? "–"}
         </Text>
       </View>
-      <Avatar player={player} size={36} />
+      {!isCramped && <Avatar player={player} size={36} />}
       <View className="flex-1">
         <Text numberOfLines={1}>{name}</Text>
         <Text size="xs" tone="muted">

@@ -1,10 +1,5 @@
-import { useRef, useState, type ReactNode } from "react";
-import {
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type ScrollViewProps,
-} from "react-native";
+import { useState, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import type { Tournament } from "@edgeball/contract/tournaments";
 import { fixtureAt, spotAfter, type Spot } from "@edgeball/rules/draws";
@@ -22,37 +17,13 @@ import { roundHeading } from "../../lib/tournaments/words";
 import { Chip, ChipStrip } from "../Chip";
 import { Text } from "../Text";
 import { FixtureBox } from "./FixtureBox";
+import { PlacedScroll } from "./PlacedScroll";
 
 /** From the quarter-finals on, a bracket is no taller than a phone. */
 const ROUNDS_THAT_FIT = 3;
 
 const roundsBetween = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
-
-/** A scroll view that opens at the offset which suits its width, or its height. */
-function PlacedScroll({
-  offsetFor,
-  ...props
-}: ScrollViewProps & { offsetFor(length: number): number }): ReactNode {
-  const scroll = useRef<ScrollView>(null);
-  const placedAtWidth = useRef<number>(undefined);
-  return (
-    <ScrollView
-      {...props}
-      ref={scroll}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // The footer changes the height as play goes on, which must not move the bracket.
-        if (placedAtWidth.current === layout.width || layout.width === 0)
-          return;
-        placedAtWidth.current = layout.width;
-        const offset = props.horizontal
-          ? { x: Math.max(0, offsetFor(layout.width)) }
-          : { y: Math.max(0, offsetFor(layout.height)) };
-        scroll.current?.scrollTo({ ...offset, animated: false });
-      }}
-    />
-  );
-}
 
 /** The line from a fixture to the one that its winner plays next. */
 function Connector({
@@ -107,10 +78,13 @@ function Tree({
   const fixtures = tournament.fixtures.filter(({ round }) => round >= first);
   const path = pathOf(fixtures, roundCount, seed);
   const isOnPath = (spot: Spot): boolean => Boolean(fixtureAt(path, spot));
-  const focus = cornerOf(focusOf(fixtures, roundCount, seed));
+  const focused = focusOf(fixtures, roundCount, seed);
+  const focus = cornerOf(focused);
 
   return (
     <PlacedScroll
+      // It is placed anew when play moves on a round.
+      key={`${focused.round}.${fontScale}`}
       horizontal
       offsetFor={(room) => focus.left + box.width + 2 * GUTTER - room}
     >

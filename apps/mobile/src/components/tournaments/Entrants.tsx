@@ -41,7 +41,10 @@ function EntrantRow({
     <View className="pb-2">
       <PlayerRow
         player={entrant}
-        subtitle={dotted(seed && `Seed ${seed}`, ratingLine(entrant))}
+        subtitle={dotted(
+          seed && `Seed ${seed}`,
+          !departure && ratingLine(entrant),
+        )}
         selected={id === who.id}
         trailing={departure && <Tag label={departure} tone="muted" />}
         actions={

@@ -16,6 +16,7 @@ import { isReferee, type Participant } from "@edgeball/rules/fixture-rights";
 
 import { useAction } from "../../lib/action";
 import { MATCH_RESOURCES } from "../../lib/matches/actions";
+import { nameOrYou } from "../../lib/matches/names";
 import { goBack } from "../../lib/navigation";
 import { useApi } from "../../lib/runtime/hooks";
 import { useParticipant, useTournament } from "../../lib/tournaments/queries";
@@ -70,7 +71,9 @@ function FixtureForm({
       header={
         <Card className="gap-0.5">
           <Text medium>
-            {a.displayName} v {b.displayName}
+            {(b.id === who.id ? [b, a] : [a, b])
+              .map((player) => nameOrYou(player, who.id))
+              .join(" v ")}
           </Text>
           <Text size="sm" tone="muted">
             {dotted(

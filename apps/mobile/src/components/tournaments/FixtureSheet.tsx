@@ -3,11 +3,12 @@ import { View } from "react-native";
 
 import type { ShownFixture, Tournament } from "@edgeball/contract/tournaments";
 import { entrantAt, stageName } from "@edgeball/rules/draws";
-import { gamesText, gamesWon } from "@edgeball/rules/scores";
+import { gamesWon } from "@edgeball/rules/scores";
 
 import { openScreen } from "../../lib/navigation";
 import type { TournamentActions } from "../../lib/tournaments/actions";
 import { shownGames, stateOf } from "../../lib/tournaments/words";
+import { GameScores } from "../matches/GameScores";
 import { PlayerRow } from "../people/PlayerRow";
 import { Sheet } from "../Sheet";
 import { Tag } from "../Tag";
@@ -56,11 +57,9 @@ function Players({
       })}
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text size="sm" tone={stateTone(fixture)} className="shrink">
-          {stateOf(fixture)}
+          {stateOf(fixture, tournament)}
         </Text>
-        <Text size="sm" className="shrink">
-          {gamesText(games)}
-        </Text>
+        <GameScores games={games} size="sm" />
       </View>
     </View>
   );

@@ -15,6 +15,7 @@ import { useMe } from "../../lib/auth/me";
 import { useNow } from "../../lib/clock";
 import { nameOrYou } from "../../lib/matches/names";
 import { openScreen } from "../../lib/navigation";
+import { useIsCramped } from "../../lib/room";
 import { useParticipant } from "../../lib/tournaments/queries";
 import { fieldInWords } from "../../lib/tournaments/words";
 import { rangeInWords } from "../../lib/words/players";
@@ -39,6 +40,7 @@ function Champion({
   tournament,
   winner,
 }: Props & { winner: Player }): ReactNode {
+  const isCramped = useIsCramped();
   const title = `${nameOrYou(winner, useMe().id)} won`;
   return (
     <Touch
@@ -46,7 +48,7 @@ function Champion({
       onPress={() => openScreen("player", winner.id)}
       className="flex-row items-center gap-3 border border-accent bg-accent-tint p-4"
     >
-      <Avatar player={winner} />
+      {!isCramped && <Avatar player={winner} />}
       <View className="flex-1">
         <Text size="lg" medium numberOfLines={2}>
           {title}

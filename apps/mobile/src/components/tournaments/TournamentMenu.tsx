@@ -48,7 +48,7 @@ export function TournamentMenu({
       },
       myEntry === "entered" &&
         status === "running" && {
-          label: "Withdraw",
+          label: "Leave tournament",
           icon: SignOutIcon,
           destructive: true,
           onPress: actions.leave,

@@ -1,115 +1,29 @@
 import { useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
 
-import type { Tournament } from "@edgeball/contract/tournaments";
-import { fixtureAt, type Spot } from "@edgeball/rules/draws";
-import { isOver, isUpcoming } from "@edgeball/rules/tournaments";
+import type { Spot } from "@edgeball/rules/draws";
 
-import { useTournamentActions } from "../../lib/tournaments/actions";
 import {
   useTournament,
   useWatchTournament,
 } from "../../lib/tournaments/queries";
 import { DetailScreen } from "../Screen";
 import { Loaded } from "../States";
-import { Tabs } from "../Tabs";
-import { Bracket } from "./Bracket";
-import { Entrants } from "./Entrants";
-import { EntryFooter } from "./EntryFooter";
-import { FixtureSheet } from "./FixtureSheet";
-import { GroupTable } from "./GroupTable";
-import { PlayFooter } from "./PlayFooter";
-import { Rounds } from "./Rounds";
-import { TournamentDetails } from "./TournamentDetails";
-import { TournamentHead } from "./TournamentHead";
 import { TournamentMenu } from "./TournamentMenu";
-
-type Tab = "Bracket" | "Table" | "Rounds" | "Entrants" | "Details";
-
-/** Below this height, the card and a footer would leave the tabs no room, so the card scrolls with the entrants. */
-const SHORT_PHONE = 700;
-
-function tabsOf({ format, roundCount }: Tournament): [Tab, ...Tab[]] {
-  if (roundCount === 0) return ["Entrants", "Details"];
-  return format === "knockout"
-    ? ["Bracket", "Entrants", "Details"]
-    : ["Table", "Rounds", "Entrants", "Details"];
-}
-
-function TournamentTabs({
-  tournament,
-  openSpot,
-  onOpen,
-  onTurnTo,
-}: {
-  tournament: Tournament;
-  openSpot?: Spot;
-  onOpen(spot?: Spot): void;
-  onTurnTo(round: number): void;
-}): ReactNode {
-  const { status } = tournament;
-  const actions = useTournamentActions(tournament);
-  const { height, fontScale } = useWindowDimensions();
-  const isCramped = height / fontScale < SHORT_PHONE && !isOver(status);
-  const head = (
-    <TournamentHead tournament={tournament} onMove={actions.moveTable} />
-  );
-  const [chosenTab, setChosenTab] = useState<Tab>();
-  const tabs = tabsOf(tournament);
-  const tab = chosenTab ?? tabs[0];
-  const fixture = openSpot && fixtureAt(tournament.fixtures, openSpot);
-
-  return (
-    <>
-      {!isCramped && <View className="px-5 pt-2 pb-1">{head}</View>}
-      <Tabs<Tab>
-        options={tabs.map((label) => ({ label, value: label }))}
-        value={tab}
-        onChange={setChosenTab}
-      />
-      <View className="flex-1">
-        {tab === "Bracket" && (
-          <Bracket tournament={tournament} onOpen={onOpen} />
-        )}
-        {tab === "Table" && <GroupTable tournament={tournament} />}
-        {tab === "Rounds" && (
-          <Rounds tournament={tournament} onTurnTo={onTurnTo} onOpen={onOpen} />
-        )}
-        {tab === "Entrants" && (
-          <Entrants
-            tournament={tournament}
-            actions={actions}
-            head={isCramped && head}
-          />
-        )}
-        {tab === "Details" && (
-          <TournamentDetails tournament={tournament} actions={actions} />
-        )}
-      </View>
-      {isUpcoming(status) && (
-        <EntryFooter tournament={tournament} actions={actions} />
-      )}
-      {(status === "running" || status === "finished") && (
-        <PlayFooter tournament={tournament} actions={actions} onOpen={onOpen} />
-      )}
-      {fixture && (
-        <FixtureSheet
-          tournament={tournament}
-          fixture={fixture}
-          actions={actions}
-          onClose={() => onOpen(undefined)}
-        />
-      )}
-    </>
-  );
-}
+import { TournamentTabs } from "./TournamentTabs";
 
 export function TournamentScreen({ id }: { id: string }): ReactNode {
-  const [round, setRound] = useState<number>();
-  // While a sheet is open its round is held, or the round's last result would turn the page under it.
-  const [opened, setOpened] = useState<{ spot: Spot; round?: number }>();
-  const query = useTournament(id, round ?? opened?.round);
+  const [chosenRound, setChosenRound] = useState<number>();
+  const [opened, setOpened] = useState<{ spot: Spot; heldRound?: number }>();
+  const query = useTournament(id, chosenRound ?? opened?.heldRound);
   useWatchTournament(id);
+
+  function open(spot?: Spot): void {
+    // Otherwise a round's last result would turn the page under the sheet.
+    const heldRound =
+      query.data?.format === "round_robin" ? query.data.round : undefined;
+    setOpened(spot && { spot, heldRound });
+  }
+
   return (
     <DetailScreen
       title={query.data?.name ?? "Tournament"}
@@ -122,18 +36,8 @@ export function TournamentScreen({ id }: { id: string }): ReactNode {
             key={tournament.roundCount}
             tournament={tournament}
             openSpot={opened?.spot}
-            onOpen={(spot) =>
-              setOpened(
-                spot && {
-                  spot,
-                  round:
-                    tournament.format === "round_robin"
-                      ? tournament.round
-                      : undefined,
-                },
-              )
-            }
-            onTurnTo={setRound}
+            onOpen={open}
+            onTurnTo={setChosenRound}
           />
         )}
       </Loaded>

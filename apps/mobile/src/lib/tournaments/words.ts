@@ -54,8 +54,9 @@ export const pairingInWords = (
 export const shownGames = (fixture: ShownFixture): GameScore[] =>
   fixture.outcome ? fixture.games : (fixture.result?.games ?? []);
 
-export function stateOf(fixture: ShownFixture): string {
+export function stateOf(fixture: ShownFixture, { status }: Tournament): string {
   const { a, b, outcome, winner, result } = fixture;
+  if (status === "cancelled" && !outcome && !result) return "Not played";
   if (!a || !b) return outcome ? "Bye" : "Waiting for an earlier match";
   if (outcome === "walkover") return winner ? "Walkover" : "Both absent";
   if (outcome === "forfeit") return "Forfeited";
@@ -79,5 +80,5 @@ export function fixtureInWords(
   const winner = fixture.winner
     ? `. ${nameOn(fixture.winner === fixture.a ? "a" : "b", fixture, tournament, mySeed)} won`
     : "";
-  return `${stageName(format, fixture.round, roundCount)}: ${pairingInWords(fixture, tournament, mySeed)}${score}. ${stateOf(fixture)}${winner}`;
+  return `${stageName(format, fixture.round, roundCount)}: ${pairingInWords(fixture, tournament, mySeed)}${score}. ${stateOf(fixture, tournament)}${winner}`;
 }
