@@ -4,6 +4,7 @@ import { ActivityIndicator } from "react-native";
 import { FLOATING, palette } from "@edgeball/ui";
 
 import type { Command } from "../lib/overlays";
+import { useIsCramped } from "../lib/room";
 import { useIsOnline } from "../lib/runtime/connectivity";
 import { Text, type Tone } from "./Text";
 import { Touch } from "./Touch";
@@ -27,6 +28,8 @@ export interface ButtonProps extends Command {
   size?: keyof typeof SIZES;
   /** For a screen reader, where the label alone is not enough. */
   spoken?: string;
+  /** For a logo. Any other icon gives way to the label where room is short. */
+  keepsIcon?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Looks disabled while offline. A press still tries, and explains if it fails. */
@@ -41,12 +44,14 @@ export function Button({
   variant = "primary",
   size = "regular",
   spoken,
+  keepsIcon,
   busy,
   disabled,
   needsServer,
   className = "",
 }: ButtonProps): ReactNode {
   const isOnline = useIsOnline();
+  const showsIcon = !useIsCramped() || keepsIcon;
   const [box, tone] =
     LOOKS[disabled || (needsServer && !isOnline) ? "disabled" : variant];
   return (
@@ -61,7 +66,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={palette[tone]} />
       ) : (
-        Icon && <Icon size={20} color={palette[tone]} />
+        Icon && showsIcon && <Icon size={20} color={palette[tone]} />
       )}
       <Text size="sm" medium tone={tone} className="shrink text-center">
         {label}

@@ -3,6 +3,7 @@ import type { Icon } from "phosphor-react-native";
 
 import { palette } from "@edgeball/ui";
 
+import { useIsCramped } from "../lib/room";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
@@ -22,13 +23,14 @@ export function PickerBox({
   invalid,
   onPress,
 }: Props): ReactNode {
+  const isCramped = useIsCramped();
   return (
     <Touch
       label={`${name}, ${text}`}
       onPress={onPress}
       className={`min-h-13.5 flex-row items-center gap-2.5 border px-3.5 ${invalid ? "border-red" : "border-outline"}`}
     >
-      <Icon size={20} color={palette.muted} />
+      {!isCramped && <Icon size={20} color={palette.muted} />}
       <Text className="shrink">{text}</Text>
     </Touch>
   );

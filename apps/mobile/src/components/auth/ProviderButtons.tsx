@@ -23,6 +23,7 @@ function ProviderButton({
     <Button
       label={`Continue with ${PROVIDER_NAMES[provider]}`}
       icon={LOGOS[provider]}
+      keepsIcon
       variant="secondary"
       needsServer
       busy={isBusy}
