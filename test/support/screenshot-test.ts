@@ -24,6 +24,8 @@ export const test = browserTest.extend({
     await use(async (name) => {
       const { token } = await signInAs(world.ctx, emailOf(name));
       const api = world.client(token);
+      // The demo's last events would otherwise reach the page as toasts.
+      await (await world.socket(token)).heard();
       return {
         ...(await api.me.get()),
         token,
@@ -98,6 +100,7 @@ export async function captureUnloaded(page, name, api) {
     await page.reload();
     await page.waitForTimeout(state === "loading" ? 500 : 2000);
     await capture(page, `${name}-${state}`, { loading: state === "loading" });
-    await page.unrouteAll({ behavior: "ignoreErrors" });
   }
+  // Not sooner, or the calls that hang would be answered and their lists kept.
+  await page.unrouteAll({ behavior: "ignoreErrors" });
 }

@@ -3,28 +3,34 @@
  * react-native-web drops the props that limit the scale, so they are read from React's tree.
  */
 export function applyFontScale(fontScale) {
-  const fiberOf = (element) =>
-    element[Object.keys(element).find((key) => key.startsWith("__reactFiber"))];
-  const isApp = Boolean(document.getElementById("root"));
+  const app = document.getElementById("root");
+  const tree = () =>
+    app?.[Object.keys(app).find((key) => key.startsWith("__reactContainer"))]
+      .stateNode.current;
+  const scales = new WeakMap();
   const enlarged = new Map();
 
-  function scaleOf(element) {
-    let fiber = fiberOf(element);
-    if (!fiber) return isApp ? 1 : fontScale;
-    while ((fiber = fiber.return) && typeof fiber.type !== "string") {
-      const props = fiber.memoizedProps;
-      if (props?.allowFontScaling === false) return 1;
-      if (props?.maxFontSizeMultiplier)
-        return Math.min(fontScale, props.maxFontSizeMultiplier);
+  function readScales(fiber, inherited) {
+    for (; fiber; fiber = fiber.sibling) {
+      const { allowFontScaling, maxFontSizeMultiplier } =
+        fiber.memoizedProps ?? {};
+      const limit = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
+      const scale = limit ? Math.min(fontScale, limit) : inherited;
+      if (fiber.stateNode instanceof Element)
+        scales.set(fiber.stateNode, scale);
+      readScales(fiber.child, scale);
     }
-    return fontScale;
   }
+
+  // In the app, what React did not draw is the map.
+  const scaleOf = (element) => (app ? (scales.get(element) ?? 1) : fontScale);
 
   const holdsText = (element) =>
     element.matches("input, textarea") ||
     [...element.childNodes].some((node) => node instanceof Text);
 
   function enlarge() {
+    readScales(tree(), fontScale);
     // All are measured before any grows, because sizes are inherited.
     const found = [...document.querySelectorAll("body :not(svg *)")]
       .filter((element) => !enlarged.has(element) && holdsText(element))
@@ -52,11 +58,7 @@ export function applyFontScale(fontScale) {
     }
   }
 
-  if (isApp) {
-    let top = fiberOf(document.querySelector("#root > *"));
-    while (top.return) top = top.return;
-    tellLayouts(top.stateNode.current);
-  }
+  tellLayouts(tree());
   enlarge();
   const observer = new MutationObserver(enlarge);
   observer.observe(document.body, { childList: true, subtree: true });
