@@ -82,20 +82,25 @@ test("a killed process, a restarted database and a redeploy lose nothing and dou
     );
   const retries = () => pairs.reduce((sum, pair) => sum + pair.retries, 0);
 
-  /** The fault strikes in a burst of messages, and must be felt. */
-  async function survive(fault) {
+  /** The fault strikes in a burst of messages, and must be felt. If it meets no write, it strikes again. */
+  async function survive(fault, repair = undefined) {
     const before = retries();
-    for (const pair of pairs) pair.talk(8);
-    await sleep(20);
-    await fault();
-    await expectProgress(pairs);
+    for (let strike = 0; strike < 8 && retries() === before; strike++) {
+      for (const pair of pairs) pair.talk(8);
+      await sleep(20);
+      await fault();
+      await expectProgress(pairs);
+      await repair?.();
+    }
     expect(retries()).toBeGreaterThan(before);
   }
 
   async function causeFaults() {
     await expectProgress(pairs);
-    await survive(() => servers[0].stop("SIGKILL"));
-    await start(0);
+    await survive(
+      () => servers[0].stop("SIGKILL"),
+      () => start(0),
+    );
     await survive(() => run("sh", ["-c", process.env.RESTART_POSTGRES]));
     expect(servers.map((server) => server.isRunning())).toEqual([true, true]);
     expect(await servers[1].stop()).toBe(0);
