@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 
+import { createApiClient } from "@edgeball/contract/client";
 import { seededRandom } from "@edgeball/dev-server/random";
 import { RANKING_SCOPES, ratingChange } from "@edgeball/rules/rating";
 import { connect } from "@edgeball/server/database";
@@ -215,13 +216,19 @@ test(
       JSON.stringify(WIN),
     );
 
-    const confirmInTurn = async () => {
-      for (let match; (match = waiting.pop());)
-        await players
-          .find(({ id }) => id === match.confirmer_id)
-          .api.matches.confirm({ id: match.id });
-    };
-    await Promise.all(Array.from({ length: 100 }, confirmInTurn));
+    async function confirmInTurn(url) {
+      for (let match; (match = waiting.pop());) {
+        const { token } = players.find(({ id }) => id === match.confirmer_id);
+        await createApiClient(url, () => token).matches.confirm({
+          id: match.id,
+        });
+      }
+    }
+    // Enough callers to fill both servers' pools. More would only queue, until a slow machine's calls time out.
+    const urls = [world.url, await world.anotherServer()];
+    await Promise.all(
+      Array.from({ length: 24 }, (_, turn) => confirmInTurn(urls[turn % 2])),
+    );
 
     const steps = await world.sql("select * from rating_history order by seq");
     expect(steps).toHaveLength(2000);
