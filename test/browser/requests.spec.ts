@@ -23,6 +23,7 @@ test("acceptance check 7: a fourth open request is refused", async ({
 
   await see(page, "Share your request");
   await tap(page, "New request");
+  await see(page, "All 3 of your requests are still open.");
   await tap(page, "Post request");
 
   await expect(page.getByRole("alert")).toContainText(

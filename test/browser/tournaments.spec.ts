@@ -237,3 +237,25 @@ test("a round robin of five with a three-way tie runs to its winner", async ({
   ])
     await expect(button(onlooker, line)).toBeVisible();
 });
+
+test("a start that is moved close takes its deadline along, but not into the past", async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.player(), { path: "/settings" });
+  await see(page, "Edit profile");
+  await page.clock.setSystemTime("2027-03-10T12:00:00+01:00");
+  await page.goto("/tournament/new");
+
+  for (const [box, input, value] of [
+    [/^Start day/, "Day", "2027-03-10"],
+    [/^Start time/, "Time", "12:30"],
+  ]) {
+    await tap(page, box);
+    await page.getByLabel(input, { exact: true }).fill(value);
+    await tap(page, "Done");
+  }
+
+  await expect(button(page, "Entry deadline time, 12:30")).toBeVisible();
+  await expect(button(page, "Entry deadline day, Today")).toBeVisible();
+});

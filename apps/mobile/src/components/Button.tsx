@@ -60,7 +60,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={variant === "floating" && FLOATING}
+      style={variant === "floating" ? FLOATING : undefined}
       className={`flex-row items-center justify-center gap-2 border py-1 ${SIZES[size]} ${box} ${className}`}
     >
       {busy ? (
