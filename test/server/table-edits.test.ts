@@ -78,7 +78,7 @@ test("an edit waits for three other players while the old version stays live", a
     await world.sql("select from locations where edited_at is null"),
   ).toEqual([]);
   expect(await inboxOf(ana)).toMatchObject([
-    { text: 'Your edit to "Böcklerpark" is approved.' },
+    { text: "Your edit to “Böcklerpark” is approved." },
   ]);
 });
 
@@ -151,7 +151,7 @@ test("what an approved edit has changed leaves the edits that still wait", async
   expect(edits).toMatchObject([{ confirmations: 1 }]);
   expect(edits[0].changes).toEqual({ tableCount: 5 });
   expect(await inboxOf(ben)).toMatchObject([
-    { text: 'Your edit to "Böcklerpark" is approved.' },
+    { text: "Your edit to “Böcklerpark” is approved." },
   ]);
 });
 
@@ -172,6 +172,6 @@ test("an edit is settled once", async ({ world }) => {
     edits: [],
   });
   expect(await inboxOf(ana)).toMatchObject([
-    { text: 'Your edit to "Böcklerpark" was not accepted.' },
+    { text: "Your edit to “Böcklerpark” was not accepted." },
   ]);
 });

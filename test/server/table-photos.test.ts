@@ -61,6 +61,6 @@ test("a photo is removed by its uploader or a moderator alone", async ({
 
   expect(await world.sql("select from photos")).toEqual([]);
   expect(await inboxOf(ana)).toMatchObject([
-    { text: 'A moderator removed your photo of "Böcklerpark".' },
+    { text: "A moderator removed your photo of “Böcklerpark”." },
   ]);
 });

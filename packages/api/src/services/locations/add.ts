@@ -37,7 +37,7 @@ async function refuseDuplicate(ctx: Context, pin: Point): Promise<void> {
   if (neighbour)
     throw new Refusal(
       "POSSIBLE_DUPLICATE",
-      `"${neighbour.name}" is within ${DUPLICATE_WITHIN_METRES} m of this pin. Is yours another table?`,
+      `“${neighbour.name}” is within ${DUPLICATE_WITHIN_METRES} m of this pin. Is yours another table?`,
     );
 }
 

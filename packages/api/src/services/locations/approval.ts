@@ -21,7 +21,7 @@ export const approveTable = (outer: Context, id: string): Promise<void> =>
       ctx,
       table.createdBy,
       id,
-      `Your table "${table.name}" is approved, and on the map for everyone.`,
+      `Your table “${table.name}” is approved, and on the map for everyone.`,
     );
   });
 

@@ -53,7 +53,7 @@ const tellApproved = (
     ctx,
     edit.proposedBy,
     table.id,
-    `Your edit to "${table.name}" is approved.`,
+    `Your edit to “${table.name}” is approved.`,
   );
 
 /** Players often suggest the same thing. What has come true leaves the edits that still wait. */
@@ -147,7 +147,7 @@ export const discardEdit = (outer: Context, editId: string): Promise<void> =>
       ctx,
       edit.proposedBy,
       table.id,
-      `Your edit to "${table.name}" was not accepted.`,
+      `Your edit to “${table.name}” was not accepted.`,
     ),
   );
 

@@ -59,7 +59,7 @@ export async function removeTablePhoto(
       ctx,
       photo.uploadedBy,
       table.id,
-      `A moderator removed your photo of "${table.name}".`,
+      `A moderator removed your photo of “${table.name}”.`,
     );
   });
 }

@@ -54,7 +54,7 @@ export const restoreEdit = (outer: PlayerContext, id: string): Promise<void> =>
         ctx,
         edit.proposedBy,
         table.id,
-        `Your edit to "${table.name}" is waiting for approval again.`,
+        `Your edit to “${table.name}” is waiting for approval again.`,
       );
     });
   });

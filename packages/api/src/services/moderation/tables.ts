@@ -50,7 +50,7 @@ async function cancelRequestsAt(
     requestChanged(ctx, request);
     await notify(ctx, [request.creatorId], {
       kind: "games",
-      text: `"${table.name}" was taken off the map, so your request there is cancelled.`,
+      text: `“${table.name}” was taken off the map, so your request there is cancelled.`,
       eventAt: request.startsAt,
       target: { type: "request", id: request.id },
     });
@@ -64,7 +64,7 @@ async function warnPlayersAt(ctx: Context, table: LocationRow): Promise<void> {
     markStale(ctx, [hostId, guestId], "games", "chats", "locations");
     await notify(ctx, [hostId, guestId], {
       kind: "games",
-      text: `"${table.name}" was taken off the map. Agree on another table for your game.`,
+      text: `“${table.name}” was taken off the map. Agree on another table for your game.`,
       eventAt: startsAt,
       target: { type: "chat", id: chatId },
     });
@@ -88,7 +88,7 @@ export const hideTable = (outer: PlayerContext, id: string): Promise<void> =>
       ctx,
       table.createdBy,
       id,
-      `A moderator took your table "${table.name}" off the map.`,
+      `A moderator took your table “${table.name}” off the map.`,
     );
   });
 
@@ -107,7 +107,7 @@ export const restoreTable = (outer: PlayerContext, id: string): Promise<void> =>
       ctx,
       table.createdBy,
       id,
-      `A moderator restored your table "${table.name}".`,
+      `A moderator restored your table “${table.name}”.`,
     );
   });
 

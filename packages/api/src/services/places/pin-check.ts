@@ -55,7 +55,7 @@ async function checkAgainstArea(
   return {
     metres,
     verdict: "unchecked",
-    message: `We have no streets for ${area.name} yet, so the table will be marked "address unchecked".`,
+    message: `We have no streets for ${area.name} yet, so the table will be marked “address unchecked”.`,
   };
 }
 
