@@ -154,3 +154,23 @@ test("a finished game offers Record match for a day, or until the pair has a res
   world.advance(DAY);
   expect(await offered()).toEqual([]);
 });
+
+test("a pair can meet again at an unconfirmed table, until it is hidden", async ({
+  world,
+}) => {
+  const { ana, ben, propose } = await pair(world);
+  const { id: locationId } = await world.table({
+    status: "pending",
+    createdBy: ben.id,
+  });
+  const refused = { error: { code: "NOT_FOUND" } };
+  expect(await propose({ locationId })).toMatchObject(refused);
+
+  const { id } = await world.post(ben, { locationId });
+  await ana.api.requests.join({ id });
+  world.advance(DAY);
+  expect(await propose({ locationId })).toMatchObject({ kind: "proposal" });
+
+  await world.sql("update locations set status = 'hidden'");
+  expect(await propose({ locationId })).toMatchObject(refused);
+});

@@ -12,6 +12,7 @@ import {
 } from "drizzle-orm";
 
 import type { Game } from "@edgeball/contract/games";
+import type { Table } from "@edgeball/contract/locations";
 import type { Db } from "@edgeball/db";
 import { games } from "@edgeball/db/schema/games";
 import { locations } from "@edgeball/db/schema/locations";
@@ -117,6 +118,21 @@ export const selectGamesInChat = (
   viewerId: string,
   chatId: string,
 ): Promise<Game[]> => gamesInChat(db, { viewerId, chatId });
+
+/** The table, if this chat has had a game or a proposal there. */
+export async function selectTableOfPair(
+  db: Db,
+  chatId: string,
+  locationId: string,
+): Promise<Table | undefined> {
+  const [table] = await db
+    .select(tableColumns)
+    .from(games)
+    .innerJoin(locations, eq(locations.id, games.locationId))
+    .where(and(eq(games.chatId, chatId), eq(locations.id, locationId)))
+    .limit(1);
+  return table;
+}
 
 export const insertGame = (db: Db, game: NewGame): Promise<GameRow> =>
   db.insert(games).values(game).returning().then(only);

@@ -9,6 +9,7 @@ import { hasEnded } from "@edgeball/rules/time";
 import type { PlayerContext } from "../../context";
 import {
   insertGame,
+  selectTableOfPair,
   selectUnfinishedGames,
   updateGame,
 } from "../../repositories/games";
@@ -46,19 +47,17 @@ async function proposedTable(
     );
   }
 
-  const replaced = games.find(
-    (game) => game.id === replacesId && game.status === "on",
-  );
-  if (replacesId && !replaced)
+  if (
+    replacesId &&
+    !games.some(({ id, status }) => id === replacesId && status === "on")
+  )
     throw new Refusal(
       "CONFLICT",
       "That game is no longer on. Propose a new one.",
     );
-  // A game at the partner's unconfirmed table can move to a new time there.
-  const staysPut =
-    replaced?.location.id === locationId &&
-    replaced.location.status !== "hidden";
-  return staysPut ? replaced.location : playableTable(ctx, locationId);
+  // The pair can meet again at the partner's unconfirmed table.
+  const known = await selectTableOfPair(ctx.db, chatId, locationId);
+  return known?.status === "pending" ? known : playableTable(ctx, locationId);
 }
 
 export async function proposeGame(
