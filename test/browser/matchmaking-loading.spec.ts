@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 
 import { test as base, see, tap } from "../support/browser-test";
+import { KREUZBERG, northOf } from "../support/places";
 
 const ROWS = 1000;
 const MOST_MOUNTED = 100;
@@ -18,20 +19,22 @@ const test = base.extend({
     const chat = await ana.api.chats.open({ profileId: ben.id });
     const socket = await ben.socket();
     await socket.emitWithAck("message:send", { chatId: chat.id, text: "Hoi" });
-    await use({ ana, request, chat });
+    const offTheMap = await world.table(northOf(KREUZBERG, 300));
+    await world.post(ben, { locationId: offTheMap.id, note: "Worth the trip" });
+    await use({ ana, request, chat, offTheMap });
   },
 });
 
 const routeOf = (url) => new URL(url).pathname.replace("/api", "");
 
 test("no screen waits for one answer before it asks for the next", async ({
-  scene: { ana, request, chat },
+  scene: { ana, request, chat, offTheMap },
   open,
 }) => {
   const screens = [
     ["/", "1 open near home"],
     ["/map", "Nearest table"],
-    [`/table/${request.locationId}`, "Bring a bat"],
+    [`/table/${offTheMap.id}`, "Worth the trip"],
     [`/request/${request.id}`, "Your win chance"],
     [`/request/new?locationId=${request.locationId}`, "Post request"],
     ["/table/choose", "Böcklerpark"],

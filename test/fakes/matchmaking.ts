@@ -82,7 +82,14 @@ export function matchmakingRoutes(data: FakeData): FakeRoutes {
     },
     requests: {
       join,
-      list: ({ radiusKm, ...filters }) => page(listed(radiusKm, filters)),
+      list: ({ radiusKm, locationId, ...filters }) =>
+        page(
+          locationId
+            ? listed(Infinity, filters).filter(
+                (request) => request.locationId === locationId,
+              )
+            : listed(radiusKm, filters),
+        ),
       counts: (filters) => ({
         radii: RADII_KM.map((radiusKm) => ({
           radiusKm,

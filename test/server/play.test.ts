@@ -206,3 +206,21 @@ test("live changes reach only those who look at the area", async ({
   expect(await far.heard("play:changed")).toEqual([]);
   expect(await gone.heard("play:changed")).toEqual([]);
 });
+
+test("lists the requests at one table, however far it is", async ({
+  world,
+}) => {
+  const [ana, ben] = await world.players(2);
+  const spot = northOf(KREUZBERG, 40);
+  const [{ id: locationId }, twin] = [
+    await world.table(spot),
+    await world.table(spot),
+  ];
+  const { id } = await world.post(ben, { locationId });
+  await world.post(ben, { locationId: twin.id });
+  await world.post(ben);
+
+  expect((await ana.api.requests.list({ locationId })).items).toMatchObject([
+    { id, distanceKm: 40 },
+  ]);
+});

@@ -11,6 +11,7 @@ import {
 
 import {
   byId,
+  id,
   instant,
   orderedRange,
   origin,
@@ -108,6 +109,9 @@ const playQuery = countQuery.safeExtend({
     .max(WIDEST_RADIUS_KM)
     .default(5),
   sort: z.enum(["soonest", "nearest"]).default("soonest"),
+  locationId: id
+    .optional()
+    .describe("Only requests at this table, whatever the radius"),
   from: instant.optional().describe("Only requests that end after this"),
   until: instant.optional().describe("Only requests that start before this"),
 });

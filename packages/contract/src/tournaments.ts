@@ -127,7 +127,6 @@ const standingSchema = z.object({
   gamesAgainst: z.number(),
   points: z.number(),
 });
-export type GroupStanding = z.infer<typeof standingSchema>;
 
 const tournamentSchema = summarySchema.extend({
   organiser: playerSchema,

@@ -160,7 +160,7 @@ export function TableScreen({ id }: { id: string }): ReactNode {
     useApi().locations.get.queryOptions({ input: { id }, staleTime: 0 }),
   );
   const kept = useKeptTables().tables.find((table) => table.id === id);
-  usePrefetchRequestsAt(kept);
+  usePrefetchRequestsAt(id);
   const known: Known | undefined = data ?? (isOnline ? undefined : kept);
 
   return (

@@ -12,7 +12,10 @@ import { WIDEST_RADIUS_KM } from "@edgeball/rules/requests";
 import { millis } from "@edgeball/rules/time";
 
 import type { PlayerContext } from "../../context";
+import { found } from "../../lib/found";
 import { instantKey, pageByKey } from "../../lib/paging";
+import type { Circle } from "../../repositories/geo";
+import { selectLocation } from "../../repositories/locations";
 import {
   countByRadius,
   selectPlayPage,
@@ -32,23 +35,32 @@ const SORT_KEYS: Record<
 const searchOf = (
   ctx: PlayerContext,
   query: CountQuery,
-  radiusKm: number,
+  circle: Circle,
   from?: string,
 ): PlaySearch => ({
   viewerId: ctx.viewer.id,
-  circle: { radiusKm, ...originOf(ctx, query) },
+  circle,
   endsAfter: new Date(Math.max(ctx.now().getTime(), from ? millis(from) : 0)),
   types: query.types,
   minRating: query.minRating,
   maxRating: query.maxRating,
 });
 
+async function spotOfTable(ctx: PlayerContext, id: string): Promise<Circle> {
+  const { lat, lng } = found(await selectLocation(ctx.db, id), "table");
+  return { lat, lng, radiusKm: 0.001 };
+}
+
 export async function listRequests(
   ctx: PlayerContext,
   query: PlayQuery,
 ): Promise<Page<MatchRequest>> {
-  const { sort, radiusKm, from, until } = query;
-  const search = searchOf(ctx, query, radiusKm, from);
+  const { sort, radiusKm, locationId, from, until } = query;
+  const origin = originOf(ctx, query);
+  const circle = locationId
+    ? await spotOfTable(ctx, locationId)
+    : { radiusKm, ...origin };
+  const search = searchOf(ctx, query, circle, from);
   const { items, nextCursor } = await pageByKey(
     query,
     SORT_KEYS[sort],
@@ -66,7 +78,8 @@ export async function listRequests(
   );
   return {
     items: items
-      .map((request) => presentRequest(ctx, request, request.km))
+      .filter(({ location }) => !locationId || location.id === locationId)
+      .map((request) => presentRequest(ctx, request, origin))
       .filter((request) => isListed(request.eligibility)),
     nextCursor,
   };
@@ -76,5 +89,11 @@ export const countRequests = async (
   ctx: PlayerContext,
   query: CountQuery,
 ): Promise<{ radii: RadiusCount[] }> => ({
-  radii: await countByRadius(ctx.db, searchOf(ctx, query, WIDEST_RADIUS_KM)),
+  radii: await countByRadius(
+    ctx.db,
+    searchOf(ctx, query, {
+      radiusKm: WIDEST_RADIUS_KM,
+      ...originOf(ctx, query),
+    }),
+  ),
 });

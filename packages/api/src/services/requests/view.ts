@@ -15,7 +15,7 @@ import { originOf } from "../profiles/me";
 export function presentRequest<Location extends Table>(
   ctx: PlayerContext,
   request: ViewedRequest<Location>,
-  km = distanceKm(originOf(ctx), request.location),
+  origin = originOf(ctx),
 ): MatchRequest & { location: Location } {
   const now = ctx.now();
   const verdict = eligibility(request, ctx.viewer, now);
@@ -26,7 +26,7 @@ export function presentRequest<Location extends Table>(
     type: request.type,
     locationId: request.location.id,
     location: request.location,
-    distanceKm: shownDistanceKm(km),
+    distanceKm: shownDistanceKm(distanceKm(origin, request.location)),
     startsAt: request.startsAt,
     endsAt: request.endsAt,
     minRating: request.minRating,
