@@ -7,6 +7,7 @@ import { leagueForm, type LeagueForm } from "@edgeball/contract/leagues";
 import { counted } from "@edgeball/rules/text";
 
 import { useAction } from "../../lib/action";
+import { useComplaint } from "../../lib/form-complaint";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
 import { FriendChecklist } from "../people/FriendChecklist";
@@ -23,11 +24,7 @@ export function NewLeagueScreen(): ReactNode {
     defaultValues: BLANK,
     validators: { onSubmit: leagueForm },
     onSubmit: ({ value }): void => create.run({ ...value, inviteeIds }),
-    // Further down the list of friends, the field and its error are out of sight.
-    onSubmitInvalid({ value }) {
-      const [fault] = leagueForm.safeParse(value).error?.issues ?? [];
-      if (fault) toast({ text: fault.message, tone: "problem" });
-    },
+    onSubmitInvalid: useComplaint(),
   });
   const leave = useLeaveGuard(
     useStore(form.store, (state) => !state.isDefaultValue),

@@ -5,6 +5,7 @@ import { prose } from "@edgeball/contract/fields";
 import type { Player } from "@edgeball/contract/profiles";
 
 import { useAction } from "../../lib/action";
+import { useComplaint } from "../../lib/form-complaint";
 import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { MODERATED } from "../../lib/moderation/decisions";
@@ -37,6 +38,7 @@ function SuspendForm({ player }: { player: Player }): ReactNode {
         id: player.id,
         reason: `${value.reason}. ${value.details.trim()}`,
       }),
+    onSubmitInvalid: useComplaint(),
   });
   const leave = useLeaveGuard(
     useStore(form.store, ({ values }) => values.details !== ""),

@@ -7,6 +7,7 @@ import { tournamentName } from "@edgeball/contract/tournaments";
 
 import { useAction } from "../../lib/action";
 import { useMe } from "../../lib/auth/me";
+import { useComplaint } from "../../lib/form-complaint";
 import { fieldProps, required, textProps } from "../../lib/forms";
 import { useLeaveGuard } from "../../lib/leave-guard";
 import { useApi, useOverlays } from "../../lib/runtime/hooks";
@@ -34,6 +35,7 @@ import { ScheduleField } from "./ScheduleField";
 export function NewTournamentScreen(): ReactNode {
   const me = useMe();
   const { toast } = useOverlays();
+  const complain = useComplaint();
   const body = useRef<KeyboardAwareScrollViewRef>(null);
   const [defaultValues] = useState(() => blankTournament(new Date()));
 
@@ -42,10 +44,9 @@ export function NewTournamentScreen(): ReactNode {
     onSubmit({ value: { table, ...draft } }): void {
       if (table) create.run(tournamentFields({ ...draft, table }, me.rating));
     },
-    // The field at fault may be scrolled out of sight.
-    onSubmitInvalid() {
+    onSubmitInvalid(attempt) {
       body.current?.scrollTo({ y: 0 });
-      toast({ text: "Check the marked fields." });
+      complain(attempt);
     },
   });
   const values = useStore(form.store, (state) => state.values);
