@@ -4,6 +4,7 @@ import { HOUR } from "@edgeball/rules/time";
 
 import { button, notSee, see, sheet, tap, test } from "../support/browser-test";
 import { alexAndMara, games, record } from "../support/results";
+import { typeDigits } from "../support/score-typing";
 
 const cell = (page, game, name) => page.getByLabel(`Game ${game}, ${name}`);
 
@@ -19,7 +20,7 @@ test("acceptance check 1: 11-9, 10-12, 11-13 is saved as awaiting confirmation, 
   await see(page, "1200 · win +16, lose −16");
   await expect(cell(page, 1, "You")).toBeFocused();
   await expect(cell(page, 3, "You")).toHaveCount(0);
-  await page.keyboard.type("119" + "1012" + "1113", { delay: 40 });
+  await typeDigits(page, "119" + "1012" + "1113");
   await see(page, "Mara won 2–1.");
   await tap(page, "Send for confirmation");
 
@@ -133,7 +134,7 @@ test("a result is disputed in the chat, corrected, and void after a second dispu
   await tap(recorder, "Correct");
   await cell(recorder, 2, "You").click();
   await recorder.waitForTimeout(100);
-  await recorder.keyboard.type("3129", { delay: 100 });
+  await typeDigits(recorder, "3129");
   await tap(recorder, "Send again");
 
   await expect(button(opponent, /5–11, 29–31$/)).toBeVisible();
@@ -156,7 +157,7 @@ test("a finished game leads to Record match, to the partner's same result, and o
 
   await tap(page, /^Record match, You played Mara/);
   await expect(cell(page, 1, "You")).toBeFocused();
-  await page.keyboard.type("511" + "711", { delay: 40 });
+  await typeDigits(page, "511" + "711");
   await record(mara, alex, { games: games("11-5 11-7") });
   await tap(page, "Send for confirmation");
   await see(page, /Mara recorded the same scores at/);
@@ -190,7 +191,7 @@ test("a stranger's answer opens the form, and Retry after a lost answer records 
   await tap(page, "Back");
 
   await cell(page, 1, "You").click();
-  await page.keyboard.type("511" + "711", { delay: 40 });
+  await typeDigits(page, "511" + "711");
   await record(mara, alex);
   await tap(page, "Send for confirmation");
   await see(page, /Mara recorded the same scores at/);
@@ -224,7 +225,7 @@ test("a result typed offline is kept, sent once by Retry, and can be withdrawn",
   await expect(cell(page, 1, "You")).toBeFocused();
 
   await page.context().setOffline(true);
-  await page.keyboard.type("112" + "110", { delay: 40 });
+  await typeDigits(page, "112" + "110");
   await tap(page, "Send for confirmation");
   await expect(button(page, "Retry")).toBeVisible();
   await page.context().setOffline(false);

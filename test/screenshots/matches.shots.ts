@@ -1,6 +1,7 @@
 import { openTab, see, sheet, tap } from "../support/browser-test";
 import { POTSDAM } from "../support/places";
 import { addRankedNeighbours, games, record } from "../support/results";
+import { typeDigits } from "../support/score-typing";
 import { capture, captureUnloaded, test } from "../support/screenshot-test";
 
 test("rankings and profiles", async ({ demo, open }) => {
@@ -26,7 +27,7 @@ test("rankings and profiles", async ({ demo, open }) => {
   await capture(page, "record-opponent");
   await tap(page, /^Mara Vogt/);
   await page.getByLabel("Game 1, You").click();
-  await page.keyboard.type("119" + "1012" + "1110", { delay: 40 });
+  await typeDigits(page, "119" + "1012" + "1110");
   await capture(page, "record-error");
   await page.getByLabel("Game 3, Mara").fill("7");
   await capture(page, "record-match", { gallery: true });
@@ -60,9 +61,7 @@ test("a long name and five games, through every state", async ({
   await tap(page, "Record match");
   await page.getByRole("radio", { name: "Best of 5" }).click();
   await page.getByLabel("Game 1, You").click();
-  await page.keyboard.type("119" + "1012" + "2826" + "411" + "1210", {
-    delay: 40,
-  });
+  await typeDigits(page, "119" + "1012" + "2826" + "411" + "1210");
   await capture(page, "record-five");
   await tap(page, "Send for confirmation");
   await see(page, "the same scores at");
