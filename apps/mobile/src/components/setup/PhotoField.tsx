@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function PhotoField({ photoUrl, onChange }: Props): ReactNode {
-  const pick = usePhotoPicker(onChange);
+  const pick = usePhotoPicker(onChange, "portrait");
   return (
     <View className="flex-row items-center gap-5">
       {photoUrl ? (
