@@ -16,24 +16,27 @@ export const countsIn = (leagueId: Operand<string>): SQL =>
   sql`(${matches.contextId} = ${leagueId} and ${matches.status} in ('awaiting_confirmation', 'confirmed'))`;
 
 // A stored match is whole, so its length gives both players' games.
-const winnerGames = sql`((best_of + 1) / 2)`;
+const winnerGames = sql<number>`((best_of + 1) / 2)`;
 
-/** In the order played. Plain SQL, since Drizzle takes as long to map 5,000 rows as to fetch them. */
-export async function selectCountedResults(
+const countedResults = prepared("league_counted_results", (db) =>
+  db
+    .select({
+      winnerId: matches.winnerId,
+      loserId: sql<string>`case winner_id when player_a_id then player_b_id else player_a_id end`,
+      winnerGames,
+      loserGames: sql<number>`jsonb_array_length(games) - ${winnerGames}`,
+      isProvisional: sql<boolean>`status <> 'confirmed'`,
+    })
+    .from(matches)
+    .where(countsIn(param("id")))
+    .orderBy(matches.playedAt, matches.id),
+);
+
+/** In the order played. */
+export const selectCountedResults = (
   db: Db,
   id: string,
-): Promise<LeagueResult[]> {
-  const { rows } = await db.execute<Readonly<LeagueResult>>(sql`
-    select winner_id as "winnerId",
-      case winner_id when player_a_id then player_b_id else player_a_id end as "loserId",
-      ${winnerGames} as "winnerGames",
-      jsonb_array_length(games) - ${winnerGames} as "loserGames",
-      status <> 'confirmed' as "isProvisional"
-    from matches
-    where ${countsIn(id)}
-    order by played_at, id`);
-  return rows;
-}
+): Promise<LeagueResult[]> => countedResults(db, { id });
 
 const latest = prepared("league_latest_results", (db) =>
   matchSummaries(db)

@@ -2,31 +2,29 @@ import { Column, is, isSQLWrapper, type Query } from "drizzle-orm";
 
 import type { Db } from "@edgeball/db";
 
-type Reader = (row: unknown[]) => unknown;
-
-/** A group whose first field is null, as after a left join, is null. */
-function fieldReader(field: object, position: { next: number }): Reader {
-  const index = position.next;
-  if (!isSQLWrapper(field)) {
-    const readGroup = groupReader(field, position);
-    return (row) => (row[index] === null ? null : readGroup(row));
-  }
-  position.next++;
-  if (!is(field, Column)) return (row) => row[index];
-  return (row) =>
-    row[index] === null ? null : field.mapFromDriverValue(row[index]);
+/** Writes the object literal for a selection, and collects its fields in the order of the row. */
+function literalOf(selection: object, fields: object[]): string {
+  const members = Object.entries(selection).map(([name, field]) => {
+    const index = fields.length;
+    const member = `${JSON.stringify(name)}: row[${index}]`;
+    // A group whose first field is null, as after a left join, is null.
+    if (!isSQLWrapper(field))
+      return `${member} === null ? null : ${literalOf(field, fields)}`;
+    fields.push(field);
+    return is(field, Column)
+      ? `${member} === null ? null : fields[${index}].mapFromDriverValue(row[${index}])`
+      : member;
+  });
+  return `{ ${members.join()} }`;
 }
 
-function groupReader(fields: object, position = { next: 0 }): Reader {
-  const members = Object.entries(fields).map(([name, field]) => ({
-    name,
-    read: fieldReader(field, position),
-  }));
-  return (row) => {
-    const group: Record<string, unknown> = {};
-    for (const { name, read } of members) group[name] = read(row);
-    return group;
-  };
+function compileReader<Row>(selection: object): (rows: unknown[][]) => Row[] {
+  const fields: object[] = [];
+  const literal = literalOf(selection, fields);
+  return new Function(
+    "fields",
+    `return (rows) => rows.map((row) => (${literal}))`,
+  )(fields);
 }
 
 interface Select<Row> extends PromiseLike<Row[]> {
@@ -52,10 +50,9 @@ export function prepared<Row>(
   return (db, values) => {
     if (!plan) {
       const select = build(db);
-      const read = groupReader(select._.selectedFields);
       plan = {
         query: select.toSQL(),
-        readRows: (rows) => rows.map(read) as Row[],
+        readRows: compileReader(select._.selectedFields),
       };
     }
     return db._.session

@@ -1,5 +1,7 @@
 import { timingSafeEqual } from "node:crypto";
 
+import { LRUCache } from "lru-cache";
+
 import type { SignedIn } from "@edgeball/contract/auth";
 import { Refusal } from "@edgeball/contract/errors";
 
@@ -25,14 +27,23 @@ export async function finishSignIn(
   return { token, hasProfile: viewer !== null };
 }
 
+// A player's calls come in bursts, and their signature need not be worked out for each.
+const secretsThatSigned = new LRUCache<string, string>({
+  maxSize: 1_000_000,
+  sizeCalculation: (_secret, signedToken) => signedToken.length,
+});
+
 /** The table holds tokens without their signature, so a copy of it signs nobody in. */
 function unsign(secret: string, signedToken: string): string | undefined {
   const [token = "", signature = ""] = signedToken.split(".");
+  if (secretsThatSigned.get(signedToken) === secret) return token;
+
   const expected = hmac(secret, token);
   const given = Buffer.from(signature, "base64");
-  return given.length === expected.length && timingSafeEqual(given, expected)
-    ? token
-    : undefined;
+  if (given.length !== expected.length || !timingSafeEqual(given, expected))
+    return undefined;
+  secretsThatSigned.set(signedToken, secret);
+  return token;
 }
 
 /** One prepared join, at a tenth of the cost of Better Auth's `getSession`. */
