@@ -1,8 +1,8 @@
-import { and, eq, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, ne, sql, type SQL } from "drizzle-orm";
 
 import type { Table, TableFacts } from "@edgeball/contract/locations";
 import type { Db } from "@edgeball/db";
-import { locations } from "@edgeball/db/schema/locations";
+import { locations, withoutUmlauts } from "@edgeball/db/schema/locations";
 
 import { circleParams, inCircle, kmFromCentre, type Circle } from "./geo";
 import { prepared } from "./prepared";
@@ -29,14 +29,11 @@ export const tableFactColumns = {
   openingHours: locations.openingHours,
 };
 
-const withoutUmlauts = (key: SQLWrapper): SQL =>
-  sql`replace(replace(replace(${key}, 'ae', 'a'), 'oe', 'o'), 'ue', 'u')`;
-
 /** Each typed word is somewhere in the name, so "Wienerstraße" and "boeckler park" find their tables. */
-const hasTypedName = sql`(${param("name")} = '' or replace(${withoutUmlauts(locations.searchName)}, ' ', '') like all (array(
-  select '%' || word || '%' from unnest(string_to_array(${withoutUmlauts(param("name"))}, ' ')) word)))`;
+const hasTypedName = sql`${locations.looseName} like all (array(
+  select '%' || word || '%' from unnest(string_to_array(${withoutUmlauts(param("name"))}, ' ')) word))`;
 
-const nearestTables = prepared("nearest_tables", (db) => {
+const nearestFirst = (db: Db, condition?: SQL) => {
   const km = kmFromCentre(locations);
   return db
     .select({ ...tableFactColumns, km: km.as("km") })
@@ -46,13 +43,15 @@ const nearestTables = prepared("nearest_tables", (db) => {
         inCircle(locations),
         sql`(${locations.status} = 'approved' or ${locations.status} = 'pending' and ${locations.createdBy} = ${param("viewerId")})`,
         sql`${locations.kind} = any(${param("kinds")})`,
-        hasTypedName,
+        condition,
         sql`(${param("afterId")}::uuid is null or (${km}, ${locations.id}) > (${param("afterKm")}, ${param("afterId")}))`,
       ),
     )
     .orderBy(sql`km`, locations.id)
     .limit(param("limit"));
-});
+};
+
+const nearestTables = prepared("nearest_tables", nearestFirst);
 
 export interface NearestTables {
   viewerId: string;
@@ -63,16 +62,21 @@ export interface NearestTables {
   limit: number;
 }
 
-export const selectNearestTables = (
+export function selectNearestTables(
   db: Db,
   { circle, after, ...rest }: NearestTables,
-): Promise<(TableFacts & { km: number })[]> =>
-  nearestTables(db, {
-    ...rest,
-    ...circleParams(circle),
+): Promise<(TableFacts & { km: number })[]> {
+  const values = {
     afterKm: after?.[0],
     afterId: after?.[1],
-  });
+    ...rest,
+    ...circleParams(circle),
+  };
+  // A name is looked for in a wide circle, which needs a plan of its own.
+  return rest.name
+    ? nearestFirst(db, hasTypedName).execute(values)
+    : nearestTables(db, values);
+}
 
 export async function selectLocation(
   db: Db,
@@ -124,7 +128,7 @@ export async function insertLocation(
 export async function updateLocation(
   db: Db,
   id: string,
-  changes: Partial<LocationRow>,
+  changes: Partial<typeof locations.$inferInsert>,
 ): Promise<void> {
   await db.update(locations).set(changes).where(eq(locations.id, id));
 }

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import {
   boolean,
   check,
@@ -27,12 +27,19 @@ import { profileRef } from "./profiles";
 export const tableKind = pgEnum("table_kind", TABLE_KINDS);
 export const tableStatus = pgEnum("table_status", TABLE_STATUSES);
 
+export const withoutUmlauts = (key: SQLWrapper): SQL =>
+  sql`replace(replace(replace(${key}, 'ae', 'a'), 'oe', 'o'), 'ue', 'u')`;
+
 export const locations = pgTable(
   "locations",
   {
     id: primaryId(),
     name: text().notNull(),
     searchName: searchKey().notNull(),
+    /** What typed words are looked for in. */
+    looseName: searchKey().generatedAlwaysAs(
+      sql`replace(${withoutUmlauts(sql`search_name`)}, ' ', '')`,
+    ),
     kind: tableKind().notNull(),
     ...position(),
     tableCount: integer().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "locations" ADD COLUMN "loose_name" text COLLATE "C" GENERATED ALWAYS AS (replace(replace(replace(replace(search_name, 'ae', 'a'), 'oe', 'o'), 'ue', 'u'), ' ', '')) STORED;
