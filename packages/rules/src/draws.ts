@@ -75,12 +75,12 @@ export const drawFixtures = (format: Format, size: number): Fixture[] =>
   (format === "knockout" ? knockoutRounds : roundRobinRounds)(size).flatMap(
     (pairs, index) =>
       pairs.map(([a, b], slot) => ({
-        ...UNDECIDED,
         round: index + 1,
         slot,
         a,
         b,
         matchId: null,
+        ...UNDECIDED,
       })),
   );
 

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 
 import type { FixtureKey, FixtureResult } from "@edgeball/contract/tournaments";
 import type { Db } from "@edgeball/db";
@@ -65,18 +65,30 @@ export async function selectPlayerIdsAt(
   return rows.map((row) => row.id);
 }
 
-export async function upsertFixtures(
+const asRows = (given: Fixture[]): SQL =>
+  sql`jsonb_to_recordset(${JSON.stringify(given)}::jsonb)
+    as given(round int, slot int, a int, b int, outcome fixture_outcome, winner int, games jsonb, "matchId" uuid)`;
+
+export async function insertFixtures(
+  db: Db,
+  tournamentId: string,
+  drawn: Fixture[],
+): Promise<void> {
+  await db.execute(sql`
+    insert into fixtures (tournament_id, round, slot, a, b, outcome, winner, games, match_id)
+    select ${tournamentId}, * from ${asRows(drawn)}`);
+}
+
+export async function updateFixtures(
   db: Db,
   tournamentId: string,
   changed: Fixture[],
 ): Promise<void> {
   await db.execute(sql`
-    insert into fixtures (tournament_id, round, slot, a, b, outcome, winner, games, match_id)
-    select ${tournamentId}, * from jsonb_to_recordset(${JSON.stringify(changed)}::jsonb)
-      as changed(round int, slot int, a int, b int, outcome fixture_outcome, winner int, games jsonb, "matchId" uuid)
-    on conflict (tournament_id, round, slot) do update
-    set (a, b, outcome, winner, games, match_id)
-      = (excluded.a, excluded.b, excluded.outcome, excluded.winner, excluded.games, excluded.match_id)`);
+    update fixtures set (a, b, outcome, winner, games, match_id)
+      = (given.a, given.b, given.outcome, given.winner, given.games, given."matchId")
+    from ${asRows(changed)}
+    where tournament_id = ${tournamentId} and (fixtures.round, fixtures.slot) = (given.round, given.slot)`);
 }
 
 const results = prepared("fixture_results", (db) =>

@@ -19,7 +19,11 @@ import type { GameScore } from "@edgeball/rules/scores";
 
 import type { Context } from "../../context";
 import { selectEntrants } from "../../repositories/entries";
-import { selectFixtures, upsertFixtures } from "../../repositories/fixtures";
+import {
+  insertFixtures,
+  selectFixtures,
+  updateFixtures,
+} from "../../repositories/fixtures";
 import {
   selectTournament,
   updateTournament,
@@ -113,7 +117,8 @@ export async function saveDraw(
   draw: Draw,
 ): Promise<void> {
   const fixtures = carryForward(draw, absentSeeds(play.entrants));
-  await upsertFixtures(
+  const store = play.fixtures.length > 0 ? updateFixtures : insertFixtures;
+  await store(
     ctx.db,
     play.tournament.id,
     fixtures.filter((fixture, index) => fixture !== play.fixtures[index]),
