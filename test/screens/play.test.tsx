@@ -96,6 +96,20 @@ test("a returning player posts in two taps, with the last table, type and range"
   expect(data.requests[1]).toMatchObject({ ...choices, locationId: park.id });
 });
 
+test("a menu takes away the toast that would cover it", async () => {
+  renderApp(someData({ tables: [park] }));
+  await press(/^Post for/);
+  await press(/^Choose a table/);
+  await press(/^Görlitzer Park/);
+  await press("Post request");
+  await screen.findByText(/^Posted\./);
+
+  await press("Options for your request");
+
+  await see("Share link");
+  expect(screen.queryByText(/^Posted\./)).toBeNull();
+});
+
 test("a request needs a table, and a failed save keeps the form for Retry", async () => {
   const data = someData({ tables: [park] });
   renderApp(data, { path: "/request/new" });

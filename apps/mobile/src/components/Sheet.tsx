@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette } from "@edgeball/ui";
 
+import { useOverlays } from "../lib/runtime/hooks";
 import { Text } from "./Text";
 
 interface Props {
@@ -75,6 +76,13 @@ export function Sheet({
     });
     return () => back.remove();
   }, []);
+
+  // A toast from before would cover its buttons.
+  const { store, dismiss } = useOverlays();
+  useEffect(
+    () => dismiss(store.getState().toast ?? undefined),
+    [store, dismiss],
+  );
 
   // A notification or a link can open another screen underneath.
   const pathname = usePathname();

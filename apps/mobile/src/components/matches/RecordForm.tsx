@@ -25,7 +25,7 @@ interface Props {
 /** Records the viewer's own match: first the opponent, then the score. */
 export function RecordForm({ opponent: given, league }: Props): ReactNode {
   const me = useMe();
-  const { store, toast, dismiss } = useOverlays();
+  const { toast } = useOverlays();
   const form = useRef<ScoreFormHandle>(null);
   const [opponent, setOpponent] = useState(given);
   const [isChoosing, setIsChoosing] = useState(!given);
@@ -47,8 +47,6 @@ export function RecordForm({ opponent: given, league }: Props): ReactNode {
     },
     onRefused({ code }, result) {
       if (code !== "POSSIBLE_DUPLICATE") return false;
-      // The toast that announced the opponent's result would cover the question.
-      dismiss(store.getState().toast ?? undefined);
       setDoubted(result);
       return true;
     },
