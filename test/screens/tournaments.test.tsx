@@ -100,6 +100,21 @@ test("an organiser with too few entrants at the deadline, and no table, is offer
   await see("Save new time");
 });
 
+test.each([
+  ["its organiser", (data) => data.me],
+  ["an onlooker", () => olga],
+])(
+  "an empty tournament past its deadline promises %s no entries",
+  async (_, organiserIn) => {
+    const data = someData();
+    const closed = { entryDeadline: new Date(0).toISOString(), recruit: true };
+    show(data, aTournament(organiserIn(data), [], closed));
+
+    await see("Nobody joined before the deadline.");
+    expect(screen.queryByText(/recruit/i)).toBeNull();
+  },
+);
+
 test("an onlooker's table follows the results", async () => {
   const tournament = started(
     aTournament(olga, three, { format: "round_robin" }),

@@ -2,8 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Entrant, Tournament } from "@edgeball/contract/tournaments";
-import { isOver, isUpcoming } from "@edgeball/rules/tournaments";
+import {
+  entriesHaveClosed,
+  isOver,
+  isUpcoming,
+} from "@edgeball/rules/tournaments";
 
+import { useNow } from "../../lib/clock";
 import type { TournamentActions } from "../../lib/tournaments/actions";
 import { useParticipant } from "../../lib/tournaments/queries";
 import { DEPARTURES } from "../../lib/tournaments/words";
@@ -64,8 +69,11 @@ function EntrantRow({
 function NoEntrants({ tournament, actions }: Props): ReactNode {
   const { status, visibility, recruit } = tournament;
   const { isOrganiser } = useParticipant(tournament);
+  const now = useNow();
   const look = { icon: UsersIcon, title: "No entrants" };
   if (!isUpcoming(status)) return <Empty {...look} text="Nobody had joined." />;
+  if (entriesHaveClosed(tournament, now))
+    return <Empty {...look} text="Nobody joined before the deadline." />;
   if (!isOrganiser) return <Empty {...look} text="Be the first to join." />;
   return (
     <Empty
