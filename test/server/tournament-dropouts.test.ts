@@ -37,6 +37,21 @@ for (const [how, dropOut] of Object.entries(WAYS_OUT)) {
   });
 }
 
+test("a dropout who won under release 1.0 still leads the table", async ({
+  world,
+}) => {
+  const cup = await underWay(world, 3, { format: "round_robin" });
+  await cup.enter(1, 2);
+  await cup.enter(1, 3);
+  await WAYS_OUT.withdraws(cup, cup.seed(1));
+  await cup.enter(3, 2);
+
+  await world.sql(`update tournaments set winner_id = '${cup.seed(1).id}'`);
+
+  const { standings } = await cup.read();
+  expect(standings.map(({ seed }) => seed)).toEqual([1, 3, 2]);
+});
+
 test("removal forfeits what is left, and two absentees send their next opponent through", async ({
   world,
 }) => {

@@ -74,6 +74,10 @@ export async function readTournament(
       toReview.includes(fixture),
   );
   const isInChat = isOrganiser || myEntry === "entered";
+  // Release 1.0 let a dropout win, and such a title stands.
+  const absent = absentSeeds(
+    entrants.filter((entrant) => entrant.id !== tournament.winnerId),
+  );
 
   return {
     ...tournament,
@@ -81,7 +85,7 @@ export async function readTournament(
     roundCount,
     round,
     fixtures: await withResults(ctx, shown),
-    standings: isGroup ? groupTable(all, absentSeeds(entrants)) : [],
+    standings: isGroup ? groupTable(all, absent) : [],
     chatId: isInChat ? tournament.chatId : null,
     inviteCode: mayInvite(tournament, viewer.id) ? tournament.inviteCode : null,
   };
