@@ -30,7 +30,7 @@ test("a suspension needs a reason, which survives a failed save", async () => {
   await see("Choose a reason.");
 
   await press("Spam or scams", "radio");
-  await type("Details", " Adverts in chats. ");
+  await type("Details (optional)", " Adverts in chats. ");
   data.isReachable = false;
   await press("Suspend player");
   await see("Retry");

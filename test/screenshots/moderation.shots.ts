@@ -28,7 +28,7 @@ test("moderating players", async ({ demo, open }) => {
   );
   await visit(
     page,
-    ["Suspended players", "suspended"],
+    ["Suspensions", "suspended"],
     [/^Bat Bargains/, "player-suspended"],
   );
   await visit(page, ["Action log", "log"]);

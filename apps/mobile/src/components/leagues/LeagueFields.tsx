@@ -22,8 +22,7 @@ export function LeagueFields({ form }: { form: AnyFormApi }): ReactNode {
         {(field) => (
           <TextField
             {...textProps(field)}
-            label="Description"
-            aside="Optional"
+            label="Description (optional)"
             placeholder="When and where you play"
             multiline
           />

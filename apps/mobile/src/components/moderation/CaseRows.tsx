@@ -8,7 +8,7 @@ import { dayName } from "../../lib/words/time";
 import { IconAvatar } from "../Avatar";
 import { PlayerRow } from "../people/PlayerRow";
 import { Row } from "../Row";
-import { KIND_LOOKS } from "../tables/kind-looks";
+import { lookOf } from "../tables/kind-looks";
 
 const subtitleOf = (
   { town, since }: ListedTable | ListedPlayer,
@@ -22,7 +22,7 @@ export function TableCaseRow({
   table: ListedTable;
   note?: string;
 }): ReactNode {
-  const { Icon, color } = KIND_LOOKS[table.kind];
+  const { Icon, color } = lookOf(table);
   return (
     <Row
       leading={<IconAvatar icon={Icon} color={color} size={36} />}

@@ -59,7 +59,7 @@ const QUEUES: (Destination & { name: keyof QueueCounts })[] = [
 
 const TAKEN_DOWN: Destination[] = [
   {
-    title: "Suspended players",
+    title: "Suspensions",
     icon: ProhibitIcon,
     path: "/moderation/suspended",
   },

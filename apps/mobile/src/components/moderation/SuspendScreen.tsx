@@ -73,8 +73,7 @@ function SuspendForm({ player }: { player: Player }): ReactNode {
           {(field) => (
             <TextField
               {...textProps(field)}
-              label="Details"
-              aside="Optional"
+              label="Details (optional)"
               hint="They read this, so give no clue to who reported them."
               multiline
             />

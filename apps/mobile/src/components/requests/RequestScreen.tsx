@@ -156,7 +156,7 @@ export function RequestScreen({ id }: { id: string }): ReactNode {
       title="Request"
       action={query.data && <RequestMenu request={query.data} />}
     >
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={{ shape: "detail" }}>
         {(request) => (
           <>
             <Details request={request} />

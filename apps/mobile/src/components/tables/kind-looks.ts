@@ -6,7 +6,7 @@ import type { ColorName } from "@edgeball/ui";
 
 import { PingPongIcon, WarehouseIcon } from "../icons";
 
-export const KIND_LOOKS: Record<TableKind, { Icon: Icon; color: ColorName }> = {
+const KIND_LOOKS: Record<TableKind, { Icon: Icon; color: ColorName }> = {
   outdoor: { Icon: PingPongIcon, color: "accent" },
   indoor: { Icon: WarehouseIcon, color: "blue" },
 };
