@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { button, openTab, see, tap, test } from "../support/browser-test";
+import { answerFirstCallsOnly } from "../support/first-calls";
 import { leagueOf } from "../support/leagues";
 import { aModerator, report } from "../support/moderators";
 import { beat } from "../support/results";
@@ -26,8 +27,7 @@ test("no screen waits for a call that follows from another", async ({
     sessionStorage.getItem("edgeball.cache")?.includes("Mod Meyer"),
   );
 
-  let held = [];
-  await page.route(/\/api\//, (call) => void held.push(call));
+  const goto = await answerFirstCallsOnly(page, skeletons(page));
   for (const [path, content] of [
     ["/events", "Canal Cup"],
     ["/rankings", "Nobody is ranked"],
@@ -44,20 +44,7 @@ test("no screen waits for a call that follows from another", async ({
     [`/moderation/table/${cup.locationId}`, "On the map"],
   ]) {
     await test.step(path, async () => {
-      await page.goto(path, { waitUntil: "commit" });
-      held = [];
-      await expect(skeletons(page).first()).toBeVisible();
-      // Calls keep their order, so all that the screen opened with are held before this one.
-      await page.evaluate(() => void fetch("/api/marker").catch(() => {}));
-      await expect
-        .poll(() =>
-          held.some((call) => call.request().url().endsWith("marker")),
-        )
-        .toBe(true);
-
-      // Any later call stays unanswered.
-      await Promise.all(held.splice(0).map((call) => call.continue()));
-
+      await goto(path);
       await see(page, content);
       await expect(skeletons(page)).toHaveCount(0);
     });

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 
 import { test as base, see, tap } from "../support/browser-test";
+import { answerFirstCallsOnly } from "../support/first-calls";
 import { KREUZBERG, northOf } from "../support/places";
 
 const ROWS = 1000;
@@ -48,22 +49,10 @@ test("no screen waits for one answer before it asks for the next", async ({
     .poll(() => page.evaluate(() => sessionStorage.getItem("edgeball.cache")))
     .toContain(request.locationId);
 
-  let held = [];
-  await page.route(/\/api\//, (call) => void held.push(call));
+  const goto = await answerFirstCallsOnly(page, page.getByRole("button"));
   for (const [path, content] of screens) {
     await test.step(path, async () => {
-      await page.goto(path, { waitUntil: "commit" });
-      held = [];
-      await page.getByRole("button").first().waitFor();
-      // Calls keep their order, so all that the screen opened with are held before this one.
-      await page.evaluate(() => void fetch("/api/marker").catch(() => {}));
-      await expect
-        .poll(() => held.map((call) => routeOf(call.request().url())))
-        .toContain("/marker");
-
-      // Any later call stays unanswered.
-      await Promise.all(held.splice(0).map((call) => call.continue()));
-
+      await goto(path);
       await see(page, content);
     });
   }
