@@ -164,6 +164,24 @@ test("filters narrow the list, and an empty list offers to clear them and to ale
   await see(page, "Your win chance");
 });
 
+test("a sheet stays docked when one of its controls is scrolled to", async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.player());
+  await tap(page, "Filters");
+  const filters = page.getByRole("dialog");
+  const gapBelow = () =>
+    filters.evaluate((box) =>
+      Math.abs(innerHeight - box.getBoundingClientRect().bottom),
+    );
+  await expect.poll(gapBelow).toBeLessThan(2);
+
+  await filters.getByText("Sort by").evaluate((row) => row.scrollIntoView());
+
+  expect(await gapBelow()).toBeLessThan(2);
+});
+
 test("Join warns of a clash, and a player out of range can ask anyway", async ({
   world,
   open,

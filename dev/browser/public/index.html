@@ -33,6 +33,10 @@
       svg {
         flex-shrink: 0;
       }
+      /* A browser would scroll a sheet's frame to reach a control that is still sliding in. */
+      [style*="overflow: hidden"]:has([role="dialog"]) {
+        overflow: clip !important;
+      }
       input,
       textarea {
         outline: none;
