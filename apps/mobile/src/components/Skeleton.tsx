@@ -15,7 +15,15 @@ const TWO_TILES = (
   </View>
 );
 
-const SHAPES = {
+const TABLE = (
+  <View className="gap-0.5">
+    {Array.from({ length: 7 }, (_, row) => (
+      <View key={row} className="h-10 bg-card" />
+    ))}
+  </View>
+);
+
+const PIECES = {
   text: (
     <View className="gap-3 pt-1 pb-5">
       <View className="h-4.5 w-1/2 bg-raised" />
@@ -36,6 +44,29 @@ const SHAPES = {
       <View className="h-14 w-1/2 self-end bg-raised" />
     </>
   ),
+};
+
+/** Each stands for a whole screen. */
+const SCREENS = {
+  league: (
+    <>
+      <View className="mb-2.5 h-3 w-2/3 self-center bg-raised" />
+      {TWO_TILES}
+      <View className="mt-2.5 h-3 w-1/4 bg-raised" />
+      {TABLE}
+    </>
+  ),
+  tournament: (
+    <>
+      <View className="flex-row bg-card px-4 py-5">{TWO_LINES}</View>
+      <View className="my-2.5 flex-row gap-6">
+        <View className="h-4 w-16 bg-raised" />
+        <View className="h-4 w-16 bg-card" />
+        <View className="h-4 w-16 bg-card" />
+      </View>
+      {TABLE}
+    </>
+  ),
   detail: (
     <>
       <View className="flex-row items-center gap-4">
@@ -48,6 +79,8 @@ const SHAPES = {
     </>
   ),
 };
+
+const SHAPES = { ...PIECES, ...SCREENS };
 
 function CardShape({ height }: { height?: number }): ReactNode {
   return (
@@ -73,7 +106,7 @@ export interface SkeletonProps {
 
 export function Skeleton({
   shape,
-  count = shape === "detail" ? 1 : 5,
+  count = shape && shape in SCREENS ? 1 : 5,
   height,
 }: SkeletonProps): ReactNode {
   return (

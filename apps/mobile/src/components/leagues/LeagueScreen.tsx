@@ -87,7 +87,7 @@ export function LeagueScreen({ id }: { id: string }): ReactNode {
     >
       <Loaded
         query={{ refetch, data: league, error: mayBeInvited ? null : error }}
-        skeleton={{ count: 7 }}
+        skeleton={{ shape: "league" }}
       >
         {(loaded) => <LeagueBody league={loaded} />}
       </Loaded>

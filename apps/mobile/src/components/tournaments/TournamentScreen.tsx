@@ -29,7 +29,7 @@ export function TournamentScreen({ id }: { id: string }): ReactNode {
       title={query.data?.name ?? "Tournament"}
       action={query.data && <TournamentMenu tournament={query.data} />}
     >
-      <Loaded query={query} skeleton={{ count: 6 }}>
+      <Loaded query={query} skeleton={{ shape: "tournament" }}>
         {(tournament) => (
           <TournamentTabs
             // The draw, once made, comes to the front.
