@@ -17,7 +17,9 @@ FOR EACH ROW EXECUTE FUNCTION copy_position_from_table();
 CREATE FUNCTION copy_position_to_live_tournaments() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	UPDATE tournaments SET lat = NEW.lat, lng = NEW.lng
-	WHERE location_id = NEW.id AND status IN ('open', 'full', 'running');
+	WHERE id IN (
+		SELECT id FROM tournaments WHERE location_id = NEW.id AND status IN ('open', 'full', 'running')
+		ORDER BY id FOR NO KEY UPDATE);
 	RETURN NULL;
 END $$;
 --> statement-breakpoint
