@@ -15,6 +15,7 @@ const FOLDER = fileURLToPath(
   new URL("../../docs/screenshots", import.meta.url),
 );
 const SMALL_PHONE = { width: 320, height: 568 };
+const BIG_PHONE = { width: 430, height: 932 };
 const LARGE_TEXT = 1.3;
 
 export const test = browserTest.extend({
@@ -43,7 +44,7 @@ async function saveWhole(page, name) {
 }
 
 /**
- * Saves the screen under all/: as it is, on a small phone, and there with large text. If asked, it
+ * Saves the screen under all/: as it is, on a big and a small phone, and there with large text. If asked, it
  * also goes in the committed gallery. No text may be cut, and axe must find nothing serious.
  */
 export async function capture(page, name, { gallery, loading } = {}) {
@@ -73,6 +74,10 @@ export async function capture(page, name, { gallery, loading } = {}) {
     .toEqual([]);
 
   const size = page.viewportSize();
+  await page.setViewportSize(BIG_PHONE);
+  await page.waitForTimeout(400);
+  await saveWhole(page, `${name}.wide`);
+
   await page.setViewportSize(SMALL_PHONE);
   await page.waitForTimeout(400);
   await saveWhole(page, `${name}.small`);
