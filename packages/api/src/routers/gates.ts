@@ -6,8 +6,11 @@ import { DONE } from "@edgeball/contract/fields";
 import type { Access } from "@edgeball/contract/route";
 
 import type { Context } from "../context";
-import type { Session } from "../repositories/sessions";
-import { authenticate, viewerOf } from "../services/auth/sessions";
+import {
+  authenticate,
+  viewerOf,
+  type Session,
+} from "../services/auth/sessions";
 import { writeOnce } from "../services/idempotency";
 
 /** What the transport knows of one call. */

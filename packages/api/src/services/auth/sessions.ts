@@ -17,6 +17,8 @@ import {
 import { afterCommit } from "../transaction";
 import { RENEW_AFTER, SESSION_LIFE } from "./better-auth";
 
+export type { Session };
+
 /** Takes Better Auth's answer to a sign-in by any route. */
 export async function finishSignIn(
   ctx: Context,
