@@ -40,7 +40,7 @@ function compileRead(procedure: AnyProcedure, context: Context): Read {
 }
 
 /**
- * Serves the GET routes that answer with JSON, from oRPC's own parts. Its whole handler costs a fifth more,
+ * Serves the GET routes that answer with JSON, from oRPC's own parts. Its whole handler spends time
  * on what only bodies, files and streams need. Resolves to false for any other path.
  */
 export function createReadHandler(

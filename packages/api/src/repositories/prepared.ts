@@ -33,7 +33,7 @@ interface Select<Row> extends PromiseLike<Row[]> {
 }
 
 /** Takes a value for each `param`. */
-export type Prepared<Row> = (
+type Prepared<Row> = (
   db: Db,
   values: Record<string, unknown>,
 ) => Promise<Row[]>;

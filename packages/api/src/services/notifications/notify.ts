@@ -28,7 +28,7 @@ export interface Notice {
   expiresAt?: Date;
 }
 
-export interface Delivery extends Notice {
+interface Delivery extends Notice {
   profileIds: string[];
 }
 
