@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, ne, not, or, sql } from "drizzle-orm";
+import { and, eq, gt, lt, ne, not, or, sql, type SQL } from "drizzle-orm";
 
 import type { PlayQuery, RadiusCount } from "@edgeball/contract/requests";
 import type { Db } from "@edgeball/db";
@@ -57,9 +57,8 @@ const searchParams = (search: PlaySearch): Record<string, unknown> => ({
   ...circleParams(search.circle),
 });
 
-const playList = (sort: PlayQuery["sort"]) =>
-  prepared(`play_${sort}`, (db) => {
-    const sortKey = sort === "nearest" ? km : sql`${matchRequests.startsAt}`;
+const playList = (name: string, sortKey: SQL, condition?: SQL) =>
+  prepared(name, (db) => {
     const page = db
       .select({
         id: matchRequests.id,
@@ -69,6 +68,7 @@ const playList = (sort: PlayQuery["sort"]) =>
       .from(matchRequests)
       .where(
         and(
+          condition,
           passesFilters,
           isCandidate,
           lt(matchRequests.startsAt, param("startsBefore")),
@@ -92,13 +92,23 @@ const playList = (sort: PlayQuery["sort"]) =>
       .orderBy(sql`sort_key`, page.id);
   });
 
-const playLists = {
-  soonest: playList("soonest"),
-  nearest: playList("nearest"),
-};
+const inEachOrder = (name: string, condition?: SQL) => ({
+  soonest: playList(
+    `${name}_soonest`,
+    sql`${matchRequests.startsAt}`,
+    condition,
+  ),
+  nearest: playList(`${name}_nearest`, km, condition),
+});
 
-interface PlayPage {
-  sort: PlayQuery["sort"];
+// Apart, because the index that answers Play alone does not hold the table.
+const anywhere = inEachOrder("play");
+const atOneTable = inEachOrder(
+  "play_at_table",
+  eq(matchRequests.locationId, param("locationId")),
+);
+
+interface PlayPage extends Pick<PlayQuery, "sort" | "locationId"> {
   startsBefore?: string;
   after?: [sortKey: string | number, id: string];
   limit: number;
@@ -109,7 +119,8 @@ export const selectPlayPage = (
   search: PlaySearch,
   page: PlayPage,
 ): Promise<(ViewedRequest & { km: number })[]> =>
-  playLists[page.sort](db, {
+  (page.locationId ? atOneTable : anywhere)[page.sort](db, {
+    locationId: page.locationId,
     startsBefore: page.startsBefore ? new Date(page.startsBefore) : "infinity",
     afterKey: page.after?.[0],
     afterId: page.after?.[1],

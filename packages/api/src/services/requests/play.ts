@@ -67,6 +67,7 @@ export async function listRequests(
     (after, limit) =>
       selectPlayPage(ctx.db, search, {
         sort,
+        locationId,
         startsBefore: until,
         after,
         limit,
@@ -78,7 +79,6 @@ export async function listRequests(
   );
   return {
     items: items
-      .filter(({ location }) => !locationId || location.id === locationId)
       .map((request) => presentRequest(ctx, request, origin))
       .filter((request) => isListed(request.eligibility)),
     nextCursor,
