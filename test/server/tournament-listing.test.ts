@@ -2,8 +2,14 @@ import { expect } from "vitest";
 
 import { aModerator } from "../support/moderators";
 import { KREUZBERG, northOf } from "../support/places";
-import { expectRefusal, idsOf, inboxOf, test } from "../support/server-test";
-import { announce, scheduleIn } from "../support/tournaments";
+import {
+  expectRefusal,
+  idsOf,
+  inboxOf,
+  inboxTextsOf,
+  test,
+} from "../support/server-test";
+import { announce, scheduleIn, underWay } from "../support/tournaments";
 
 test("a tournament is listed where its table is now", async ({ world }) => {
   const [me, organiser] = await world.players(2);
@@ -46,6 +52,27 @@ test("a suspended organiser's tournament is closed to newcomers until they are r
 
   await moderation.restorePlayer({ id: organiser.id });
   expect(idsOf(await me.api.tournaments.nearby({}))).toEqual([id]);
+});
+
+test("entrants hear that a suspended organiser is away, and when they are back", async ({
+  world,
+}) => {
+  const { moderation } = (await aModerator(world)).api;
+  const { organiser, seed } = await underWay(world, 4);
+  const waiting = await world.player();
+  await announce(world, organiser, { name: "Next Cup" }, [waiting]);
+
+  await moderation.suspendPlayer({ id: organiser.id, reason: "Abuse." });
+  await moderation.suspendPlayer({ id: organiser.id, reason: "Abuse." });
+  await moderation.restorePlayer({ id: organiser.id });
+
+  expect(await inboxTextsOf(waiting)).toEqual([
+    "The organiser of “Next Cup” is back.",
+    "The organiser of “Next Cup” is unavailable. It can't start until they are back.",
+  ]);
+  expect(await inboxTextsOf(seed(1))).toContain(
+    "The organiser of “Canal Cup” is unavailable. You can still play and enter results.",
+  );
 });
 
 test("nearby tournaments come page by page, soonest first", async ({

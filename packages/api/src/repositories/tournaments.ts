@@ -190,11 +190,12 @@ export async function selectTournamentIdsOf(
   return rows.map(({ id }) => id);
 }
 
-export const selectLiveTournamentsAt = (
+export const selectLiveTournaments = (
   db: Db,
-  locationId: string,
+  by: "locationId" | "organiserId",
+  id: string,
 ): Promise<TournamentRow[]> =>
   db
     .select()
     .from(tournaments)
-    .where(and(isLive, eq(tournaments.locationId, locationId)));
+    .where(and(isLive, eq(tournaments[by], id)));

@@ -12,6 +12,7 @@ import {
   selectSuspendedOnPlay,
 } from "../../repositories/suspensions";
 import { withdrawFromPlay } from "../profiles/withdraw";
+import { tellOfOrganiser } from "../tournaments/departures";
 import { inTransaction } from "../transaction";
 import { logAction } from "./log";
 
@@ -43,6 +44,7 @@ export const suspendPlayer = (
     });
     await deleteDevicesOf(ctx.db, id);
     await resolveReportsOn(ctx.db, id);
+    await tellOfOrganiser(ctx, id, "away");
     await logAction(ctx, "suspend_player", "profile", id);
   });
 
@@ -61,6 +63,7 @@ export const restorePlayer = (
       suspendedAt: null,
       suspensionReason: null,
     });
+    await tellOfOrganiser(ctx, id, "back");
     await logAction(ctx, "restore_player", "profile", id);
   });
 

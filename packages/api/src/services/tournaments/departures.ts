@@ -1,10 +1,10 @@
-import { isOver } from "@edgeball/rules/tournaments";
+import { isOver, isUpcoming } from "@edgeball/rules/tournaments";
 
 import type { Context, PlayerContext } from "../../context";
 import { selectEnteredIds } from "../../repositories/entries";
 import {
   lockTournaments,
-  selectLiveTournamentsAt,
+  selectLiveTournaments,
   selectTournamentIdsOf,
   updateTournament,
   type TournamentRow,
@@ -13,7 +13,7 @@ import { leaveEventChat } from "../chats/event-chat";
 import { inTransaction } from "../transaction";
 import { leaveTournament } from "./entries";
 import { cancelTournament } from "./organise";
-import { tellOf, tournamentChanged } from "./tell";
+import { tellEntrants, tellOf, tournamentChanged } from "./tell";
 
 async function leaveForGood(
   ctx: PlayerContext,
@@ -53,12 +53,31 @@ export const leaveAllTournaments = (outer: PlayerContext): Promise<void> =>
       await leaveForGood(ctx, tournament);
   });
 
+/** For a suspension, which is the organiser's own business and so is not named. */
+export async function tellOfOrganiser(
+  ctx: Context,
+  organiserId: string,
+  news: "away" | "back",
+): Promise<void> {
+  const held = await selectLiveTournaments(ctx.db, "organiserId", organiserId);
+  for (const tournament of held) {
+    const meanwhile = isUpcoming(tournament.status)
+      ? "It can't start until they are back."
+      : "You can still play and enter results.";
+    const state = news === "back" ? "back." : `unavailable. ${meanwhile}`;
+    await tellEntrants(ctx, tournament, {
+      text: `The organiser of “${tournament.name}” is ${state}`,
+    });
+  }
+}
+
 /** For a table that has been hidden. */
 export async function warnOrganisersAt(
   ctx: Context,
   locationId: string,
 ): Promise<void> {
-  for (const tournament of await selectLiveTournamentsAt(ctx.db, locationId)) {
+  const held = await selectLiveTournaments(ctx.db, "locationId", locationId);
+  for (const tournament of held) {
     await tellOf(ctx, tournament, [tournament.organiserId], {
       text: `The table for “${tournament.name}” was taken off the map. Choose another.`,
       eventAt: tournament.startsAt,
