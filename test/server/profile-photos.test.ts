@@ -1,8 +1,11 @@
 import sharp from "sharp";
 import { expect } from "vitest";
 
-import { picture } from "../support/pictures";
-import { expectRefusal, test } from "../support/server-test";
+import { NOTIFICATION_KINDS } from "@edgeball/rules/notifications";
+
+import { aModerator } from "../support/moderators";
+import { aPortrait, picture } from "../support/pictures";
+import { expectRefusal, inboxTextsOf, test } from "../support/server-test";
 
 test("a photo is served upright with no GPS, and goes when it is removed", async ({
   world,
@@ -25,6 +28,23 @@ test("a photo is served upright with no GPS, and goes when it is removed", async
   expect(served.exif).toBeUndefined();
   expect(await api.me.removePhoto()).toMatchObject({ photoUrl: null });
   expect((await fetch(world.url + photoUrl)).status).toBe(404);
+});
+
+test("a player hears that a moderator removed their photo, with every other switch off", async ({
+  world,
+}) => {
+  const ana = await world.player();
+  const { moderation } = (await aModerator(world)).api;
+  const { photoUrl } = await ana.api.me.setPhoto({ file: await aPortrait() });
+  await ana.api.me.update({
+    mutedKinds: NOTIFICATION_KINDS.filter((kind) => kind !== "moderation"),
+  });
+
+  await moderation.removePhoto({ id: photoUrl.split("/").at(-1) });
+
+  expect(await inboxTextsOf(ana)).toEqual([
+    "A moderator removed your profile photo.",
+  ]);
 });
 
 test("a photo is judged by its bytes and its size", async ({ world }) => {

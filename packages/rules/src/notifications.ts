@@ -10,6 +10,7 @@ export const NOTIFICATION_KINDS = [
   "tournaments",
   "recruitment",
   "tables",
+  "moderation",
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

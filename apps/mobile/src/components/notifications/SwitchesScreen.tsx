@@ -32,6 +32,7 @@ const SWITCHES: Record<NotificationKind, { title: string; subtitle: string }> =
       subtitle: "At most three a week",
     },
     tables: { title: "Tables", subtitle: "News of the tables you add or edit" },
+    moderation: { title: "Moderation", subtitle: "If your photo is removed" },
   };
 
 export function SwitchesScreen(): ReactNode {

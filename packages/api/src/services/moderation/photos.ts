@@ -20,7 +20,7 @@ const removePlayerPhoto = (
     await logAction(ctx, "remove_photo", "profile", id);
     markStale(ctx, [id], "me");
     await notify(ctx, [id], {
-      kind: "friends",
+      kind: "moderation",
       text: "A moderator removed your profile photo.",
       target: { type: "player", id },
     });
