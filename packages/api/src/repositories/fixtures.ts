@@ -9,7 +9,7 @@ import type { Fixture, Seed } from "@edgeball/rules/draws";
 import { prepared } from "./prepared";
 import { iso, only, param } from "./sql";
 
-// Fixtures travel as one JSON value both ways, since a round robin of 64 has 2,016 of them.
+// Fixtures travel packed in arrays both ways, since a round robin of 64 has 2,016 of them.
 
 type Packed = [
   round: number,
@@ -65,9 +65,14 @@ export async function selectPlayerIdsAt(
   return rows.map((row) => row.id);
 }
 
-const asRows = (given: Fixture[]): SQL =>
-  sql`jsonb_to_recordset(${JSON.stringify(given)}::jsonb)
-    as given(round int, slot int, a int, b int, outcome fixture_outcome, winner int, games jsonb, "matchId" uuid)`;
+function asRows(given: Fixture[]): SQL {
+  const all = (field: keyof Fixture) =>
+    sql.param(given.map((fixture) => fixture[field]));
+  const games = sql.param(given.map(({ games }) => JSON.stringify(games)));
+  return sql`unnest(${all("round")}::int2[], ${all("slot")}::int2[], ${all("a")}::int2[], ${all("b")}::int2[],
+      ${all("outcome")}::fixture_outcome[], ${all("winner")}::int2[], ${games}::jsonb[], ${all("matchId")}::uuid[])
+    as given(round, slot, a, b, outcome, winner, games, match_id)`;
+}
 
 export async function insertFixtures(
   db: Db,
@@ -86,7 +91,7 @@ export async function updateFixtures(
 ): Promise<void> {
   await db.execute(sql`
     update fixtures set (a, b, outcome, winner, games, match_id)
-      = (given.a, given.b, given.outcome, given.winner, given.games, given."matchId")
+      = (given.a, given.b, given.outcome, given.winner, given.games, given.match_id)
     from ${asRows(changed)}
     where tournament_id = ${tournamentId} and (fixtures.round, fixtures.slot) = (given.round, given.slot)`);
 }
