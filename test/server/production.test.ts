@@ -4,7 +4,7 @@ import { join } from "node:path";
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 
-import { createDatabase, dropDatabase } from "@edgeball/dev-server/database";
+import { createDatabase } from "@edgeball/dev-server/database";
 
 import {
   buildServer,
@@ -21,7 +21,7 @@ const smtp = await startSmtp();
 const settings = requiredSettings(databaseUrl, smtp);
 
 beforeAll(() => Promise.all([buildServer(), createDatabase(databaseUrl)]));
-afterAll(() => Promise.all([smtp.stop(), dropDatabase(databaseUrl)]));
+afterAll(smtp.stop);
 
 test.each(Object.keys(settings))(
   "the built server names a missing %s, in one line",

@@ -16,11 +16,11 @@ const JOURNAL = "meta/_journal.json";
 const ROWS = new URL("../fixtures/first-release.sql", import.meta.url);
 
 const journal = JSON.parse(await readFile(join(MIGRATIONS, JOURNAL), "utf8"));
-const entries = journal.entries.slice(0, 20);
+const MIGRATIONS_BY_RELEASE = { first: 20, latest: 23 };
 
 export async function digestOfReleasedMigrations() {
   const hash = createHash("sha256");
-  for (const { tag } of entries)
+  for (const { tag } of journal.entries.slice(0, MIGRATIONS_BY_RELEASE.latest))
     hash.update(await readFile(join(MIGRATIONS, `${tag}.sql`)));
   return hash.digest("hex");
 }
@@ -29,6 +29,7 @@ export async function digestOfReleasedMigrations() {
 export async function createReleasedDatabase(url) {
   const migrationsFolder = await mkdtemp(join(tmpdir(), "edgeball-"));
   await cp(MIGRATIONS, migrationsFolder, { recursive: true });
+  const entries = journal.entries.slice(0, MIGRATIONS_BY_RELEASE.first);
   await writeFile(
     join(migrationsFolder, JOURNAL),
     JSON.stringify({ ...journal, entries }),

@@ -6,16 +6,29 @@ import {
   createDatabase,
   devDatabaseUrl,
   dropDatabase,
+  withClient,
 } from "@edgeball/dev-server/database";
 import { runCommand } from "@edgeball/server/command";
 import { prepareDatabase } from "@edgeball/server/database";
 import { createLog } from "@edgeball/server/log";
 
+const withSuffix = (name) => `${name}_${randomBytes(6).toString("hex")}`;
+
+/** Whatever is made here is dropped when the run ends. */
 export const throwAwayUrl = () =>
-  devDatabaseUrl(`edgeball_test_${randomBytes(6).toString("hex")}`);
+  devDatabaseUrl(withSuffix(process.env.TEMPLATE_DATABASE));
 
 export const copyTemplate = (url) =>
-  createDatabase(url, process.env.TEMPLATE_DATABASE_URL);
+  createDatabase(url, devDatabaseUrl(process.env.TEMPLATE_DATABASE));
+
+async function dropAllNamed(prefix) {
+  const { rows } = await withClient(devDatabaseUrl("postgres"), (client) =>
+    client.query("select datname from pg_database where datname ^@ $1", [
+      prefix,
+    ]),
+  );
+  for (const { datname } of rows) await dropDatabase(devDatabaseUrl(datname));
+}
 
 // Berlin, Brandenburg, Liechtenstein and the world's big cities: small enough to copy for each world.
 const somePlaces = async () =>
@@ -26,11 +39,12 @@ const somePlaces = async () =>
 
 /** Global setup: the migrated database that every test world starts as a copy of. */
 export default async function makeTemplate() {
-  const url = throwAwayUrl();
+  const name = withSuffix("edgeball_test");
+  const url = devDatabaseUrl(name);
   await runCommand(() => createDatabase(url));
   await prepareDatabase(url, createLog("warn"), (db) =>
     loadGazetteer(db, somePlaces),
   );
-  process.env.TEMPLATE_DATABASE_URL = url;
-  return () => dropDatabase(url);
+  process.env.TEMPLATE_DATABASE = name;
+  return () => dropAllNamed(name);
 }

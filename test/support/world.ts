@@ -8,7 +8,6 @@ import { authenticate } from "@edgeball/api/services/auth/sessions";
 import { STANDARD_RATES } from "@edgeball/api/services/rates";
 import { createApiClient } from "@edgeball/contract/client";
 import { locations } from "@edgeball/db/schema/locations";
-import { dropDatabase } from "@edgeball/dev-server/database";
 import { createLocalPush } from "@edgeball/dev-server/local-push";
 import { createMailbox } from "@edgeball/dev-server/mailbox";
 import { signInAs } from "@edgeball/dev-server/test-logins";
@@ -20,16 +19,16 @@ import { taskList } from "@edgeball/server/worker";
 import { workerLogger } from "@edgeball/server/worker-log";
 
 import { KREUZBERG, northOf } from "./places";
-import { copyTemplate, throwAwayUrl } from "./template";
+import { borrowDatabase } from "./world-database";
 
 const quietly = () => {};
 
 const urlOf = ({ port }) => `http://127.0.0.1:${port}`;
 
 /** The real server on a database of its own, with a clock that tests can move and jobs that run when told. */
-export async function createWorld(overrides = {}, makeDatabase = copyTemplate) {
-  const databaseUrl = throwAwayUrl();
-  await makeDatabase(databaseUrl);
+export async function createWorld(overrides = {}) {
+  const borrowed = overrides.databaseUrl ? null : await borrowDatabase();
+  const databaseUrl = borrowed?.url ?? overrides.databaseUrl;
 
   let clockOffset = 0;
   let players = 0;
@@ -181,7 +180,7 @@ export async function createWorld(overrides = {}, makeDatabase = copyTemplate) {
     async stop() {
       for (const connection of sockets) connection.close();
       await Promise.all([...servers.map(({ stop }) => stop()), pool.end()]);
-      await dropDatabase(databaseUrl);
+      await borrowed?.release();
     },
   };
 }

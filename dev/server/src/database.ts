@@ -20,14 +20,23 @@ export function devDatabaseUrl(name?: string): string {
 const quotedName = (url: string): string =>
   pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
 
-async function runAt(url: string, statement: string): Promise<void> {
+export async function withClient<Result>(
+  url: string,
+  use: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
   });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return use(client).finally(() => client.end());
 }
+
+/** Runs the statements in turn, on one connection. */
+export const runAt = (url: string, ...statements: string[]): Promise<void> =>
+  withClient(url, async (client) => {
+    for (const statement of statements) await client.query(statement);
+  });
 
 const administer = (statement: string): Promise<void> =>
   runAt(devDatabaseUrl("postgres"), statement).catch((cause: unknown) =>
