@@ -1,12 +1,12 @@
-import { BackHandler, Linking, Platform } from "react-native";
-import { act, fireEventAsync, waitFor } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
+import { fireEventAsync, waitFor } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 
 import { page } from "../fakes/api";
 import { aTable, someData } from "../fakes/data";
 import { tableRoutes, WIENER_STRASSE } from "../fakes/tables";
 import { northOf } from "../support/places";
-import { press, renderApp, see, type } from "../support/render-app";
+import { goBack, press, renderApp, see, type } from "../support/render-app";
 
 function start(path, tables = []) {
   const data = someData({ tables });
@@ -92,11 +92,6 @@ test("the distance follows the pin, and only a pin within reach goes on", async 
 });
 
 test("back goes one step at a time, and the suggested name follows another address", async () => {
-  const listen = jest.spyOn(BackHandler, "addEventListener");
-  const back = () =>
-    Platform.OS === "android"
-      ? act(async () => void listen.mock.lastCall[1]())
-      : press("Back");
   async function placePinAt(name) {
     await press(name);
     await see("The pin is 0 m away.");
@@ -110,8 +105,8 @@ test("back goes one step at a time, and the suggested name follows another addre
   await type("Address, street or park", "kreuzberg");
   await placePinAt(/^Wiener Straße 10/);
 
-  await back();
-  await back();
+  await goBack();
+  await goBack();
   await placePinAt(/^Görli/);
 
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Görli");

@@ -3,7 +3,7 @@ import { act, screen } from "expo-router/testing-library";
 import { Refusal } from "@edgeball/contract/errors";
 
 import { someData } from "../fakes/data";
-import { press, renderApp, see, type } from "../support/render-app";
+import { goBack, press, renderApp, see, type } from "../support/render-app";
 
 const refuse = (code, message) => () => {
   throw new Refusal(code, message);
@@ -31,6 +31,21 @@ test("a refused code keeps the form, shows the reason, and can be corrected", as
 
   await type("Code", "123 456");
   await see("1216 ELO");
+});
+
+test("in setup, back goes one step and keeps what was typed", async () => {
+  renderApp(someData(), {
+    routes: { me: { get: refuse("PROFILE_REQUIRED", "Set up your profile.") } },
+  });
+  await type("Display name", "Alex Kern");
+  await press("Continue");
+  await see("Where do you play?");
+
+  await goBack();
+
+  expect(await screen.findByLabelText("Display name")).toHaveDisplayValue(
+    "Alex Kern",
+  );
 });
 
 test("a secure store that cannot be read leads to sign-in, and is cleared", async () => {

@@ -1,5 +1,6 @@
 import { join } from "node:path";
 
+import { BackHandler, Platform } from "react-native";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, fireEventAsync } from "@testing-library/react-native";
 import { configure, renderRouter, screen } from "expo-router/testing-library";
@@ -51,6 +52,14 @@ export function renderApp(
 
 export const press = async (name, role = "button") =>
   fireEventAsync.press(await screen.findByRole(role, { name }));
+
+const listenForBack = jest.spyOn(BackHandler, "addEventListener");
+
+/** With the system's button on Android, and the screen's on iOS. */
+export const goBack = () =>
+  Platform.OS === "android"
+    ? act(async () => void listenForBack.mock.lastCall[1]())
+    : press("Back");
 
 export const type = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
