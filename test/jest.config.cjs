@@ -1,22 +1,23 @@
 process.env.TZ = "Europe/Berlin";
 
-// These need Flow or Expo's Babel plugins, and are compiled as the app is.
+// These need Flow, or have their calls of `jest.mock` hoisted.
 const FOR_BABEL = [
   "react-native",
-  "@react-native",
-  "expo",
-  "@expo",
+  // Not Babel's own plugins, which Jest would feed to Babel as they load.
+  "@react-native(?!/(babel|codegen))",
+  "expo-router",
   "jest-expo",
 ];
 
-// These need neither, and Babel would spend half of its time on them.
+// These need neither, and Babel would take five times as long.
 const FOR_ESBUILD = [
+  "@expo",
   "@orpc",
-  "expo-router/build/(?!testing-library)",
+  "expo(?!-router/(build/)?testing-library)",
   "kdbush",
   "phosphor-react-native",
   "react-native/Libraries/Renderer/implementations",
-  "react-native-(gesture-handler|reanimated|screens|svg|worklets)/(?!jestSetup)",
+  "react-native-(css|gesture-handler|reanimated|safe-area-context|screens|svg|worklets)/(?!jestSetup)",
   "standard-navigation",
   "supercluster",
 ];
@@ -27,15 +28,16 @@ const project = (platform) => ({
   rootDir: __dirname,
   testMatch: ["<rootDir>/screens/**/*.test.tsx"],
   resolver: "react-native-worklets/jest/resolver",
+  moduleNameMapper: {
+    "^@expo/ui/jetpack-compose$": "<rootDir>/support/native-toolbar.cjs",
+  },
   setupFilesAfterEnv: [
     "<rootDir>/support/native-modules.cjs",
     "<rootDir>/support/native-map.cjs",
   ],
   transform: {
-    [`/node_modules/(${FOR_ESBUILD.join("|")}).*\\.[cm]?[jt]sx?$`]: [
-      "<rootDir>/support/esbuild-transformer.cjs",
-      { platform },
-    ],
+    [`(/node_modules/(${FOR_ESBUILD.join("|")})|/(apps|packages)/\\w+/src/).*\\.[cm]?[jt]sx?$`]:
+      ["<rootDir>/support/esbuild-transformer.cjs", { platform }],
     "\\.[cm]?[jt]sx?$": [
       "babel-jest",
       {
