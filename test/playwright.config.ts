@@ -6,6 +6,8 @@ const UNWANTED_FEATURES = [
   // Each new window would load the address bar's two pop-up pages, at over a second of CPU.
   "WebUIOmniboxPopup",
   "WebUIOmniboxAimPopup",
+  // Each would also start a second renderer, which no test uses.
+  "SpareRendererForSitePerProcess",
   // This list replaces Playwright's own. These of its entries keep Chromium off the network,
   "AimEnabled",
   "HttpsUpgrades",
@@ -35,6 +37,10 @@ export default defineConfig({
       args: [
         "--disable-quic",
         "--disable-gpu",
+        // No toolbar to draw.
+        "--kiosk",
+        // A page lives for seconds, too briefly to repay the optimising compilers.
+        "--js-flags=--no-turbofan --no-maglev",
         `--disable-features=${UNWANTED_FEATURES.join()}`,
       ],
     },

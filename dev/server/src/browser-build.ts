@@ -3,6 +3,7 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { fileURLToPath } from "node:url";
 
+import { buildSync } from "esbuild";
 import sirv from "sirv";
 
 import type { ServerOptions } from "@edgeball/server";
@@ -12,6 +13,7 @@ import { basemapRoutes } from "./basemap";
 import { BROWSER_ENTRY, EXPO_CLI, EXPO_SETTINGS } from "./browser-app";
 import { withDevRoutes, type DevRoutes } from "./dev-routes";
 
+const DIST = fileURLToPath(new URL("dist", BROWSER_ENTRY));
 const SERVER_PATH = /^\/(api|open|about)\//;
 
 export function findChromium(): string {
@@ -30,6 +32,20 @@ export function findChromium(): string {
   return path;
 }
 
+/** Each page load parses half as much. Expo's own minifier would double the build's time. Names stay, for stack traces. */
+function compactScripts(): void {
+  buildSync({
+    absWorkingDir: DIST,
+    entryPoints: ["./**/*.js"],
+    outbase: ".",
+    outdir: ".",
+    allowOverwrite: true,
+    minifyWhitespace: true,
+    tsconfigRaw: {},
+    logLevel: "error",
+  });
+}
+
 /** The browser entry as static files, for tests and the benchmark. With KEEP_BUILD set, the last build serves again. */
 export function buildBrowserApp(): void {
   if (process.env.KEEP_BUILD) return;
@@ -43,13 +59,12 @@ export function buildBrowserApp(): void {
       EXPO_PUBLIC_SERVER_URL: undefined,
     },
   });
+  compactScripts();
 }
 
 /** Serves that build beside the API. */
 export function besideApi(devRoutes: DevRoutes = {}): ServerOptions["extend"] {
-  const serveApp = sirv(fileURLToPath(new URL("dist", BROWSER_ENTRY)), {
-    single: true,
-  });
+  const serveApp = sirv(DIST, { single: true });
   return (listener, ctx) =>
     withDevRoutes(
       (request, response) =>
