@@ -11,6 +11,7 @@ export default defineConfig({
     restoreMocks: true,
     // Each worker runs servers with pools of their own, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
+    // Fewer garbage collections.
     execArgv: ["--max-semi-space-size=64"],
     testTimeout: 120_000,
     hookTimeout: 180_000,
