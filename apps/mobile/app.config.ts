@@ -20,7 +20,7 @@ const config: ExpoConfig = {
   name: "Edgeball",
   slug: "edgeball",
   scheme: "edgeball",
-  version: "1.1.0",
+  version: "1.2.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "dark",

@@ -18,6 +18,7 @@ test("no screen waits for a call that follows from another", async ({
   const mara = await world.player({ displayName: "Mara Vogt" });
   await world.befriend(me, mara);
   await report(me, mara, "Did not show up");
+  const chat = await me.api.chats.open({ profileId: mara.id });
   const league = await leagueOf([me, mara]);
   const match = await beat(me, mara, { leagueId: league.id });
   const cup = await announce(world, me, {}, [mara]);
@@ -34,6 +35,7 @@ test("no screen waits for a call that follows from another", async ({
     ["/profile", "Recent matches"],
     [`/player/${mara.id}`, "Head-to-head"],
     [`/match/${match.id}`, "This result is final"],
+    [`/chat/${chat.id}`, /^Confirmed$/],
     [`/match/new?opponent=${mara.id}`, "Send for confirmation"],
     [`/league/${league.id}`, "Recent results"],
     [`/league/${league.id}/invite`, "Mara Vogt"],

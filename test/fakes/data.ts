@@ -75,6 +75,7 @@ export const aChat = (partner: Player, fields: Partial<Chat> = {}): Chat => ({
   partner,
   members: [partner],
   games: [],
+  results: [],
   partnerReadSeq: 0,
   isFriend: false,
   blockedByMe: false,

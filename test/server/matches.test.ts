@@ -42,6 +42,7 @@ test("a result waits in the inbox and the chat, and the opponent's confirmation 
     },
   ]);
   const chat = await ben.api.chats.open({ profileId: ana.id });
+  expect(chat.results).toEqual([await ben.api.matches.get({ id })]);
   expect((await ben.api.chats.messages(chat)).items).toMatchObject([
     { kind: "result", refId: id },
   ]);

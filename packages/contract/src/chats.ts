@@ -20,6 +20,7 @@ import {
   paging,
 } from "./fields";
 import { gameSchema } from "./games";
+import { matchSchema } from "./matches";
 import { playerSchema } from "./profiles";
 import { route } from "./route";
 
@@ -57,6 +58,7 @@ export type ChatPreview = z.infer<typeof chatPreviewSchema>;
 const chatSchema = chatHead.extend({
   members: z.array(playerSchema),
   games: z.array(gameSchema).describe("The pair's latest games and proposals"),
+  results: z.array(matchSchema).describe("Those of the latest messages"),
   partnerReadSeq: z.number(),
   isFriend: z.boolean(),
   blockedByMe: z.boolean(),

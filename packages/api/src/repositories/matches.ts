@@ -59,28 +59,45 @@ export const matchSummaries = (db: Db) =>
     .innerJoin(playerA, eq(playerA.id, matches.playerAId))
     .innerJoin(playerB, eq(playerB.id, matches.playerBId));
 
-const matchById = prepared("match_by_id", (db) =>
-  db
-    .select({
-      ...summaryColumns,
-      needsAnswer,
-      contextId: matches.contextId,
-      wasDisputed: matches.wasDisputed,
-      voidReason: matches.voidReason,
-    })
-    .from(matches)
-    .innerJoin(playerA, eq(playerA.id, matches.playerAId))
-    .innerJoin(playerB, eq(playerB.id, matches.playerBId))
-    .where(eq(matches.id, param("id"))),
-);
+export type MatchDetail = Omit<Match, "contextName">;
+
+const detailsOf = (name: string, condition: SQL) =>
+  prepared(name, (db) =>
+    db
+      .select({
+        ...summaryColumns,
+        needsAnswer,
+        contextId: matches.contextId,
+        wasDisputed: matches.wasDisputed,
+        voidReason: matches.voidReason,
+      })
+      .from(matches)
+      .innerJoin(playerA, eq(playerA.id, matches.playerAId))
+      .innerJoin(playerB, eq(playerB.id, matches.playerBId))
+      .where(condition),
+  );
+
+const matchById = detailsOf("match_by_id", eq(matches.id, param("id")));
 
 export async function selectMatch(
   db: Db,
   id: string,
-): Promise<Omit<Match, "contextName"> | undefined> {
+): Promise<MatchDetail | undefined> {
   const [match] = await matchById(db, { id });
   return match;
 }
+
+const inChat = detailsOf(
+  "matches_in_chat",
+  sql`${matches.id} = any(array(select ref_id from messages
+    where chat_id = ${param("chatId")} and seq > ${param("afterSeq")} and kind = 'result'))`,
+);
+
+export const selectMatchesInChat = (
+  db: Db,
+  chatId: string,
+  afterSeq: number,
+): Promise<MatchDetail[]> => inChat(db, { chatId, afterSeq });
 
 const newestFirst = (name: string, condition: SQL | undefined) =>
   prepared(name, (db) =>

@@ -38,7 +38,11 @@ function MessageRow({
 
   if (message.kind === "result" && message.refId)
     return (
-      <ResultCard id={message.refId} caption={inOneLine(message, me.id)} />
+      <ResultCard
+        id={message.refId}
+        caption={inOneLine(message, me.id)}
+        known={chat.results.find(({ id }) => id === message.refId)}
+      />
     );
 
   const game =

@@ -33,13 +33,16 @@ function Answers({ match }: { match: Match }): ReactNode {
 export function ResultCard({
   id,
   caption,
+  known,
 }: {
   id: string;
   caption: string;
+  /** As it came with the chat. It shows until the match itself has been read. */
+  known?: Match;
 }): ReactNode {
   const me = useMe();
   const now = useNow();
-  const match = useMatch(id).data;
+  const match = useMatch(id).data ?? known;
   const outcome = match && outcomeFor(match, me.id);
   const isWaiting = match?.status === "awaiting_confirmation";
   const heading = dotted(

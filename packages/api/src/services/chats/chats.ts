@@ -14,6 +14,7 @@ import {
 } from "../../repositories/chats";
 import { selectGamesInChat } from "../../repositories/games";
 import { emitTo } from "../live";
+import { latestResultsIn } from "../matches/view";
 import { standingOf, withPlayer } from "../profiles/others";
 import { assertMayContact, memberChat } from "./access";
 
@@ -34,7 +35,8 @@ export async function readChat(
   ctx: PlayerContext,
   chatId: string,
 ): Promise<Chat> {
-  const { kind, name, partnerId } = await memberChat(ctx, chatId);
+  const chat = await memberChat(ctx, chatId);
+  const { kind, name, partnerId } = chat;
   const members = await selectChatMembers(ctx.db, chatId);
   const partner = members.find((member) => member.id === partnerId);
   const standing = partner && (await standingOf(ctx, partner.id));
@@ -47,6 +49,7 @@ export async function readChat(
     games: partner
       ? await selectGamesInChat(ctx.db, ctx.viewer.id, chatId)
       : [],
+    results: partner ? await latestResultsIn(ctx, chat) : [],
     partnerReadSeq: partner?.readSeq ?? 0,
     isFriend: standing?.isFriend ?? false,
     blockedByMe: standing?.blockedByMe ?? false,

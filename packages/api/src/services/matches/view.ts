@@ -9,8 +9,10 @@ import { pageByOffset } from "../../lib/paging";
 import { toSearchKey } from "../../lib/search-key";
 import {
   selectMatch,
+  selectMatchesInChat,
   selectMatchesOfPair,
   selectUnconfirmedMatches,
+  type MatchDetail,
 } from "../../repositories/matches";
 import {
   selectOpponent,
@@ -26,11 +28,10 @@ import {
 import { eventOf } from "./events";
 
 /** A confirmed match is public. Any other is for its players, its recorder and those in its event. */
-export async function readMatch(
+async function presentMatch(
   ctx: PlayerContext,
-  id: string,
+  match: MatchDetail,
 ): Promise<Match> {
-  const match = found(await selectMatch(ctx.db, id), "match");
   const event = eventOf(match);
   const contextName = event && (await event.policy.nameFor(ctx, event.id));
   const isInEvent = contextName !== null;
@@ -43,6 +44,26 @@ export async function readMatch(
     contextName,
     contextId: isInEvent ? match.contextId : null,
   };
+}
+
+export const readMatch = async (
+  ctx: PlayerContext,
+  id: string,
+): Promise<Match> =>
+  presentMatch(ctx, found(await selectMatch(ctx.db, id), "match"));
+
+const MESSAGES_ON_A_SCREEN = 15;
+
+/** Those that a pair's chat shows as it opens. */
+export async function latestResultsIn(
+  ctx: PlayerContext,
+  chat: { id: string; lastSeq: number },
+): Promise<Match[]> {
+  const afterSeq = chat.lastSeq - MESSAGES_ON_A_SCREEN;
+  const results: Match[] = [];
+  for (const match of await selectMatchesInChat(ctx.db, chat.id, afterSeq))
+    results.push(await presentMatch(ctx, match));
+  return results;
 }
 
 export const readOpponent = async (
