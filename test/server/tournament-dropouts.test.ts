@@ -131,6 +131,9 @@ test("a player who leaves for good withdraws, forfeits, and hands over or cancel
   expect(await inboxTextsOf(seed(3))).toContain(
     "You now organise “Handed”, since its organiser has left.",
   );
+  expect(await inboxTextsOf(seed(2))).toContain(
+    "“Handed” has a new organiser.",
+  );
   expect(
     await world.sql(
       "select from chat_members where profile_id = $1",

@@ -15,12 +15,25 @@ import { leaveTournament } from "./entries";
 import { cancelTournament } from "./organise";
 import { tellEntrants, tellOf, tournamentChanged } from "./tell";
 
+async function tellOfHandOver(
+  ctx: Context,
+  tournament: TournamentRow,
+): Promise<void> {
+  const { organiserId, name } = tournament;
+  await tellOf(ctx, tournament, [organiserId], {
+    text: `You now organise “${name}”, since its organiser has left.`,
+  });
+  await tellEntrants(ctx, tournament, {
+    text: `“${name}” has a new organiser.`,
+  });
+}
+
 async function leaveForGood(
   ctx: PlayerContext,
   tournament: TournamentRow,
 ): Promise<void> {
   const { db, viewer } = ctx;
-  const { id, name } = tournament;
+  const { id } = tournament;
   // A forfeit can be what finishes it.
   const { status } = isOver(tournament.status)
     ? tournament
@@ -35,10 +48,7 @@ async function leaveForGood(
     await tournamentChanged(ctx, tournament);
   }
   if (isOver(status)) return;
-  if (organiserId)
-    await tellOf(ctx, tournament, [organiserId], {
-      text: `You now organise “${name}”, since its organiser has left.`,
-    });
+  if (organiserId) await tellOfHandOver(ctx, { ...tournament, organiserId });
   else await cancelTournament(ctx, id);
 }
 
@@ -63,7 +73,7 @@ export async function tellOfOrganiser(
   for (const tournament of held) {
     const meanwhile = isUpcoming(tournament.status)
       ? "It can't start until they are back."
-      : "You can still play and enter results.";
+      : "Results still count, but walkovers must wait.";
     const state = news === "back" ? "back." : `unavailable. ${meanwhile}`;
     await tellEntrants(ctx, tournament, {
       text: `The organiser of “${tournament.name}” is ${state}`,

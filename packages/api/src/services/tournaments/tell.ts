@@ -44,7 +44,7 @@ export const tellOf = (
   news: News,
 ): Promise<void> => tellEach(ctx, tournament, [{ ...news, profileIds }]);
 
-/** Tells the entrants what the organiser has done. */
+/** Leaves out the organiser. */
 export async function tellEntrants(
   ctx: Context,
   tournament: Organised,
