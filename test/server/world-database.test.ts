@@ -7,19 +7,22 @@ const FILLED_TABLES = `select relname from pg_stat_user_tables
   where query_to_xml(format('select 1 from %s limit 1', relid::regclass), false, true, '')::text <> ''
   order by relname collate "C"`;
 
+const databaseOf = (world) =>
+  world.sql("select oid from pg_database where datname = current_database()");
+
 async function inNextWorld(statement) {
   const world = await createWorld();
-  const rows = await world.sql(statement).finally(world.stop);
-  return { rows, databaseUrl: world.options.databaseUrl };
+  const database = await databaseOf(world);
+  return { database, rows: await world.sql(statement).finally(world.stop) };
 }
 
 test("a world finds nothing of the one that used its database before", async () => {
   const { world } = await createClubWorld();
-  await world.stop();
+  const used = await databaseOf(world).finally(world.stop);
 
-  const { rows, databaseUrl } = await inNextWorld(FILLED_TABLES);
+  const { rows, database } = await inNextWorld(FILLED_TABLES);
 
-  expect(databaseUrl).toBe(world.options.databaseUrl);
+  expect(database).toEqual(used);
   expect(rows.map(({ relname }) => relname)).toEqual([
     "__drizzle_migrations",
     "migrations",
@@ -35,5 +38,5 @@ test.for([
   const changed = await inNextWorld(statement);
   const next = await inNextWorld("select");
 
-  expect(next.databaseUrl).not.toBe(changed.databaseUrl);
+  expect(next.database).not.toEqual(changed.database);
 });

@@ -1,9 +1,19 @@
-import { dropDatabase, withClient } from "@edgeball/dev-server/database";
+import {
+  dropDatabase,
+  renameDatabase,
+  withClient,
+} from "@edgeball/dev-server/database";
 
 import { copyTemplate, throwAwayUrl } from "./template";
 
 // Emptying the tables restores neither the schema nor the gazetteer. A write to either changes this.
-const FINGERPRINT = ["pg_class", "pg_attribute", "pg_trigger", "places"]
+const FINGERPRINT = [
+  "pg_class",
+  "pg_attribute",
+  "pg_trigger",
+  "places",
+  "place_names",
+]
   .map((table) => `select count(*), max(xmin::text::bigint) from ${table}`)
   .join(" union all ");
 
@@ -30,13 +40,16 @@ const spares = [];
 export async function borrowDatabase() {
   const { url, fingerprint } = spares.pop() ?? (await newCopy());
   async function release() {
-    const isReusable = await withClient(url, async (client) => {
+    // Refused if the test has left a connection open, and none can come back later.
+    const nextUrl = throwAwayUrl();
+    await renameDatabase(url, nextUrl);
+    const isReusable = await withClient(nextUrl, async (client) => {
       if ((await fingerprintOf(client)) !== fingerprint) return false;
       await emptyTables(client);
       return true;
     });
-    if (isReusable) spares.push({ url, fingerprint });
-    else await dropDatabase(url);
+    if (isReusable) spares.push({ url: nextUrl, fingerprint });
+    else await dropDatabase(nextUrl);
   }
   return { url, release };
 }

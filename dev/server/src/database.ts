@@ -51,6 +51,11 @@ export const createDatabase = (
     `create database ${quotedName(url)} encoding 'UTF8' template ${templateUrl ? quotedName(templateUrl) : "template0"}`,
   );
 
+export const renameDatabase = (url: string, newUrl: string): Promise<void> =>
+  administer(
+    `alter database ${quotedName(url)} rename to ${quotedName(newUrl)}`,
+  );
+
 export const dropDatabase = (url: string): Promise<void> =>
   administer(`drop database if exists ${quotedName(url)}`);
 
