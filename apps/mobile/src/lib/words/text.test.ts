@@ -9,6 +9,7 @@ test.each([
   "1240_· 18_matches",
   "Data ©_OpenStreetMap",
   "10_min late",
+  "70_hours, 1_minute or 3_days left",
   "2 more hours, 3 mini bats",
 ])("a line may break only at the spaces left in %s", (marked) => {
   expect(keptTogether(marked.replaceAll("_", " "))).toBe(

@@ -8,7 +8,7 @@ export const capitalised = (text: string): string =>
 
 const NO_BREAK = "\u00a0";
 const NUMBER_AND_UNIT =
-  /(\d) (?=(?:k?m|h|min|tables?|requests?|players?|match(?:es)?|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b)/g;
+  /(\d) (?=(?:k?m|h|min|hours?|minutes?|days?|tables?|requests?|players?|match(?:es)?|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b)/g;
 
 /** So that no line starts with the unit of "0.5 km", a separating dot or the dash of a range. */
 export const keptTogether = (text: string): string =>
