@@ -35,6 +35,7 @@ export type MessageKind = (typeof MESSAGE_KINDS)[number];
 /** These turn the other player down, so they invite no answer. */
 export const REBUFFS: LineKind[] = ["declined", "released", "called_off"];
 
+export const MESSAGES_ON_A_SCREEN = 15;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_GROUP_NAME_LENGTH = 40;
 export const MAX_GROUP_MEMBERS = 50;

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from "react";
 import { ActivityIndicator, FlatList, View } from "react-native";
 
 import type { Chat, Message } from "@edgeball/contract/chats";
+import { MESSAGES_ON_A_SCREEN } from "@edgeball/rules/chat";
 import { GUTTER, palette } from "@edgeball/ui";
 
 import { useMe } from "../../lib/auth/me";
@@ -146,7 +147,7 @@ export function MessageList({
         minIndexForVisible: 0,
         autoscrollToTopThreshold: 120,
       }}
-      initialNumToRender={15}
+      initialNumToRender={MESSAGES_ON_A_SCREEN}
       windowSize={7}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
 import type { Page, Paging } from "@edgeball/contract/fields";
 import type { Career, Match, MatchSummary } from "@edgeball/contract/matches";
 import type { Player } from "@edgeball/contract/profiles";
+import { MESSAGES_ON_A_SCREEN } from "@edgeball/rules/chat";
 import { opponentBar, playersOf } from "@edgeball/rules/matches";
 
 import type { PlayerContext } from "../../context";
@@ -51,8 +52,6 @@ export const readMatch = async (
   id: string,
 ): Promise<Match> =>
   presentMatch(ctx, found(await selectMatch(ctx.db, id), "match"));
-
-const MESSAGES_ON_A_SCREEN = 15;
 
 /** Those that a pair's chat shows as it opens. */
 export async function latestResultsIn(
