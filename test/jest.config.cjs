@@ -1,3 +1,5 @@
+const { dirname } = require("node:path");
+
 process.env.TZ = "Europe/Berlin";
 
 // These need Flow, or have their calls of `jest.mock` hoisted.
@@ -9,7 +11,7 @@ const FOR_BABEL = [
   "jest-expo",
 ];
 
-// These need neither, and Babel would take five times as long.
+// These need neither, nor does our own source, and esbuild is much quicker.
 const FOR_ESBUILD = [
   "@expo",
   "@orpc",
@@ -21,6 +23,9 @@ const FOR_ESBUILD = [
   "standard-navigation",
   "supercluster",
 ];
+
+const ESCAPED_ROOT = dirname(__dirname).replace(/\W/g, "\\$&");
+const OWN_SOURCE = `^${ESCAPED_ROOT}/(apps|packages)/\\w+/src/`;
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
@@ -36,7 +41,7 @@ const project = (platform) => ({
     "<rootDir>/support/native-map.cjs",
   ],
   transform: {
-    [`(/node_modules/(${FOR_ESBUILD.join("|")})|/(apps|packages)/\\w+/src/).*\\.[cm]?[jt]sx?$`]:
+    [`(/node_modules/(${FOR_ESBUILD.join("|")})|${OWN_SOURCE}).*\\.[cm]?[jt]sx?$`]:
       ["<rootDir>/support/esbuild-transformer.cjs", { platform }],
     "\\.[cm]?[jt]sx?$": [
       "babel-jest",
