@@ -91,12 +91,14 @@ test("chats and people", async ({ demo, open }) => {
     "inbox",
     "friends",
     "settings/blocked",
-    "settings/notifications",
     "nowhere",
+    "settings/notifications",
   ]) {
     await page.goto(path);
     await capture(page, path.replace("/", "-"));
   }
+  await page.getByRole("switch").last().scrollIntoViewIfNeeded();
+  await capture(page, "settings-notifications-end");
   await page.goto(`report?targetType=profile&targetId=${id}`);
   await capture(page, "report");
 });
