@@ -32,7 +32,7 @@ export function findChromium(): string {
   return path;
 }
 
-/** Each page load parses half as much. Expo's own minifier would double the build's time. Names stay, for stack traces. */
+/** Leaves each page load less to parse, in a second or two. Names stay, for stack traces. */
 function compactScripts(): void {
   buildSync({
     absWorkingDir: DIST,
